@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A tinted notice: `title`, an optional `message` beneath it, and an optional action. */
+export function Banner({ tone = 'amber', icon = 'info', title, message, actionLabel, onAction, style }) {
+  const backgroundColor = useTheme().tones[tone].tint;
+  return (
+    <View style={[styles.banner, { backgroundColor }, style]}>
+      <Icon name={icon} size={20} tone={tone} />
+      <View role="status" aria-live="polite" style={styles.texts}>
+        {Boolean(title) && <Text variant="detailStrong">{title}</Text>}
+        {Boolean(message) && <Text variant="detail">{message}</Text>}
+      </View>
+      {onAction && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="detailStrong" tone={tone === 'neutral' ? 'blue' : tone} isCentred>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+  texts: { flex: 1, paddingVertical: spacing.sm },
+  action: { minWidth: TOUCH_TARGET, maxWidth: '40%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

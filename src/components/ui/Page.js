@@ -1,0 +1,69 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_MAX_WIDTH, spacing, TOUCH_TARGET } from '../../config/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { Text } from './Text';
+
+/**
+ * A scrolling page on grey, with an optional pinned `footer`. A tab page passes `title`; a pushed page takes its
+ * title from its route. With `isScrollable` false, the children fill the page and do their own scrolling.
+ */
+export function Page({ title, titleAction, footer, isScrollable = true, children, ...scrollProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.page, isInsideTabs && { paddingTop: insets.top }]}>
+      {Boolean(title) && (
+        <View style={[styles.column, styles.titleRow]}>
+          <Text variant="tabTitle" role="heading" style={styles.fill}>
+            {title}
+          </Text>
+          {titleAction}
+        </View>
+      )}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            Boolean(title) && styles.contentUnderTitle,
+            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+          ]}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.column, styles.fill]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footerBar, { paddingBottom: bottomInset }]}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.colours.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center' },
+  titleRow: {
+    minHeight: TOUCH_TARGET + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  contentUnderTitle: { paddingTop: spacing.sm },
+  footerBar: { borderTopWidth: 1, borderTopColor: theme.colours.hairline, backgroundColor: theme.colours.surface },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

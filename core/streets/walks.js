@@ -1,0 +1,47 @@
+// Walks between locations. A location is `{ lat, lon, snap }`, where `snap` is its street position (see snap.js), or
+// null where there is no street data. `streets` is null for a network without any.
+import { getDistanceMetres } from '../geo/distance.js';
+import { countCoastlineCrossings } from './coastline.js';
+import { measurePaths, tracePath } from './shortestPaths.js';
+import { snapToStreet } from './snap.js';
+
+/** Walked metres per straight-line metre where there is no street data. */
+const DETOUR_FACTOR = 1.3;
+
+/** Returns the location of `point`, snapped to a street within `options.maxMetres` if there is one. */
+export function locatePoint(streets, point, options) {
+  return { lat: point.lat, lon: point.lon, snap: streets ? snapToStreet(streets, point, options) : null };
+}
+
+/**
+ * Returns the length of a walk that uses no street: Infinity across water, and null when the walk follows streets.
+ * Two locations use no street when either has none, or when they are nearer to each other than to their streets.
+ */
+function estimateOffStreetMetres(streets, from, to) {
+  const metres = DETOUR_FACTOR * getDistanceMetres(from, to);
+  const hasStreets = from.snap !== null && to.snap !== null;
+  if (hasStreets && metres > from.snap.distanceMetres + to.snap.distanceMetres) return null;
+  if (!streets || countCoastlineCrossings(streets, from, to) === 0) return metres;
+  return hasStreets ? null : Infinity;
+}
+
+/** Returns the walked metres from `from` to each of `targets`; Infinity where they exceed `maxMetres`. */
+export function measureWalks(streets, from, targets, { maxMetres, stepFree }) {
+  const walkMetres = targets.map((target) => estimateOffStreetMetres(streets, from, target));
+  const streetIndexes = targets.map((_, index) => index).filter((index) => walkMetres[index] === null);
+
+  if (streetIndexes.length > 0) {
+    const snaps = streetIndexes.map((index) => targets[index].snap);
+    const searchOptions = { maxMetres: maxMetres - from.snap.distanceMetres, stepFree };
+    measurePaths(streets, from.snap, snaps, searchOptions).forEach((pathMetres, index) => {
+      walkMetres[streetIndexes[index]] = from.snap.distanceMetres + pathMetres + snaps[index].distanceMetres;
+    });
+  }
+  return walkMetres.map((metres) => (metres <= maxMetres ? metres : Infinity));
+}
+
+/** Returns the points of the walk from `from` to `to`, which measureWalks found to be `metres` long. */
+export function traceWalk(streets, from, to, { metres, stepFree }) {
+  if (estimateOffStreetMetres(streets, from, to) !== null) return [from, to];
+  return [from, ...tracePath(streets, from.snap, to.snap, { maxMetres: Math.ceil(metres) + 1, stepFree }), to];
+}

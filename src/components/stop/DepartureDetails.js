@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { fonts, spacing } from '../../config/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** A short coloured remark after a small icon. */
+export function Note({ label, tone = 'secondary', icon }) {
+  return (
+    <View style={styles.note}>
+      {icon && <Icon name={icon} size={14} tone={tone} />}
+      <Text variant="detail" tone={tone} style={styles.noteLabel}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Clock time, punctuality and notes of a `describeDeparture` result, on one wrapping line. */
+export function DepartureDetails({ description }) {
+  const { timeLabel, statusLabel, tone, notes, isLive, isStruck } = description;
+  const hasStatus = Boolean(statusLabel) && !isStruck;
+  return (
+    <View style={styles.line}>
+      <Text variant="detail" tone="secondary" isTabular style={isStruck && styles.struck}>
+        {timeLabel}
+      </Text>
+      {hasStatus && (isLive ? <Note label={statusLabel} tone={tone} /> : <Note label={statusLabel} icon="eyeOff" />)}
+      {notes.map((note) => (
+        <Note key={note.label} {...note} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  struck: { textDecorationLine: 'line-through' },
+  note: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  noteLabel: { flexShrink: 1, fontFamily: fonts.medium },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { describeStopLocation } from '../../utils/describeStop';
+import { Text } from '../ui/Text';
+
+/** Locality, direction and code tag, on as many lines as they need. `children` stay beside the code tag. */
+export function StopSubtitle({ stop, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const location = describeStopLocation(stop, t);
+  return (
+    <View style={styles.line}>
+      {Boolean(location) && (
+        <Text variant="detail" tone="secondary" style={styles.shrinkable}>
+          {location}
+        </Text>
+      )}
+      <View style={[styles.line, styles.shrinkable]}>
+        {Boolean(stop.code) && (
+          <View style={[styles.codeTag, styles.shrinkable]}>
+            <Text variant="caption" tone="secondary" isTabular>
+              {stop.code}
+            </Text>
+          </View>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 1 },
+  shrinkable: { flexShrink: 1 },
+  codeTag: { paddingHorizontal: 5, borderRadius: spacing.xs, backgroundColor: theme.tones.neutral.tint },
+}));

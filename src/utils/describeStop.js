@@ -1,0 +1,15 @@
+const SEPARATOR = ' · ';
+
+/** "Bay A3 · Sliema · towards Valletta": the parts that `stop` has, without its code. */
+export function describeStopLocation({ platform, locality, towards }, t) {
+  return [platform && t('stop.bay', { platform }), locality, towards && t('stop.towards', { towards })]
+    .filter(Boolean)
+    .join(SEPARATOR);
+}
+
+/** The location and code that tell `stop` from others of the same name, as plain text. */
+export function describeStop(stop, t) {
+  return [describeStopLocation(stop, t), stop.code && t('stop.code', { code: stop.code })]
+    .filter(Boolean)
+    .join(SEPARATOR);
+}

@@ -1,0 +1,3 @@
+export function findById(records, id) {
+  return records.find((record) => record.id === id);
+}

@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { getGuidance, isProblemAhead } from './getGuidance.js';
+import { getLegStart } from './progress.js';
+import { createPoint, createRide, createVehicle, createWalk, getTimeMs } from './testing/journeyFixture.js';
+import { buildTracks } from './track.js';
+
+// prettier-ignore
+const RIDE = createRide('13', [[300, 10], [1300, 13], [2300, 16], [3300, 19]]);
+const LEGS = [createWalk([0, 6], [300, 10]), RIDE, createWalk([3300, 19], [3600, 23])];
+const WAITING = getLegStart(LEGS, 1);
+const ABOARD = { ...WAITING, isAboard: true };
+
+/** `rider` is `[eastMetres, northMetres]`; `bus` is `{ eastMetres, nextStopSequence }` on RIDE. */
+function getGuidanceAt(minute, { legs = LEGS, confirmed = getLegStart(legs, 0), rider, fix, bus } = {}) {
+  const nowMs = getTimeMs(minute);
+  return getGuidance({
+    tracks: buildTracks(legs),
+    confirmed,
+    position: rider ? { ...createPoint(...rider), accuracyMetres: 10, timeMs: nowMs, ...fix } : null,
+    vehicles: bus ? [createVehicle(RIDE, { minute, ...bus })] : [],
+    nowMs,
+  });
+}
+
+function assertFields(actual, expected) {
+  assert.deepEqual(Object.fromEntries(Object.keys(expected).map((key) => [key, actual[key]])), expected);
+}
+
+describe('with the position of the rider', () => {
+  test('spare time is the time to departure minus the remaining walk', () => {
+    const guidance = getGuidanceAt(5, { rider: [150] });
+    assertFields(guidance, { stage: 'walk', source: 'rider', remainingMetres: 150, spareSeconds: 180 });
+  });
+
+  test('spare time is negative when the walk ends after the departure', () => {
+    assert.equal(getGuidanceAt(8, { rider: [0] }).spareSeconds, -120);
+  });
+
+  test('the last walk has no spare time', () => {
+    const guidance = getGuidanceAt(20, { confirmed: ABOARD, rider: [3450] });
+    assertFields(guidance, { stage: 'walk', ride: null, spareSeconds: null });
+  });
+
+  test('a detour on foot counts the distance from the rider', () => {
+    assertFields(getGuidanceAt(5, { rider: [300, 390] }), { stage: 'walk', source: 'rider', remainingMetres: 390 });
+  });
+
+  test('reaching the stop starts the wait', () => {
+    assertFields(getGuidanceAt(7, { rider: [290] }), { stage: 'wait', target: RIDE.from });
+  });
+
+  test('moving along the route long before the departure is not boarding', () => {
+    assert.equal(getGuidanceAt(2, { confirmed: WAITING, rider: [450] }).stage, 'wait');
+  });
+
+  test('moving along the route at the departure is boarding', () => {
+    const guidance = getGuidanceAt(10.5, { confirmed: WAITING, rider: [450] });
+    assertFields(guidance, { stage: 'ride', remainingStopCount: 3, stopCount: 3, nextStop: RIDE.stops[0] });
+  });
+
+  test('boarding an earlier bus is detected beyond walking range', () => {
+    assert.equal(getGuidanceAt(4, { confirmed: WAITING, rider: [900] }).stage, 'ride');
+  });
+
+  test('passing the penultimate stop starts the alight stage', () => {
+    const guidance = getGuidanceAt(16, { confirmed: ABOARD, rider: [2400] });
+    assertFields(guidance, { stage: 'alight', remainingStopCount: 1, target: RIDE.to });
+  });
+
+  test('reaching the destination is arrival', () => {
+    assert.equal(getGuidanceAt(22, { confirmed: getLegStart(LEGS, 2), rider: [3590] }).stage, 'arrived');
+  });
+
+  test('a position on a later leg skips the legs before it', () => {
+    assertFields(getGuidanceAt(14, { rider: [1500] }), { stage: 'ride', source: 'rider', remainingStopCount: 2 });
+  });
+
+  test('a position at the destination before the ride is due is not arrival', () => {
+    const legs = [createWalk([0, 6], [300, 10]), RIDE, createWalk([3300, 19], [4000, 28])];
+    assert.equal(getGuidanceAt(1, { legs, rider: [4000] }).stage, 'walk');
+  });
+
+  test('position noise does not move progress backwards', () => {
+    const confirmed = { ...ABOARD, offsetMetres: 1020 };
+    assert.equal(getGuidanceAt(13, { confirmed, rider: [1280] }).remainingStopCount, 2);
+  });
+
+  test('the outbound pass of an out-and-back route matches first', () => {
+    // prettier-ignore
+    const legs = [createRide('13', [[0, 0], [1000, 3], [2000, 6], [1000, 9], [500, 11]])];
+    assert.equal(getGuidanceAt(2, { legs, rider: [600] }).remainingStopCount, 4);
+  });
+
+  test('the position outranks the vehicle', () => {
+    const bus = { eastMetres: 2500, nextStopSequence: 4 };
+    assert.equal(getGuidanceAt(14, { confirmed: ABOARD, rider: [1500], bus }).remainingStopCount, 2);
+  });
+});
+
+describe('a missed ride', () => {
+  test('is reported when a live bus left over a minute ago', () => {
+    assert.equal(getGuidanceAt(11.5, { confirmed: WAITING, rider: [300] }).hasMissedRide, true);
+  });
+
+  test('is not reported while the vehicle has yet to reach the stop', () => {
+    const bus = { eastMetres: 0, nextStopSequence: 1 };
+    assert.equal(getGuidanceAt(13, { confirmed: WAITING, rider: [300], bus }).hasMissedRide, false);
+  });
+
+  test('is not reported while an untracked bus may be late', () => {
+    const legs = [{ ...RIDE, live: false }];
+    assert.equal(getGuidanceAt(15, { legs, rider: [300] }).hasMissedRide, false);
+  });
+});
+
+describe('without a usable position', () => {
+  const bus = { eastMetres: 1500, nextStopSequence: 3 };
+
+  test('the vehicle outranks the clock', () => {
+    assertFields(getGuidanceAt(18, { bus }), { stage: 'ride', source: 'vehicle', remainingStopCount: 2 });
+  });
+
+  test('a stale position falls back on the vehicle', () => {
+    assert.equal(getGuidanceAt(14, { rider: [0], fix: { timeMs: getTimeMs(12) }, bus }).source, 'vehicle');
+  });
+
+  test('an inaccurate position falls back on the vehicle', () => {
+    assert.equal(getGuidanceAt(14, { rider: [0], fix: { accuracyMetres: 500 }, bus }).source, 'vehicle');
+  });
+
+  test('a position away from the journey falls back on the vehicle', () => {
+    assert.equal(getGuidanceAt(14, { rider: [0, 5000], bus }).source, 'vehicle');
+  });
+
+  test('a vehicle before the boarding stop extends the wait', () => {
+    assert.equal(getGuidanceAt(12, { bus: { eastMetres: 0, nextStopSequence: 1 } }).stage, 'wait');
+  });
+
+  test('a vehicle past the alighting stop ends the ride', () => {
+    assert.equal(getGuidanceAt(18, { bus: { eastMetres: 3500, nextStopSequence: 5 } }).progress.legIndex, 2);
+  });
+
+  test('an expired vehicle falls back on the clock', () => {
+    assertFields(getGuidanceAt(17, { bus: { ...bus, minute: 14 } }), { stage: 'alight', source: 'clock' });
+  });
+
+  test('the clock alone passes through the stages in order', () => {
+    const stages = [0, 8, 11, 17, 20, 23].map((minute) => getGuidanceAt(minute).stage);
+    assert.deepEqual(stages, ['walk', 'walk', 'ride', 'alight', 'walk', 'arrived']);
+  });
+
+  test('an estimate is never behind the confirmed progress', () => {
+    assert.equal(getGuidanceAt(7, { confirmed: ABOARD }).stage, 'ride');
+  });
+});
+
+describe('the remaining stops', () => {
+  test('exclude a skipped stop', () => {
+    const stops = [RIDE.stops[0], { ...RIDE.stops[1], skipped: true }];
+    assert.equal(getGuidanceAt(14, { legs: [{ ...RIDE, stops }] }).stage, 'alight');
+  });
+
+  test('include those of a ride that the rider stays aboard for', () => {
+    // prettier-ignore
+    const continuation = createRide('14', [[3300, 19], [4300, 22], [5300, 25]], { staysAboard: true });
+    const guidance = getGuidanceAt(17, { legs: [RIDE, continuation] });
+    assertFields(guidance, { stage: 'ride', remainingStopCount: 3, target: continuation.to });
+  });
+});
+
+test('confirming nextProgress advances one stage at a time', () => {
+  const walk = getGuidanceAt(0);
+  const wait = getGuidanceAt(0, { confirmed: walk.nextProgress });
+  const ride = getGuidanceAt(0, { confirmed: wait.nextProgress });
+  const lastWalk = getGuidanceAt(0, { confirmed: ride.nextProgress });
+  const arrival = getGuidanceAt(0, { confirmed: lastWalk.nextProgress });
+  const stages = [wait, ride, lastWalk, arrival].map(({ stage }) => stage);
+  assert.deepEqual(stages, ['wait', 'ride', 'walk', 'arrived']);
+});
+
+describe('isProblemAhead', () => {
+  test('is true for a later leg', () => {
+    assert.equal(isProblemAhead({ kind: 'cancelled', legIndex: 3 }, ABOARD), true);
+  });
+
+  test('is false for a completed leg', () => {
+    assert.equal(isProblemAhead({ kind: 'cancelled', legIndex: 1 }, getLegStart(LEGS, 2)), false);
+  });
+
+  test('is false for a missed connection that the rider has boarded', () => {
+    assert.equal(isProblemAhead({ kind: 'missed_connection', legIndex: 1 }, ABOARD), false);
+  });
+});

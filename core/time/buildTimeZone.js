@@ -25,7 +25,16 @@ function findTransitionSeconds(readOffsetSeconds, startSeconds, endSeconds) {
   return high;
 }
 
-/** Builds the value that zone.js reads, exact from `fromMs` to `toMs`. Throws a RangeError for an unknown `name`. */
+export function isKnownTimeZone(name) {
+  try {
+    createOffsetReader(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Builds the value that zone.js reads for an IANA zone `name`, exact from `fromMs` to `toMs`. */
 export function buildTimeZone(name, fromMs, toMs) {
   const readOffsetSeconds = createOffsetReader(name);
   const fromSeconds = Math.floor(fromMs / 1000);

@@ -1,0 +1,60 @@
+import { measureLine } from '../geo/line.js';
+import { encodePolyline } from '../geo/polyline.js';
+import { getOrCreate } from './collections.js';
+import { matchStopsToShape } from './matchStopsToShape.js';
+import { getShapePoints } from './readShapes.js';
+
+/**
+ * Deduplicates patterns: `{ index, routeIndex, directionId, shapeId, stopIndexes, flags, offsetsMetres, trips }`.
+ * `shapeId` is null when the pattern has no usable shape; `offsetsMetres` then follow straight lines between stops.
+ */
+export class PatternRegistry {
+  #stops;
+  #shapes;
+  #issueLog;
+  #patternByKey = new Map();
+  #canonicalIdByShapeId = new Map([['', null]]);
+  #canonicalIdByPolyline = new Map();
+
+  constructor({ stops, shapes }, issueLog) {
+    this.#stops = stops;
+    this.#shapes = shapes;
+    this.#issueLog = issueLog;
+  }
+
+  registerPattern({ routeIndex, directionId, shapeId }, { stopIndexes, flags }) {
+    const canonicalId = getOrCreate(this.#canonicalIdByShapeId, shapeId, () => this.#findCanonicalShapeId(shapeId));
+    const key = JSON.stringify([routeIndex, directionId, canonicalId, stopIndexes, flags]);
+    return getOrCreate(this.#patternByKey, key, () => ({
+      index: this.#patternByKey.size,
+      routeIndex,
+      directionId,
+      stopIndexes,
+      flags,
+      trips: [],
+      ...this.#locateStops(canonicalId, stopIndexes),
+    }));
+  }
+
+  listPatterns() {
+    return [...this.#patternByKey.values()];
+  }
+
+  /** Some exporters write one copy of a shape per trip. Equal shapes share the id of the first. */
+  #findCanonicalShapeId(shapeId) {
+    const points = getShapePoints(this.#shapes, shapeId);
+    if (points.length >= 2) return getOrCreate(this.#canonicalIdByPolyline, encodePolyline(points), () => shapeId);
+    this.#issueLog.addIssue('unknown_shape', `trips.txt: shape_id "${shapeId}"`);
+    return null;
+  }
+
+  #locateStops(shapeId, stopIndexes) {
+    const stopPoints = stopIndexes.map((stopIndex) => this.#stops.list[stopIndex]);
+    if (shapeId !== null) {
+      const offsetsMetres = matchStopsToShape(measureLine(getShapePoints(this.#shapes, shapeId)), stopPoints);
+      if (offsetsMetres) return { shapeId, offsetsMetres };
+      this.#issueLog.addIssue('shape_far_from_stops', `shapes.txt: shape_id "${shapeId}"`);
+    }
+    return { shapeId: null, offsetsMetres: measureLine(stopPoints).offsetsMetres };
+  }
+}

@@ -1,0 +1,78 @@
+import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
+import { readTable, streamEntry } from './archive.js';
+import { getOrCreate, GrowableColumn } from './collections.js';
+import { BLANK_TIME, NON_NEGATIVE, readTime } from './fields.js';
+import { assertWithinLimit, FEED_LIMITS } from './limits.js';
+
+const FILE_NAME = 'stop_times.txt';
+const REQUIRED_COLUMNS = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
+const SERVICE_NOT_AVAILABLE = 1;
+const MIN_ROW_BYTES = 8;
+const LINE_FEED = 10;
+const BLANK_ROW_FIRST_BYTES = new Set([...'\r\n\t ,;|'].map((character) => character.charCodeAt(0)));
+
+/** Counts lines without parsing them, so that a table past the limit is refused in a fraction of the import time. */
+function assertLineCountWithinLimit(entry) {
+  if (entry.declaredSize < FEED_LIMITS.stopTimeCount.max * MIN_ROW_BYTES) return;
+  let lineCount = 0;
+  streamEntry(entry, (bytes) => {
+    for (let index = 1; index < bytes.length; index++) {
+      if (bytes[index - 1] === LINE_FEED && !BLANK_ROW_FIRST_BYTES.has(bytes[index])) lineCount++;
+    }
+    assertWithinLimit(FILE_NAME, lineCount, FEED_LIMITS.stopTimeCount);
+  });
+}
+
+function readCallFlags(row) {
+  const canBoard = row.getNumber('pickup_type', 0) !== SERVICE_NOT_AVAILABLE;
+  const canAlight = row.getNumber('drop_off_type', 0) !== SERVICE_NOT_AVAILABLE;
+  return (canBoard ? CAN_BOARD : 0) | (canAlight ? CAN_ALIGHT : 0);
+}
+
+/**
+ * Reads stop times into parallel typed arrays, in file order. `headsignIndexes` index `headsigns`, and a blank
+ * distance is NaN. A row with an unknown stop marks its trip `isDropped`.
+ */
+export function readStopTimes(archive, { stops, trips }, issueLog) {
+  assertLineCountWithinLimit(archive.get(FILE_NAME));
+  const indexByHeadsign = new Map();
+  const columns = {
+    tripIndexes: new GrowableColumn(),
+    sequences: new GrowableColumn(),
+    stopIndexes: new GrowableColumn(),
+    arrivalSeconds: new GrowableColumn(),
+    departureSeconds: new GrowableColumn(),
+    flags: new GrowableColumn(Uint8Array),
+    headsignIndexes: new GrowableColumn(),
+    distances: new GrowableColumn(Float32Array),
+  };
+
+  readTable(archive, FILE_NAME, REQUIRED_COLUMNS, (row) => {
+    // An on-demand (GTFS-Flex) row has a time window instead of a time, and is no call.
+    if (row.getText('start_pickup_drop_off_window')) return;
+    const tripIndex = trips.indexById.get(row.getText('trip_id'));
+    if (tripIndex === undefined) {
+      issueLog.addRowIssue('unknown_trip', row, 'trip_id');
+      return;
+    }
+    const stopIndex = stops.indexById.get(row.getText('stop_id'));
+    if (stopIndex === undefined) {
+      issueLog.addRowIssue('unknown_stop', row, 'stop_id');
+      trips.list[tripIndex].isDropped = true;
+      return;
+    }
+    const headsign = row.getText('stop_headsign');
+    columns.tripIndexes.push(tripIndex);
+    columns.sequences.push(row.getInteger('stop_sequence', NON_NEGATIVE));
+    columns.stopIndexes.push(stopIndex);
+    columns.arrivalSeconds.push(readTime(row, 'arrival_time', BLANK_TIME));
+    columns.departureSeconds.push(readTime(row, 'departure_time', BLANK_TIME));
+    columns.flags.push(readCallFlags(row));
+    columns.headsignIndexes.push(headsign ? getOrCreate(indexByHeadsign, headsign, () => indexByHeadsign.size) : -1);
+    columns.distances.push(row.getNumber('shape_dist_traveled', NaN));
+    assertWithinLimit(FILE_NAME, columns.tripIndexes.length, FEED_LIMITS.stopTimeCount);
+  });
+
+  const arrays = Object.entries(columns).map(([name, column]) => [name, column.toArray()]);
+  return { ...Object.fromEntries(arrays), headsigns: [...indexByHeadsign.keys()] };
+}

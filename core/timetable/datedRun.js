@@ -1,0 +1,96 @@
+// A dated run is one run on one service day, with its calls as arrays by position. Timetabled runs, runs with trip
+// updates and extra trips all have this shape. Times are seconds from `dayStartMs`. `arrivalSeconds` and
+// `departureSeconds` are live where a call has IS_LIVE, and never decrease. The arrays may be views of the timetable,
+// so they are replaced and never written to.
+import { formatGtfsTime } from '../time/gtfsTime.js';
+import { formatIsoDate, getServiceDayStartMs } from '../time/serviceDay.js';
+import { getPatternKey, getPatternPoints, slicePatternColumn } from './patterns.js';
+import { getStopPoint } from './stops.js';
+import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
+
+/** A number that is unique to one run on one day. */
+export function getRunKey(timetable, runIndex, day) {
+  return day * timetable.runs.count + runIndex;
+}
+
+/** The run as timetabled, or moved so that it first departs at `startSeconds`. */
+export function createDatedRun(timetable, runIndex, day, startSeconds = timetable.runs.startSeconds[runIndex]) {
+  const { runs, trips, patterns, calls, times, labels } = timetable;
+  const tripIndex = runs.tripIndexes[runIndex];
+  const patternIndex = trips.patternIndexes[tripIndex];
+  const stopIndexes = slicePatternColumn(timetable, calls.stopIndexes, patternIndex);
+  const timeOffset = runs.timeOffsets[runIndex];
+  const labelOffset = trips.labelOffsets[tripIndex];
+  const arrivalSeconds = [];
+  const departureSeconds = [];
+  for (let position = 0; position < stopIndexes.length; position++) {
+    arrivalSeconds.push(startSeconds + times.arrivalSeconds[timeOffset + position]);
+    departureSeconds.push(startSeconds + times.departureSeconds[timeOffset + position]);
+  }
+  return {
+    runIndex,
+    tripIndex,
+    patternIndex,
+    routeIndex: patterns.routeIndexes[patternIndex],
+    directionId: patterns.directionIds[patternIndex],
+    tripId: trips.ids[tripIndex],
+    startTime: trips.isHeadway[tripIndex] ? formatGtfsTime(startSeconds) : null,
+    day,
+    dayStartMs: getServiceDayStartMs(timetable.timeZone, day),
+    wheelchair: trips.wheelchair[tripIndex],
+    status: 'running',
+    vehicleId: null,
+    stopIndexes,
+    sequences: labels.sequences.subarray(labelOffset, labelOffset + stopIndexes.length),
+    flags: slicePatternColumn(timetable, calls.flags, patternIndex),
+    scheduledArrivalSeconds: arrivalSeconds,
+    scheduledDepartureSeconds: departureSeconds,
+    arrivalSeconds,
+    departureSeconds,
+    // By position, where a trip update gives them.
+    liveHeadsigns: null,
+    occupancies: null,
+  };
+}
+
+function getTimetabledHeadsign(timetable, { tripIndex, sequences }, position, language) {
+  if (tripIndex < 0) return null;
+  const { trips, labels, headsigns } = timetable;
+  const headsignIndex = labels.headsignIndexes[trips.labelOffsets[tripIndex] + position];
+  if (headsignIndex < 0) return translateTripHeadsign(timetable, tripIndex, language);
+  return translateField(timetable, language, {
+    field: 'stop_headsign',
+    recordId: trips.ids[tripIndex],
+    stopSequence: sequences[position],
+    value: headsigns.texts[headsignIndex],
+  });
+}
+
+/** The destination shown at `position`: a live headsign, the call's, the trip's, or else the last stop's name. */
+export function getRunHeadsign(timetable, datedRun, position, language) {
+  const { liveHeadsigns, stopIndexes } = datedRun;
+  return (
+    liveHeadsigns?.[position] ??
+    getTimetabledHeadsign(timetable, datedRun, position, language) ??
+    translateStopName(timetable, stopIndexes[stopIndexes.length - 1], language)
+  );
+}
+
+/** The points between two positions: cut from the shape, or from stop to stop when there is none. */
+export function getRunPoints(timetable, { patternIndex, stopIndexes }, fromPosition, toPosition) {
+  if (patternIndex >= 0) return getPatternPoints(timetable, patternIndex, fromPosition, toPosition);
+  return Array.from(stopIndexes.slice(fromPosition, toPosition + 1), (stopIndex) => getStopPoint(timetable, stopIndex));
+}
+
+/** The fields by which API records name a run. `directionIndex` indexes the `directions` of its route. */
+export function identifyRun(timetable, { tripId, routeIndex, day, startTime, directionId, patternIndex }) {
+  return {
+    tripId,
+    routeId: timetable.routes.ids[routeIndex],
+    serviceDate: formatIsoDate(day),
+    startTime,
+    directionId: directionId >= 0 ? directionId : null,
+    directionIndex: patternIndex >= 0 ? timetable.patterns.directionIndexes[patternIndex] : null,
+    patternKey: patternIndex >= 0 ? getPatternKey(timetable, patternIndex) : null,
+  };
+}

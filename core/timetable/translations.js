@@ -1,0 +1,43 @@
+// `timetable.translations` maps a primary language to a dictionary. As in translations.txt, an entry applies to one
+// record or to every record with one value, and the entry of the record takes precedence.
+
+/** Reduces a BCP 47 tag such as `mt-MT` to `mt`. */
+export function getPrimaryLanguage(tag) {
+  return tag.split(/[-_]/)[0].toLowerCase();
+}
+
+export function getRecordKey(field, recordId, stopSequence) {
+  return JSON.stringify([field, recordId, stopSequence]);
+}
+
+export function getValueKey(field, value) {
+  return JSON.stringify([field, value]);
+}
+
+/** The translation of `value`, or `value` itself when there is none or `language` is absent. */
+export function translateField(timetable, language, { field, recordId, stopSequence = null, value }) {
+  const dictionary = language && timetable.translations.get(getPrimaryLanguage(language));
+  if (!dictionary) return value;
+  return (
+    dictionary.get(getRecordKey(field, recordId, stopSequence)) ?? dictionary.get(getValueKey(field, value)) ?? value
+  );
+}
+
+export function translateStopName(timetable, stopIndex, language) {
+  const { ids, names } = timetable.stops;
+  return translateField(timetable, language, { field: 'stop_name', recordId: ids[stopIndex], value: names[stopIndex] });
+}
+
+/** Returns null for a trip with no headsign. */
+export function translateTripHeadsign(timetable, tripIndex, language) {
+  const { ids, headsignIndexes } = timetable.trips;
+  if (headsignIndexes[tripIndex] < 0) return null;
+  const value = timetable.headsigns.texts[headsignIndexes[tripIndex]];
+  return translateField(timetable, language, { field: 'trip_headsign', recordId: ids[tripIndex], value });
+}
+
+/** The distinct names of a stop in all languages, the feed's own first. */
+export function listStopNames(timetable, stopIndex) {
+  const languages = [null, ...timetable.translations.keys()];
+  return [...new Set(languages.map((language) => translateStopName(timetable, stopIndex, language)))];
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { describeAlert } from '../../utils/describeAlert';
+import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+/** An alert in a list. `routes` are the summaries of the routes that it affects. */
+export function AlertCard({ alert, routes, onPress }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useTimeFormat();
+  const isLargeText = useIsLargeText();
+  const { tone, icon, title, severityLabel, effectLabel } = describeAlert(alert, t);
+  const facts = [
+    alert.isNetworkWide ? t('alerts.wholeNetwork') : effectLabel,
+    alert.endsAt ? t('alerts.endsAt', { time: formatDateTime(alert.endsAt) }) : t('alerts.untilFurtherNotice'),
+  ].filter(Boolean);
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={!isLargeText && <IconTile icon={icon} tone={tone} isSquare />}
+        title={title}
+        subtitle={facts.join(' · ')}
+        aria-label={[`${severityLabel}: ${title}`, ...facts, describeRouteList(routes, t)].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <RouteBadgeList routes={routes} />
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md, borderRadius: radii.card } });

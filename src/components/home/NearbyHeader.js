@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+
+export function NearbyHeader({ title, alertCount, onOpenAlerts }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <Text variant="sheetTitle" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Chip
+        icon="alert"
+        label={alertCount > 0 ? t('alerts.shortCount', { count: alertCount }) : t('alerts.shortTitle')}
+        onPress={onOpenAlerts}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flexShrink: 1 },
+});

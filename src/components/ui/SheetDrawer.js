@@ -1,0 +1,124 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motionMs, radii, spacing } from '../../config/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
+import { useMapInset } from '../map/useMapInset';
+import { SheetHandle } from './SheetHandle';
+
+const ANIMATION_CONFIG = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
+/** A sheet above this fraction of the map's height hides the map: the camera ignores it and the controls fade out. */
+const MAX_MAP_COVER = 0.66;
+/** The gap beneath the floating controls, which leaves the data credit visible. */
+const CONTROLS_GAP = spacing.xl;
+const CONTROLS_FADE_LENGTH = 60;
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** The snap points in points. The array keeps its identity while the values stay the same. */
+function useSnapHeights(snapPoints, mapHeight) {
+  const maxHeight = mapHeight - useSafeAreaInsets().top;
+  const heightsKey = snapPoints
+    .map((snapPoint) => Math.round(Math.min(maxHeight, snapPoint <= 1 ? snapPoint * mapHeight : snapPoint)))
+    .join();
+  return useMemo(() => heightsKey.split(',').map(Number), [heightsKey]);
+}
+
+/** The phone layout's form of Sheet. */
+export function SheetDrawer({
+  ref,
+  mapHeight,
+  snapPoints,
+  initialIndex = 0,
+  onChange,
+  floatingControls,
+  accessibilityLabel,
+  children,
+}) {
+  const styles = useStyles();
+  const sheetRef = useRef(null);
+  const sheetTop = useSharedValue(mapHeight);
+  const snapHeights = useSnapHeights(snapPoints, mapHeight);
+  const [settledIndex, setSettledIndex] = useState(null);
+  const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
+
+  const index = Math.min(settledIndex ?? initialIndex, snapHeights.length - 1);
+  const isExpanded = index === snapHeights.length - 1;
+  const maxCoverHeight = snapHeights.findLast((height) => height <= mapHeight * MAX_MAP_COVER) ?? snapHeights[0];
+  const minContentHeight = snapHeights[settledIndex === null ? index : 0];
+
+  useMapInset('bottom', Math.min(snapHeights[index], maxCoverHeight));
+  useMapInset('controls', controlsHeight);
+  useImperativeHandle(ref, () => ({ snapToIndex: (nextIndex) => sheetRef.current?.snapToIndex(nextIndex) }), []);
+
+  // The content is as tall as the visible part, so the footer and the end of the list are always on screen.
+  const contentStyle = useAnimatedStyle(() => ({ height: Math.max(minContentHeight, mapHeight - sheetTop.get()) }));
+  const controlsStyle = useAnimatedStyle(() => {
+    const height = mapHeight - sheetTop.get();
+    const opacity = interpolate(height, [maxCoverHeight, maxCoverHeight + CONTROLS_FADE_LENGTH], [1, 0], 'clamp');
+    // Faded controls move off the map, where they take no touches.
+    return { opacity, transform: [{ translateY: opacity > 0 ? -height : -mapHeight }] };
+  });
+
+  function handleChange(nextIndex) {
+    if (nextIndex < 0) return;
+    setSettledIndex(nextIndex);
+    onChange?.(nextIndex);
+  }
+
+  return (
+    <>
+      <Animated.View
+        aria-hidden={snapHeights[index] > maxCoverHeight}
+        onLayout={handleControlsLayout}
+        style={[styles.controls, controlsStyle]}
+      >
+        {floatingControls}
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        index={initialIndex}
+        snapPoints={snapHeights}
+        animatedPosition={sheetTop}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={false}
+        handleComponent={null}
+        backgroundComponent={SheetBackground}
+        // The defaults make the whole sheet one element, which hides its rows from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onChange={handleChange}
+      >
+        <Animated.View role="region" aria-label={accessibilityLabel} style={contentStyle}>
+          <SheetHandle
+            isExpanded={isExpanded}
+            onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : index + 1)}
+          />
+          {children}
+        </Animated.View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: theme.colours.surface,
+    boxShadow: theme.isDark ? `0 0 0 1px ${theme.colours.border}` : '0 -2px 12px rgba(9, 30, 66, 0.14)',
+  },
+  controls: {
+    position: 'absolute',
+    left: OVERLAY_MARGIN,
+    right: OVERLAY_MARGIN,
+    bottom: CONTROLS_GAP,
+    pointerEvents: 'box-none',
+  },
+}));

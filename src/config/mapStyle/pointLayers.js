@@ -1,0 +1,181 @@
+import { FONT_STACKS } from './baseLayers';
+import {
+  ALERT_SIGN_OFFSET,
+  MARK_IMAGE_PIXEL_RATIO,
+  NETWORK_STOPS_MIN_ZOOM,
+  SELECTED_VEHICLE_RADIUS,
+  VEHICLE_RADIUS,
+} from './markSizes';
+
+const ICON_SCALE = 1 / MARK_IMAGE_PIXEL_RATIO;
+const STOP_NAMES_MIN_ZOOM = 16;
+const PASSED_STOP_NAMES_MIN_ZOOM = 14;
+const VEHICLE_RIM_WIDTH = 2.5;
+const IS_SELECTED = ['==', ['get', 'isSelected'], true];
+
+function matchKind(...kinds) {
+  return ['any', ...kinds.map((kind) => ['==', ['get', 'kind'], kind])];
+}
+
+function interpolateByZoom(...stops) {
+  return ['interpolate', ['linear'], ['zoom'], ...stops];
+}
+
+/** MapLibre draws a circle's stroke outside `radius`. */
+function createDiscPaint(radius, colour, rimWidth, rimColour) {
+  return {
+    'circle-radius': radius,
+    'circle-color': colour,
+    'circle-stroke-width': rimWidth,
+    'circle-stroke-color': rimColour,
+  };
+}
+
+function createHaloPaint(radius, colour) {
+  return { 'circle-radius': radius, 'circle-color': colour, 'circle-opacity': 0.2 };
+}
+
+function createCircleLayer(source, name, paint, options) {
+  return { id: `${source}-${name}`, type: 'circle', source, paint, ...options };
+}
+
+function createIconLayer(source, name, layout, options) {
+  const iconLayout = { 'icon-size': ICON_SCALE, 'icon-allow-overlap': true, ...layout };
+  return { id: `${source}-${name}`, type: 'symbol', source, layout: iconLayout, ...options };
+}
+
+/** A feature's `name` beneath its mark. `offset` is the gap from the mark's centre, in points. */
+function createNameLayer(source, name, palette, { size, offset, ...options }) {
+  return {
+    id: `${source}-${name}`,
+    type: 'symbol',
+    source,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': FONT_STACKS.bold,
+      'text-size': size,
+      'text-anchor': 'top',
+      'text-offset': [0, offset / size],
+      'text-max-width': 9,
+    },
+    paint: { 'text-color': palette.label, 'text-halo-color': palette.labelHalo, 'text-halo-width': 2 },
+    ...options,
+  };
+}
+
+function createStopLayers(palette) {
+  const stopPaint = createDiscPaint(
+    interpolateByZoom(11, 1.5, 14, 4, 17, 5.5),
+    palette.stopFill,
+    interpolateByZoom(11, 1, 14, 2, 17, 2.5),
+    palette.stopRing,
+  );
+  const passedStopPaint = createDiscPaint(
+    interpolateByZoom(11, 1.2, 14, 3, 17, 5),
+    palette.rim,
+    interpolateByZoom(11, 1, 14, 2),
+    ['get', 'colour'],
+  );
+  const nameOptions = { size: 12, offset: 9, minzoom: STOP_NAMES_MIN_ZOOM };
+  return [
+    createCircleLayer('networkStop', 'disc', stopPaint, { minzoom: NETWORK_STOPS_MIN_ZOOM }),
+    createCircleLayer('stop', 'disc', stopPaint, { filter: matchKind('plain', 'labelled') }),
+    createCircleLayer('stop', 'passed', passedStopPaint, { filter: matchKind('passed'), minzoom: 10.5 }),
+    createNameLayer('networkStop', 'name', palette, nameOptions),
+    createNameLayer('stop', 'name', palette, { ...nameOptions, filter: matchKind('plain') }),
+    createNameLayer('stop', 'passed-name', palette, {
+      ...nameOptions,
+      filter: matchKind('passed'),
+      minzoom: PASSED_STOP_NAMES_MIN_ZOOM,
+    }),
+  ];
+}
+
+function createRiderLayers(palette) {
+  return [
+    createCircleLayer('rider', 'halo', createHaloPaint(24, palette.blue)),
+    createCircleLayer('rider', 'disc', createDiscPaint(8, palette.blue, 3, palette.rim)),
+  ];
+}
+
+function createHighlightedStopLayers(palette) {
+  const labelled = { filter: matchKind('labelled') };
+  const selected = { filter: matchKind('selected') };
+  return [
+    createCircleLayer('stop', 'labelled', createDiscPaint(4.5, palette.stopFill, 3, palette.label), labelled),
+    createNameLayer('stop', 'labelled-name', palette, { size: 14, offset: 10, ...labelled }),
+    createCircleLayer('stop', 'selected', createDiscPaint(9, palette.selectedStop, 2, palette.rim), selected),
+    // The white centre tells the selected stop from the rider, who is blue too.
+    createCircleLayer('stop', 'selected-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, selected),
+    createNameLayer('stop', 'selected-name', palette, { size: 14, offset: 13, ...selected }),
+  ];
+}
+
+function createWaypointLayers(palette) {
+  const ends = { filter: matchKind('origin', 'destination') };
+  const endColour = ['match', ['get', 'kind'], 'origin', palette.green, palette.red];
+  return [
+    createIconLayer('waypoint', 'change', { 'icon-image': 'change' }, { filter: matchKind('change') }),
+    createCircleLayer('waypoint', 'end', createDiscPaint(9.5, endColour, 2.5, palette.rim), ends),
+    createCircleLayer('waypoint', 'end-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, ends),
+    createIconLayer('waypoint', 'pin', { 'icon-image': 'pin', 'icon-anchor': 'bottom' }, { filter: matchKind('pin') }),
+    createNameLayer('waypoint', 'name', palette, { size: 13, offset: 14, filter: ['!', matchKind('pin')] }),
+    createNameLayer('waypoint', 'pin-name', palette, { size: 14, offset: 2, filter: matchKind('pin') }),
+  ];
+}
+
+function createAlertLayer() {
+  return createIconLayer('alert', 'sign', {
+    'icon-image': ['match', ['get', 'severity'], 'severe', 'cautionSevere', 'caution'],
+    // `icon-offset` is in the image's pixels.
+    'icon-offset': [0, -ALERT_SIGN_OFFSET * MARK_IMAGE_PIXEL_RATIO],
+  });
+}
+
+/** Vehicles stay out of label collision, which would make street names flicker as they pass. */
+function createVehicleLayers(palette) {
+  const radius = ['case', IS_SELECTED, SELECTED_VEHICLE_RADIUS - VEHICLE_RIM_WIDTH, VEHICLE_RADIUS - VEHICLE_RIM_WIDTH];
+  const arrowheadLayout = {
+    'icon-image': 'arrowhead',
+    'icon-size': ['case', IS_SELECTED, (ICON_SCALE * SELECTED_VEHICLE_RADIUS) / VEHICLE_RADIUS, ICON_SCALE],
+    'icon-rotate': ['get', 'bearing'],
+    'icon-ignore-placement': true,
+  };
+  return [
+    createCircleLayer('vehicle', 'halo', createHaloPaint(34, ['get', 'colour']), { filter: IS_SELECTED }),
+    createCircleLayer('vehicle', 'shadow', {
+      'circle-radius': VEHICLE_RADIUS + 4,
+      'circle-color': palette.shadow,
+      'circle-blur': 0.5,
+      'circle-translate': [0, 1.5],
+    }),
+    createIconLayer('vehicle', 'arrowhead', arrowheadLayout, { filter: ['has', 'bearing'] }),
+    createCircleLayer('vehicle', 'disc', createDiscPaint(radius, ['get', 'colour'], VEHICLE_RIM_WIDTH, palette.rim)),
+    {
+      id: 'vehicle-number',
+      type: 'symbol',
+      source: 'vehicle',
+      filter: ['==', ['get', 'isCovered'], false],
+      layout: {
+        'text-field': ['get', 'number'],
+        'text-font': FONT_STACKS.bold,
+        'text-size': ['get', 'textSize'],
+        'text-allow-overlap': true,
+        'text-ignore-placement': true,
+      },
+      paint: { 'text-color': ['get', 'textColour'] },
+    },
+  ];
+}
+
+/** Layers of every point source, bottom first. */
+export function createPointLayers(palette) {
+  return [
+    ...createStopLayers(palette),
+    ...createRiderLayers(palette),
+    ...createHighlightedStopLayers(palette),
+    createAlertLayer(),
+    ...createWaypointLayers(palette),
+    ...createVehicleLayers(palette),
+  ];
+}

@@ -1,0 +1,75 @@
+import { createNavigatorFactory, StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { createMapScope, createViewport, MapScopeContext } from '../components/map/mapScope';
+import { ScopedMap } from '../components/map/ScopedMap';
+import { useServices } from '../hooks/useServices';
+
+/** One screen's layer over the map. Touches that miss the screen's own views reach the map. */
+function MapOverlay({ viewport, isTopmost, onActivate, children }) {
+  const [scope] = useState(() => createMapScope(viewport));
+
+  useLayoutEffect(() => {
+    if (isTopmost) onActivate(scope);
+  }, [isTopmost, onActivate, scope]);
+
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isTopmost ? styles.shown : styles.hidden]}
+    >
+      <MapScopeContext value={scope}>{children}</MapScopeContext>
+    </View>
+  );
+}
+
+function MapStackNavigator(props) {
+  const { t } = useTranslation();
+  const { operator } = useServices();
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  const [activeScope, setActiveScope] = useState(() => createMapScope(createViewport(operator.capital)));
+
+  useEffect(
+    () =>
+      navigation.addListener?.('tabPress', () => {
+        const { index, key } = navigation.getState();
+        if (index > 0 && navigation.isFocused()) navigation.dispatch({ ...StackActions.popToTop(), target: key });
+      }),
+    [navigation],
+  );
+
+  return (
+    <NavigationContent>
+      <View style={styles.navigator}>
+        <ScopedMap scope={activeScope} label={t('map.label')} style={StyleSheet.absoluteFill} />
+        {state.routes.map((route, index) => (
+          <MapOverlay
+            key={route.key}
+            viewport={activeScope.viewport}
+            isTopmost={index === state.index}
+            onActivate={setActiveScope}
+          >
+            {descriptors[route.key].render()}
+          </MapOverlay>
+        ))}
+      </View>
+    </NavigationContent>
+  );
+}
+
+/**
+ * A stack whose screens float over one persistent map. The topmost screen decides what the map shows. The others stay
+ * mounted and laid out, so their sheets and lists keep their positions. StackRouter answers Android's back button.
+ */
+export function createMapStackNavigator() {
+  return createNavigatorFactory(MapStackNavigator)();
+}
+
+const styles = StyleSheet.create({
+  navigator: { flex: 1, overflow: 'hidden' },
+  shown: { pointerEvents: 'box-none' },
+  // In a browser, only `visibility` also takes a screen's controls out of the tab order.
+  hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
+});

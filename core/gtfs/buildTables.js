@@ -62,6 +62,7 @@ function buildRouteTable(routes, mainPatternIndexes) {
     longNames: pluckValues(routes, 'longName'),
     colours: pluckValues(routes, 'colour'),
     textColours: pluckValues(routes, 'textColour'),
+    routeTypes: pluckIntegers(routes, 'routeType'),
     vehicleKinds: pluckValues(routes, 'vehicleKind'),
     agencyIds: pluckValues(routes, 'agencyId'),
     mainPatternIndexes,

@@ -61,13 +61,15 @@ export function readRoutes(archive, agencies, issueLog) {
     const longName = readDisplayText(row, 'route_long_name', issueLog) ?? '';
     const shortName = readDisplayText(row, 'route_short_name', issueLog) ?? (longName ? '' : id);
     const colour = readColour(row, 'route_color');
+    const routeType = row.getInteger('route_type', NON_NEGATIVE, ROUTE_TYPE_BUS);
     const route = {
       id,
       shortName,
       longName,
       colour: colour ?? getFallbackColour(shortName || longName),
       textColour: colour && readColour(row, 'route_text_color'),
-      vehicleKind: getVehicleKind(row.getInteger('route_type', NON_NEGATIVE, ROUTE_TYPE_BUS)),
+      routeType,
+      vehicleKind: getVehicleKind(routeType),
       agencyId: row.getText('agency_id') || agencies[0].id,
     };
     addUniqueRecord(routeById, route, row, issueLog);

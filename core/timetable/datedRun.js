@@ -4,13 +4,27 @@
 // so they are replaced and never written to.
 import { formatGtfsTime } from '../time/gtfsTime.js';
 import { formatIsoDate, getServiceDayStartMs } from '../time/serviceDay.js';
+import { getGroup, groupIndexesByKey } from './groups.js';
+import { memoizePerTimetable } from './memoize.js';
 import { getPatternKey, getPatternPoints, slicePatternColumn } from './patterns.js';
 import { getStopPoint } from './stops.js';
 import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
 
+const getRunsByTrip = memoizePerTimetable(1, ({ runs, trips }) => groupIndexesByKey(runs.tripIndexes, trips.count));
+
 /** A number that is unique to one run on one day. */
 export function getRunKey(timetable, runIndex, day) {
   return day * timetable.runs.count + runIndex;
+}
+
+/** A text that is unique to one dated run. Unlike a run key, it exists for extra trips too. */
+export function getRunIdentity({ tripId, day, startTime }) {
+  return `${day} ${startTime} ${tripId}`;
+}
+
+/** The runs of a trip, by start time. */
+export function getTripRunIndexes(timetable, tripIndex) {
+  return getGroup(getRunsByTrip(timetable), tripIndex);
 }
 
 /** The run as timetabled, or moved so that it first departs at `startSeconds`. */
@@ -53,27 +67,26 @@ export function createDatedRun(timetable, runIndex, day, startSeconds = timetabl
   };
 }
 
-function getTimetabledHeadsign(timetable, { tripIndex, sequences }, position, language) {
-  if (tripIndex < 0) return null;
-  const { trips, labels, headsigns } = timetable;
-  const headsignIndex = labels.headsignIndexes[trips.labelOffsets[tripIndex] + position];
-  if (headsignIndex < 0) return translateTripHeadsign(timetable, tripIndex, language);
-  return translateField(timetable, language, {
-    field: 'stop_headsign',
-    recordId: trips.ids[tripIndex],
-    stopSequence: sequences[position],
-    value: headsigns.texts[headsignIndex],
-  });
+/** The timetabled destination at `position`: the call's headsign, the trip's, or else the last stop's name. */
+export function getTripHeadsign(timetable, tripIndex, position, language) {
+  const { trips, labels, headsigns, patterns, calls } = timetable;
+  const labelIndex = trips.labelOffsets[tripIndex] + position;
+  if (labels.headsignIndexes[labelIndex] >= 0) {
+    return translateField(timetable, language, {
+      field: 'stop_headsign',
+      recordId: trips.ids[tripIndex],
+      stopSequence: labels.sequences[labelIndex],
+      value: headsigns.texts[labels.headsignIndexes[labelIndex]],
+    });
+  }
+  const lastStopIndex = calls.stopIndexes[patterns.callOffsets[trips.patternIndexes[tripIndex] + 1] - 1];
+  return translateTripHeadsign(timetable, tripIndex, language) ?? translateStopName(timetable, lastStopIndex, language);
 }
 
-/** The destination shown at `position`: a live headsign, the call's, the trip's, or else the last stop's name. */
-export function getRunHeadsign(timetable, datedRun, position, language) {
-  const { liveHeadsigns, stopIndexes } = datedRun;
-  return (
-    liveHeadsigns?.[position] ??
-    getTimetabledHeadsign(timetable, datedRun, position, language) ??
-    translateStopName(timetable, stopIndexes[stopIndexes.length - 1], language)
-  );
+export function getRunHeadsign(timetable, { liveHeadsigns, tripIndex, stopIndexes }, position, language) {
+  if (liveHeadsigns?.[position]) return liveHeadsigns[position];
+  if (tripIndex >= 0) return getTripHeadsign(timetable, tripIndex, position, language);
+  return translateStopName(timetable, stopIndexes[stopIndexes.length - 1], language);
 }
 
 /** The points between two positions: cut from the shape, or from stop to stop when there is none. */

@@ -1,0 +1,76 @@
+import { encodePolyline } from '../geo/polyline.js';
+import { getLiveRuns } from '../realtime/freshness.js';
+import { parseGtfsTime } from '../time/gtfsTime.js';
+import { parseIsoDate } from '../time/serviceDay.js';
+import { IS_PASSED } from '../timetable/callFlags.js';
+import {
+  createDatedRun,
+  getRunHeadsign,
+  getRunIdentity,
+  getRunPoints,
+  getTripRunIndexes,
+  identifyRun,
+} from '../timetable/datedRun.js';
+import { getActiveServices } from '../timetable/services.js';
+import { findRunVehicle } from '../vehicles/vehicles.js';
+import { describeCall } from './callTimes.js';
+import { DEPARTURE_EXPIRY_MS } from './rules.js';
+
+function findTimetabledRun(timetable, { tripId, day, startTime }) {
+  const { trips, runs } = timetable;
+  const tripIndex = trips.indexById.get(tripId);
+  if (tripIndex === undefined || !getActiveServices(timetable, day)[trips.serviceIndexes[tripIndex]]) return null;
+  const startSeconds = parseGtfsTime(startTime);
+  const runIndex = getTripRunIndexes(timetable, tripIndex).find(
+    (index) => !trips.isHeadway[tripIndex] || runs.startSeconds[index] === startSeconds,
+  );
+  return runIndex === undefined ? null : createDatedRun(timetable, runIndex, day);
+}
+
+function findRun(context, requestedName) {
+  const { timetable, realtime, nowMs } = context;
+  const timetabledRun = findTimetabledRun(timetable, requestedName);
+  const { byKey, extras } = getLiveRuns(realtime, nowMs);
+  const tripRuns = [...extras, ...byKey.values()].filter(({ tripId }) => tripId === requestedName.tripId);
+  const findLiveRun = (name) => name && tripRuns.find((run) => getRunIdentity(run) === getRunIdentity(name));
+  return (
+    findLiveRun(requestedName) ??
+    findLiveRun(timetabledRun) ??
+    timetabledRun ??
+    findRunVehicle(context, requestedName)?.run
+  );
+}
+
+/** The number of calls behind the vehicle: by its position when it is tracked, and else by the clock. */
+function countPassedCalls(run, vehicle, nowMs) {
+  if (vehicle) return vehicle.location.nextPosition;
+  const expiredSeconds = (nowMs - DEPARTURE_EXPIRY_MS - run.dayStartMs) / 1000;
+  let count = run.stopIndexes.length;
+  while (count > 0 && run.departureSeconds[count - 1] >= expiredSeconds && !(run.flags[count - 1] & IS_PASSED)) count--;
+  return count;
+}
+
+/** One run with all its calls and their live times. Returns null for a run that is unknown or deleted. */
+export function describeRun(context, { tripId, serviceDate, startTime = null }) {
+  const { timetable, nowMs, language } = context;
+  const day = parseIsoDate(serviceDate);
+  const run = day === null ? null : findRun(context, { tripId, day, startTime });
+  if (!run || run.status === 'deleted') return null;
+
+  const lastPosition = run.stopIndexes.length - 1;
+  const vehicle = findRunVehicle(context, run);
+  const passedCount = countPassedCalls(run, vehicle, nowMs);
+  return {
+    ...identifyRun(timetable, run),
+    headsign: getRunHeadsign(timetable, run, Math.min(passedCount, lastPosition - 1), language),
+    status: run.status,
+    vehicleId: vehicle?.id ?? run.vehicleId,
+    polyline: encodePolyline(getRunPoints(timetable, run, 0, lastPosition)),
+    calls: Array.from(run.stopIndexes, (stopIndex, position) => ({
+      stopId: timetable.stops.ids[stopIndex],
+      position,
+      ...describeCall(run, position),
+      isPassed: position < passedCount,
+    })),
+  };
+}

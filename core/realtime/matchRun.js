@@ -1,0 +1,79 @@
+import { parseGtfsTime } from '../time/gtfsTime.js';
+import { parseIsoDate } from '../time/serviceDay.js';
+import { createDatedRun, getTripRunIndexes } from '../timetable/datedRun.js';
+import { getRoutePatternIndexes } from '../timetable/routes.js';
+import { getServiceDay, listServiceDays } from '../timetable/services.js';
+import { findUpdatePosition, getUpdateEpochSeconds } from './matchCalls.js';
+
+/** Returns `{ day, startSeconds }` of a trip descriptor; each is null when absent or malformed. */
+export function parseRunStart({ startDate = '', startTime = '' }) {
+  return { day: parseIsoDate(startDate), startSeconds: parseGtfsTime(startTime) };
+}
+
+/** A descriptor with no trip id names its run by route, direction and start time. */
+function listRouteRuns(timetable, { routeId, directionId }, startSeconds) {
+  const { routes, patterns, runs } = timetable;
+  if (!routes.indexById.has(routeId)) return [];
+  const runIndexes = [];
+  for (const patternIndex of getRoutePatternIndexes(timetable, routes.indexById.get(routeId))) {
+    const patternDirectionId = patterns.directionIds[patternIndex];
+    if (directionId !== undefined && patternDirectionId >= 0 && patternDirectionId !== directionId) continue;
+    for (let run = patterns.runOffsets[patternIndex]; run < patterns.runOffsets[patternIndex + 1]; run++) {
+      if (runs.startSeconds[run] === startSeconds) runIndexes.push(run);
+    }
+  }
+  return runIndexes;
+}
+
+/** The runs that a descriptor can denote on some day, as `{ runIndex, startSeconds }`. */
+function listCandidateRuns(timetable, descriptor, startSeconds) {
+  const { trips, runs } = timetable;
+  const createCandidate = (runIndex) => ({ runIndex, startSeconds: runs.startSeconds[runIndex] });
+  if (!descriptor.tripId) return listRouteRuns(timetable, descriptor, startSeconds).map(createCandidate);
+
+  const tripIndex = trips.indexById.get(descriptor.tripId);
+  if (tripIndex === undefined) return [];
+  const candidates = Array.from(getTripRunIndexes(timetable, tripIndex), createCandidate);
+  if (!trips.isHeadway[tripIndex] || startSeconds === null) return candidates;
+  if (trips.hasExactTimes[tripIndex]) return candidates.filter((run) => run.startSeconds === startSeconds);
+
+  // Without exact times a vehicle may start at any time, and it stands for the nearest nominal run.
+  const measureGap = (run) => Math.abs(run.startSeconds - startSeconds);
+  const nearest = candidates.reduce((best, run) => (measureGap(run) < measureGap(best) ? run : best));
+  return [{ runIndex: nearest.runIndex, startSeconds }];
+}
+
+/**
+ * The POSIX time at which the updated run is timetabled to start, estimated from the first clock time in `updates`.
+ * With no clock time the run is assumed to be half done at `nowMs`.
+ */
+function estimateStartEpochSeconds(timetable, runIndex, updates, nowMs) {
+  const template = createDatedRun(timetable, runIndex, 0, 0);
+  for (const update of updates) {
+    const epochSeconds = getUpdateEpochSeconds(update);
+    const position = epochSeconds === null ? -1 : findUpdatePosition(timetable, template, update);
+    if (position >= 0) return epochSeconds - template.departureSeconds[position];
+  }
+  return nowMs / 1000 - template.arrivalSeconds.at(-1) / 2;
+}
+
+/**
+ * The timetabled dated run that a trip descriptor denotes, or null. Where the descriptor leaves the date or the start
+ * time open, it is the run nearest to the clock times of the stop time `updates`, or else nearest to `nowMs`.
+ */
+export function matchRun(timetable, descriptor, updates, nowMs) {
+  const { day, startSeconds } = parseRunStart(descriptor);
+  const runs = listCandidateRuns(timetable, descriptor, startSeconds);
+  const serviceDays = day === null ? listServiceDays(timetable, nowMs, nowMs) : [getServiceDay(timetable, day)];
+  const candidates = serviceDays.flatMap((serviceDay) =>
+    runs
+      .filter(({ runIndex }) => serviceDay.activeServices[timetable.runs.serviceIndexes[runIndex]])
+      .map((run) => ({ ...run, day: serviceDay.day, startEpochSeconds: serviceDay.startMs / 1000 + run.startSeconds })),
+  );
+  if (candidates.length === 0) return null;
+
+  const estimate = estimateStartEpochSeconds(timetable, candidates[0].runIndex, updates, nowMs);
+  const measureGap = (candidate) => Math.abs(candidate.startEpochSeconds - estimate);
+  const nearest = candidates.reduce((best, other) => (measureGap(other) < measureGap(best) ? other : best));
+  return createDatedRun(timetable, nearest.runIndex, nearest.day, nearest.startSeconds);
+}

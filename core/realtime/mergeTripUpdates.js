@@ -1,0 +1,49 @@
+import { getRunIdentity, getRunKey } from '../timetable/datedRun.js';
+import { applyTripUpdate } from './applyTripUpdate.js';
+import { createDuplicatedRun, createListedRun } from './extraRuns.js';
+import { matchRun } from './matchRun.js';
+
+/** The dated runs that one trip update yields; none when its trip is unknown. */
+function resolveTripUpdate(timetable, tripUpdate, nowMs) {
+  const applyPredictions = (run) => (run ? [applyTripUpdate(timetable, run, tripUpdate)] : []);
+  const relationship = tripUpdate.trip.scheduleRelationship;
+  if (relationship === 'NEW' || relationship === 'ADDED') {
+    return applyPredictions(createListedRun(timetable, tripUpdate, nowMs));
+  }
+  if (relationship === 'DUPLICATED') return applyPredictions(createDuplicatedRun(timetable, tripUpdate, nowMs));
+
+  const run = matchRun(timetable, tripUpdate.trip, tripUpdate.stopTimeUpdate, nowMs);
+  if (!run) return [];
+  if (relationship === 'CANCELED') return [{ ...run, status: 'cancelled' }];
+  if (relationship === 'DELETED') return [{ ...run, status: 'deleted' }];
+  const replacement = relationship === 'REPLACEMENT' && createListedRun(timetable, tripUpdate, nowMs);
+  if (!replacement) return applyPredictions(run);
+  return [{ ...run, status: 'deleted' }, ...applyPredictions({ ...replacement, startTime: run.startTime })];
+}
+
+function indexRuns(timetable, timetabledRuns, extraRuns) {
+  const byKey = new Map();
+  const extras = [...extraRuns];
+  for (const run of timetabledRuns) {
+    const runKey = getRunKey(timetable, run.runIndex, run.day);
+    // Two vehicles of a headway trip without exact times can both be nearest to one nominal run.
+    if (byKey.has(runKey)) extras.push({ ...run, runIndex: -1 });
+    else byKey.set(runKey, run);
+  }
+  return { byKey, extras };
+}
+
+/** Returns `{ liveRuns, report }`. Of two `entities` for one run, the later one wins. */
+export function mergeTripUpdates(timetable, entities, nowMs) {
+  const timetabledByIdentity = new Map();
+  const extraByIdentity = new Map();
+  let unknownTripCount = 0;
+  for (const { tripUpdate } of entities) {
+    const runs = resolveTripUpdate(timetable, tripUpdate, nowMs);
+    if (runs.length === 0) unknownTripCount++;
+    for (const run of runs) (run.runIndex >= 0 ? timetabledByIdentity : extraByIdentity).set(getRunIdentity(run), run);
+  }
+  const liveRuns = indexRuns(timetable, timetabledByIdentity.values(), extraByIdentity.values());
+  const report = { matchedCount: liveRuns.byKey.size, extraTripCount: liveRuns.extras.length, unknownTripCount };
+  return { liveRuns, report };
+}

@@ -5,7 +5,7 @@ import { useLastServerAnswer } from './useLastServerAnswer';
 import { useNowMs } from './useNowMs';
 import { useTransit } from './useTransit';
 
-export const VEHICLE_POLL_INTERVAL_MS = 15_000;
+const VEHICLE_POLL_INTERVAL_MS = 15_000;
 const EXPIRY_TICK_MS = 5000;
 
 function listVehiclesNewestFirst(answer) {
@@ -29,5 +29,6 @@ export function useLiveVehicles(path) {
   const unexpiredCount = knownVehicles.filter((vehicle) => !isVehicleExpired(vehicle, nowMs)).length;
   const vehicles = useMemo(() => knownVehicles.slice(0, unexpiredCount), [knownVehicles, unexpiredCount]);
 
-  return { vehicles, answeredAt: answer?.now, isLoading: result.isLoading, isOffline: result.isOffline };
+  const { isLoading, isOffline, refetch } = result;
+  return { vehicles, answeredAt: answer?.now, realtime: answer?.realtime, isLoading, isOffline, refetch };
 }

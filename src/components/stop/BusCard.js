@@ -4,7 +4,7 @@ import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useNowMs } from '../../hooks/useNowMs';
 import { isAnswerStale, removeLiveData } from '../../utils/departureFreshness';
-import { describeCrowding } from '../../utils/describeDeparture';
+import { describeCrowding, describeService } from '../../utils/describeDeparture';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -60,7 +60,9 @@ export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollow
       <View style={styles.header}>
         <RouteBadge route={vehicle.route} />
         <View style={styles.titles}>
-          <Text variant="rowTitle">{t('stop.to', { headsign: vehicle.headsign })}</Text>
+          <Text variant="rowTitle">
+            {vehicle.headsign ? t('stop.to', { headsign: vehicle.headsign }) : describeService(vehicle.route, null, t)}
+          </Text>
           {Boolean(vehicle.nextStopName) && (
             <Text variant="detail" tone="secondary">
               {t('stop.buses.nextStop', { name: vehicle.nextStopName })}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { describeService } from '../../utils/describeDeparture';
+import { RouteBadge } from '../ui/RouteBadge';
+import { MapPill } from './MapPill';
+
+export function MapPillRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+/** Selects the next bus, which also serves riders who cannot tap a marker. Without one, it says why. */
+export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehicle }) {
+  const { t } = useTranslation();
+  if (nextVehicle) {
+    const { id, route, headsign } = nextVehicle;
+    return (
+      <MapPill
+        icon="bus"
+        label={t('stop.buses.next')}
+        aria-label={`${t('stop.buses.next')}, ${describeService(route, headsign, t)}`}
+        onPress={() => onSelectVehicle(id)}
+      >
+        <RouteBadge route={route} size="small" />
+      </MapPill>
+    );
+  }
+  if (isOffline) return <MapPill icon="offline" label={t('stop.buses.offline')} />;
+  return <MapPill icon="bus" label={t(isLoading ? 'stop.buses.searching' : 'stop.buses.noneComing')} />;
+}
+
+/** Opens the stop across the road, or reveals the list of a terminus's other bays. */
+export function SiblingsPill({ siblings, onOpenStop, onShowBays }) {
+  const { t } = useTranslation();
+  if (siblings.length === 0) return null;
+  const oppositeStop = siblings.find(({ relation }) => relation === 'opposite');
+  return oppositeStop ? (
+    <MapPill icon="swap" label={t('stop.siblings.opposite')} onPress={() => onOpenStop(oppositeStop.id)} />
+  ) : (
+    <MapPill icon="list" label={t('stop.siblings.bays')} onPress={onShowBays} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

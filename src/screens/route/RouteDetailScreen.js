@@ -1,0 +1,124 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AlertLine } from '../../components/alerts/AlertLine';
+import { RailRow } from '../../components/route/RailRow';
+import { RouteHeader } from '../../components/route/RouteHeader';
+import { BusCard } from '../../components/stop/BusCard';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { Sheet, SheetFlashList } from '../../components/ui/Sheet';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { FavouriteButton } from '../favourites/FavouriteButton';
+import { useBusSelection } from '../stop/useBusSelection';
+import { SNAP_INDEXES, useSnapPoints } from '../stop/useSnapPoints';
+import { RouteControls } from './RouteControls';
+import { useRouteScene } from './useRouteScene';
+import { useRouteView } from './useRouteView';
+
+/** Stops that stay visible above the rider's, so that an arriving bus is in view. */
+const LEADING_STOP_COUNT = 2;
+
+function RailPlaceholder({ view }) {
+  const { t } = useTranslation();
+  if (view.error) return <ErrorState isCompact error={view.error} onRetry={view.refetch} />;
+  if (view.isLoading) return <SkeletonRows rowCount={6} />;
+  return <EmptyState isCompact icon="route" title={t('route.empty')} />;
+}
+
+function RouteDetail({ params, navigation }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const isLargeText = useIsLargeText();
+  const snapPoints = useSnapPoints();
+  const sheetRef = useRef(null);
+  const view = useRouteView(params);
+  const { route, run, items, alerts, vehicles, riderStop } = view;
+
+  const openStop = (stopId) => openScreen('StopDetail', { stopId });
+  const openAlert = (alertId) => openScreen('AlertDetail', { alertId });
+  const selection = useBusSelection({
+    vehicles,
+    riderStop,
+    riderVehicle: view.runVehicle,
+    onSnapSheet: (index) => sheetRef.current?.snapToIndex(index),
+  });
+  useRouteScene(view, { onPressStop: openStop, onPressAlert: openAlert });
+
+  const controls = route && !view.isLoading && <RouteControls view={view} />;
+  const firstVisibleIndex = items.findIndex(({ isRiderStop }) => isRiderStop) - LEADING_STOP_COUNT;
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      initialIndex={SNAP_INDEXES.middle}
+      accessibilityLabel={t('route.sheetLabel')}
+      header={
+        <>
+          <RouteHeader
+            route={route}
+            stopCount={items.length}
+            vehicleCount={vehicles.length}
+            favouriteButton={route && <FavouriteButton kind="route" subject={route} />}
+            onClose={() => navigation.goBack()}
+          />
+          {!isLargeText && controls}
+        </>
+      }
+      floatingControls={
+        selection.selectedVehicle && (
+          <BusCard
+            vehicle={selection.selectedVehicle}
+            isFollowing={selection.isFollowing}
+            onToggleFollow={selection.toggleFollow}
+            onClose={selection.clearSelection}
+          />
+        )
+      }
+    >
+      <SheetFlashList
+        // A new line starts a new list, because `initialScrollIndex` applies only on mount.
+        key={`${Boolean(run)} ${view.directionIndex} ${view.isLoading}`}
+        data={items}
+        initialScrollIndex={firstVisibleIndex > 0 ? firstVisibleIndex : undefined}
+        keyExtractor={(_, index) => String(index)}
+        renderItem={({ item, index }) => (
+          <RailRow
+            item={item}
+            route={route}
+            isFirst={index === 0}
+            isLast={index === items.length - 1}
+            nowMs={view.nowMs}
+            onPress={openStop}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {isLargeText && controls}
+            {alerts?.length > 0 && (
+              <View style={styles.alerts}>
+                <AlertLine alerts={alerts} onPressAlert={openAlert} />
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={<RailPlaceholder view={view} />}
+        contentContainerStyle={styles.content}
+      />
+    </Sheet>
+  );
+}
+
+/** A route with its stops and buses, or one run of it. The key resets the screen when a link changes its parameters. */
+export function RouteDetailScreen({ route, navigation }) {
+  return <RouteDetail key={JSON.stringify(route.params)} params={route.params} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({
+  alerts: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: { paddingBottom: spacing.xl },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { DepartureRow } from '../../components/stop/DepartureRow';
+import { EmptyBoard } from '../../components/stop/EmptyBoard';
+import { WalkLine } from '../../components/stop/WalkLine';
+import { Divider } from '../../components/ui/Divider';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { motionMs, spacing } from '../../config/theme';
+import { useNowMs } from '../../hooks/useNowMs';
+import { getCurrentDepartures } from '../../utils/departureFreshness';
+import { findById } from '../../utils/findById';
+import { listRowsByRoute, listRowsByTime } from './boardRows';
+import { COUNTDOWN_TICK_MS, DEPARTURES_PER_ROUTE } from './useBoard';
+
+const ROW_TRANSITION = LinearTransition.duration(motionMs.normal);
+
+/** The rows of `board`, ticking between fetches. A row slides to its new position when the order changes. */
+export function DepartureList({ board, walk, onPressDeparture, onOpenTimetable }) {
+  const nowMs = useNowMs(COUNTDOWN_TICK_MS);
+  const { stop, routes, departures, nextDeparture, now: answeredAt } = board.answer;
+  const currentDepartures = getCurrentDepartures(departures, { answeredAt, nowMs });
+
+  if (currentDepartures.length === 0) {
+    const isKnownEmpty = departures.length === 0 && (board.isFromTimetable || !board.isPending);
+    if (!isKnownEmpty) return <SkeletonRows />;
+    return <EmptyBoard nextDeparture={nextDeparture} routes={routes} onOpenTimetable={onOpenTimetable} />;
+  }
+
+  const rows =
+    board.grouping === 'route'
+      ? listRowsByRoute(currentDepartures, routes, DEPARTURES_PER_ROUTE)
+      : listRowsByTime(currentDepartures, walk && nowMs + walk.seconds * 1000);
+
+  return rows.map(({ key, departure, following, isUnreachable }, index) => (
+    <Animated.View key={key} layout={ROW_TRANSITION}>
+      <DepartureRow
+        departure={departure}
+        route={findById(routes, departure.routeId)}
+        following={following}
+        platform={departure.stopId === stop.id ? null : departure.platform}
+        isUnreachable={isUnreachable}
+        nowMs={nowMs}
+        onPress={onPressDeparture}
+      />
+      {isUnreachable && !rows[index + 1]?.isUnreachable ? (
+        <WalkLine minutes={walk.minutes} />
+      ) : (
+        <Divider style={styles.divider} />
+      )}
+    </Animated.View>
+  ));
+}
+
+// Like the walk line, the divider takes no height.
+const styles = StyleSheet.create({ divider: { marginTop: -1, marginHorizontal: spacing.lg } });

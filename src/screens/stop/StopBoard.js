@@ -1,0 +1,87 @@
+import { getRoutesPath } from '@waslet/core/api/paths.js';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AlertLine } from '../../components/alerts/AlertLine';
+import { BoardControls } from '../../components/stop/BoardControls';
+import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
+import { RouteChips } from '../../components/stop/RouteChips';
+import { SiblingStops } from '../../components/stop/SiblingStops';
+import { StopFacts } from '../../components/stop/StopHeader';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTransit } from '../../hooks/useTransit';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { getRunParams } from '../route/runParams';
+import { BoardFooter } from './BoardFooter';
+import { DepartureList } from './DepartureList';
+
+function Siblings({ siblings, onOpenStop, onLayout }) {
+  const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });
+  return (
+    <View onLayout={onLayout}>
+      <SiblingStops siblings={siblings} routes={data?.routes ?? []} onPressStop={onOpenStop} />
+    </View>
+  );
+}
+
+/** The scrolling content of Stop Detail. `board` is the result of `useBoard`. */
+export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenStop, onSiblingsLayout }) {
+  const openScreen = useOpenScreen();
+  const isLargeText = useIsLargeText();
+  // What lies below the rows is off screen at first, so it mounts after they are drawn.
+  const hasDrawnRows = useDeferredValue(true, false);
+
+  if (board.error) return <ErrorState isCompact error={board.error} onRetry={board.refetch} />;
+  if (!board.answer) return <SkeletonRows rowCount={6} />;
+
+  const { stop, routes, alerts, siblings, realtime } = board.answer;
+  const openTimetable = (date) =>
+    openScreen('Timetable', {
+      stopId: stop.id,
+      ...(board.routeId && { routeId: board.routeId }),
+      ...(date && { date }),
+    });
+
+  return (
+    <>
+      {isLargeText && (
+        <View style={styles.inset}>
+          <StopFacts stop={stop} walk={walk} />
+        </View>
+      )}
+      <LiveDataNotice
+        isOffline={board.isOffline}
+        realtime={board.isFromTimetable ? null : realtime}
+        isRetrying={board.isFetching}
+        onRetry={board.refetch}
+        style={styles.inset}
+      />
+      {alerts.length > 0 && (
+        <View style={styles.inset}>
+          <AlertLine alerts={alerts} onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })} />
+        </View>
+      )}
+      <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
+      <BoardControls
+        showsBuses={showsBuses}
+        onShowBusesChange={onShowBusesChange}
+        grouping={board.grouping}
+        onGroupingChange={board.selectGrouping}
+      />
+      <DepartureList
+        board={board}
+        walk={walk}
+        onPressDeparture={(departure) => openScreen('RouteDetail', getRunParams(departure))}
+        onOpenTimetable={openTimetable}
+      />
+      {hasDrawnRows && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
+      {hasDrawnRows && siblings.length > 0 && (
+        <Siblings siblings={siblings} onOpenStop={onOpenStop} onLayout={onSiblingsLayout} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ inset: { marginHorizontal: spacing.lg, marginBottom: 2 } });

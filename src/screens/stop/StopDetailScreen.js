@@ -1,0 +1,87 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StopHeader } from '../../components/stop/StopHeader';
+import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
+import { spacing } from '../../config/theme';
+import { FavouriteButton } from '../favourites/FavouriteButton';
+import { StopBoard } from './StopBoard';
+import { StopMapLayer } from './StopMapLayer';
+import { useBoard } from './useBoard';
+import { SNAP_INDEXES, useSnapPoints } from './useSnapPoints';
+import { useStopWalk } from './useStopWalk';
+
+function StopDetail({ stopId, navigation }) {
+  const { t } = useTranslation();
+  const board = useBoard(stopId);
+  const walk = useStopWalk(stopId);
+  const snapPoints = useSnapPoints();
+  const [showsBuses, setShowsBuses] = useState(false);
+  const sheetRef = useRef(null);
+  const scrollRef = useRef(null);
+  const siblingsOffsetRef = useRef(0);
+  const stop = board.answer?.stop;
+
+  const snapSheet = (index) => sheetRef.current?.snapToIndex(index);
+  const openStop = (otherStopId) => navigation.setParams({ stopId: otherStopId });
+
+  function handleShowBusesChange(isOn) {
+    setShowsBuses(isOn);
+    if (isOn) snapSheet(SNAP_INDEXES.middle);
+  }
+
+  function showBays() {
+    snapSheet(SNAP_INDEXES.high);
+    scrollRef.current?.scrollTo({ y: siblingsOffsetRef.current });
+  }
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      snapPoints={snapPoints}
+      initialIndex={SNAP_INDEXES.middle}
+      accessibilityLabel={t('stop.sheetLabel')}
+      header={
+        <StopHeader
+          stop={stop}
+          walk={walk}
+          favouriteButton={stop && <FavouriteButton kind="stop" subject={stop} />}
+          onClose={() => navigation.goBack()}
+        />
+      }
+      floatingControls={
+        stop && (
+          <StopMapLayer
+            answer={board.answer}
+            routeId={board.routeId}
+            walk={walk}
+            showsBuses={showsBuses}
+            onSnapSheet={snapSheet}
+            onOpenStop={openStop}
+            onShowBays={showBays}
+          />
+        )
+      }
+    >
+      <SheetScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <StopBoard
+          board={board}
+          walk={walk}
+          showsBuses={showsBuses}
+          onShowBusesChange={handleShowBusesChange}
+          onOpenStop={openStop}
+          onSiblingsLayout={({ nativeEvent }) => {
+            siblingsOffsetRef.current = nativeEvent.layout.y;
+          }}
+        />
+      </SheetScrollView>
+    </Sheet>
+  );
+}
+
+/** The key resets the filter, the scroll position and the selected bus when the rider moves to another stop. */
+export function StopDetailScreen({ route, navigation }) {
+  return <StopDetail key={route.params.stopId} stopId={route.params.stopId} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

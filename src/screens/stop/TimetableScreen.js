@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list';
+import { getStopTimetablePath } from '@waslet/core/api/paths.js';
+import { formatIsoDate, getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DayStrip } from '../../components/stop/DayStrip';
+import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
+import { RouteChips } from '../../components/stop/RouteChips';
+import { StopSubtitle } from '../../components/stop/StopSubtitle';
+import { TimetableHour, TimetableService } from '../../components/stop/TimetableRows';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { Page } from '../../components/ui/Page';
+import { Pill } from '../../components/ui/Pill';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
+import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTransit } from '../../hooks/useTransit';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { getRunParams } from '../route/runParams';
+import { listSelectableDays, listTimetableItems } from './timetableItems';
+
+const TICK_MS = 30_000;
+
+/** A stop's timetable for one service day. `date` (YYYY-MM-DD) and `routeId` are link parameters. */
+export function TimetableScreen({ route, navigation }) {
+  const { stopId, routeId = null, date } = route.params;
+  const { t, i18n } = useTranslation();
+  const { timeZone, zoneNote } = useTimeFormat();
+  const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const openScreen = useOpenScreen();
+  const nowMs = useNowMs(TICK_MS);
+
+  const result = useTransit(getStopTimetablePath(stopId, { date, routeId, lang: i18n.language }), {
+    showSavedFirst: true,
+  });
+  const { data, error } = result;
+  // The pickers stay on screen while another day or route loads.
+  const previousAnswer = useLastServerAnswer(result, stopId);
+  const summary = data ?? previousAnswer;
+
+  const today = getLocalDay(timeZone, nowMs);
+  const selectedDay = (date && parseIsoDate(date)) || today;
+  const validUntil = summary?.validUntil;
+  const days = useMemo(() => (validUntil ? listSelectableDays(today, validUntil) : []), [today, validUntil]);
+  const selectDay = (day) => navigation.setParams({ date: formatIsoDate(day) });
+  const selectRoute = useCallback((id) => navigation.setParams({ routeId: id ?? undefined }), [navigation]);
+
+  function renderItem({ item }) {
+    if (item.kind === 'service') return <TimetableService route={item.route} departures={item.departures} />;
+    const openRun = (departure) => openScreen('RouteDetail', getRunParams(departure));
+    return <TimetableHour item={item} nowMs={nowMs} onPressDeparture={openRun} />;
+  }
+
+  function renderPlaceholder() {
+    if (error) return <ErrorState error={error} onRetry={result.refetch} />;
+    if (!data) return <SkeletonRows rowCount={8} />;
+    return (
+      <EmptyState
+        icon="calendar"
+        title={t('stop.timetable.emptyTitle')}
+        actionLabel={t('stop.timetable.tryNextDay')}
+        onAction={days.includes(selectedDay + 1) ? () => selectDay(selectedDay + 1) : undefined}
+      />
+    );
+  }
+
+  const pickers = summary && (
+    <View style={styles.pickers}>
+      <View style={styles.inset}>
+        <Text variant="sheetTitle" role="heading" aria-level={2}>
+          {summary.stop.name}
+        </Text>
+        <StopSubtitle stop={summary.stop}>
+          {zoneNote && <Pill icon="clock" tone="blue" label={zoneNote} />}
+        </StopSubtitle>
+      </View>
+      <LiveDataNotice
+        isOffline={result.isOffline && Boolean(data)}
+        isRetrying={result.isFetching}
+        onRetry={result.refetch}
+        style={styles.inset}
+      />
+      <DayStrip days={days} selectedDay={selectedDay} onSelect={selectDay} />
+      <RouteChips routes={summary.routes} selectedRouteId={routeId} onSelect={selectRoute} />
+    </View>
+  );
+
+  return (
+    <Page isScrollable={false}>
+      {!isLargeText && pickers}
+      <FlashList
+        data={data ? listTimetableItems(data, { timeZone, nowMs }) : []}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={isLargeText ? pickers : null}
+        ListEmptyComponent={renderPlaceholder()}
+        contentContainerStyle={{ paddingBottom: spacing.xl + insets.bottom }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { gap: spacing.xs, paddingTop: spacing.md },
+  inset: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

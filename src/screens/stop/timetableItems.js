@@ -1,0 +1,49 @@
+import { getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
+import { getWallClock } from '@waslet/core/time/zone.js';
+import { groupByService } from './boardRows';
+
+const MAX_DAY_COUNT = 366;
+
+/** The days that the rider can pick: from `today` to the end of the timetable, for at most a year. */
+export function listSelectableDays(today, validUntil) {
+  const dayCount = Math.min(MAX_DAY_COUNT, Math.max(1, parseIsoDate(validUntil) - today + 1));
+  return Array.from({ length: dayCount }, (_, index) => today + index);
+}
+
+/** Hours are told apart by their start instant, because one repeats on the night when the clocks go back. */
+function groupByHour(departures, timeZone, day) {
+  const hoursByStartMs = new Map();
+  for (const departure of departures) {
+    const timeMs = Date.parse(departure.scheduledAt);
+    const { hour, minute, second } = getWallClock(timeZone, timeMs);
+    const startMs = timeMs - (minute * 60 + second) * 1000;
+    if (!hoursByStartMs.has(startMs)) {
+      hoursByStartMs.set(startMs, { startMs, hour, isNextDay: getLocalDay(timeZone, timeMs) > day, departures: [] });
+    }
+    hoursByStartMs.get(startMs).departures.push(departure);
+  }
+  return [...hoursByStartMs.values()];
+}
+
+/**
+ * Flattens a timetable answer into list items: for each route and destination a 'service' heading, then an 'hour' item
+ * for each hour with departures. `nextDeparture` is the service's first one after `nowMs`, and only today has one.
+ */
+export function listTimetableItems({ date, departures, routes }, { timeZone, nowMs }) {
+  const day = parseIsoDate(date);
+  const isToday = day === getLocalDay(timeZone, nowMs);
+  return groupByService(departures, routes).flatMap((service) => {
+    const nextDeparture = isToday
+      ? service.departures.find(({ scheduledAt }) => Date.parse(scheduledAt) >= nowMs)
+      : null;
+    const hourItems = groupByHour(service.departures, timeZone, day).map((hourGroup, index, hourGroups) => ({
+      ...hourGroup,
+      kind: 'hour',
+      key: service.key + hourGroup.startMs,
+      route: service.route,
+      nextDeparture,
+      isLast: index === hourGroups.length - 1,
+    }));
+    return [{ ...service, kind: 'service' }, ...hourItems];
+  });
+}

@@ -1,0 +1,52 @@
+import { parseIsoDate } from '@waslet/core/time/serviceDay.js';
+import { createDeparture, createRoute, NOW_MS } from '../../testing/departureFixtures';
+import { listSelectableDays, listTimetableItems } from './timetableItems';
+
+const TIME_ZONE = {
+  transitionsMs: [Date.parse('2026-03-29T01:00Z'), Date.parse('2026-10-25T01:00Z')],
+  offsetsSeconds: [3600, 7200, 3600],
+};
+
+function listHourItems(date, times) {
+  const departures = times.map((scheduledAt) => createDeparture({ scheduledAt }));
+  const items = listTimetableItems(
+    { date, departures, routes: [createRoute('13')] },
+    { timeZone: TIME_ZONE, nowMs: NOW_MS },
+  );
+  return items.filter(({ kind }) => kind === 'hour');
+}
+
+test('departures are grouped by the hour in the network time zone', () => {
+  const items = listHourItems('2026-03-10', ['2026-03-10T05:00Z', '2026-03-10T05:59:30Z', '2026-03-10T07:10Z']);
+  expect(items.map(({ hour, departures }) => [hour, departures.length])).toEqual([
+    [6, 2],
+    [8, 1],
+  ]);
+});
+
+test('an hour after midnight is marked as the next day', () => {
+  const items = listHourItems('2026-03-10', ['2026-03-10T22:30Z', '2026-03-10T23:30Z']);
+  expect(items.map(({ isNextDay }) => isNextDay)).toEqual([false, true]);
+});
+
+test('the hour that repeats when the clocks go back has two rows', () => {
+  const items = listHourItems('2026-10-24', ['2026-10-25T00:30Z', '2026-10-25T01:10Z']);
+  expect(items.map(({ hour }) => hour)).toEqual([2, 2]);
+});
+
+test('the next departure is the first one after now', () => {
+  const [item] = listHourItems('2026-03-10', ['2026-03-10T08:50Z', '2026-03-10T09:10Z', '2026-03-10T09:30Z']);
+  expect(item.nextDeparture.scheduledAt).toBe('2026-03-10T09:10Z');
+});
+
+test('another day has no next departure', () => {
+  expect(listHourItems('2026-03-11', ['2026-03-11T09:10Z'])[0].nextDeparture).toBeNull();
+});
+
+test.each([
+  ['2026-03-12', 3],
+  ['2026-01-01', 1],
+  ['2099-12-31', 366],
+])('a timetable valid until %s offers %i days', (validUntil, expectedCount) => {
+  expect(listSelectableDays(parseIsoDate('2026-03-10'), validUntil)).toHaveLength(expectedCount);
+});

@@ -22,32 +22,32 @@ function formatTime(time) {
   return time == null ? null : new Date(time).toISOString();
 }
 
-export function getNearbyStopsPath(point) {
-  return buildPath(['stops'], { near: formatPoint(point) });
+export function getNearbyStopsPath(point, { lang } = {}) {
+  return buildPath(['stops'], { near: formatPoint(point), lang });
 }
 
-export function getStopsPath(stopIds) {
-  return buildPath(['stops'], { id: stopIds });
+export function getStopsPath(stopIds, { lang } = {}) {
+  return buildPath(['stops'], { id: stopIds, lang });
 }
 
 export function getStopsInBoundsPath(bounds) {
   return buildPath(['stops'], { bounds: formatCoordinates(bounds) });
 }
 
-export function getNearbyBoardsPath(point, { limit, pace, stepFree } = {}) {
-  return buildPath(['boards'], { near: formatPoint(point), limit, pace, stepFree });
+export function getNearbyBoardsPath(point, { limit, pace, stepFree, lang } = {}) {
+  return buildPath(['boards'], { near: formatPoint(point), limit, pace, stepFree, lang });
 }
 
-export function getStopBoardsPath(stopIds) {
-  return buildPath(['boards'], { stopId: stopIds });
+export function getStopBoardsPath(stopIds, { lang } = {}) {
+  return buildPath(['boards'], { stopId: stopIds, lang });
 }
 
 export function getDeparturesPath(stopId, { limit, routeId, perRoute, lang } = {}) {
   return buildPath(['stops', stopId, 'departures'], { limit, routeId, perRoute, lang });
 }
 
-export function getStopTimetablePath(stopId, { date, routeId } = {}) {
-  return buildPath(['stops', stopId, 'timetable'], { date, routeId });
+export function getStopTimetablePath(stopId, { date, routeId, lang } = {}) {
+  return buildPath(['stops', stopId, 'timetable'], { date, routeId, lang });
 }
 
 export function getStopWalkPath(stopId, point, { pace, stepFree } = {}) {
@@ -62,12 +62,12 @@ export function getRoutesPath() {
   return buildPath(['routes']);
 }
 
-export function getRunPath({ tripId, serviceDate, startTime }) {
-  return buildPath(['runs', tripId], { serviceDate, startTime });
+export function getRunPath({ tripId, serviceDate, startTime }, { lang } = {}) {
+  return buildPath(['runs', tripId], { serviceDate, startTime, lang });
 }
 
-export function getVehiclesPath({ stopId, routeId }) {
-  return buildPath(['vehicles'], { stopId, routeId });
+export function getVehiclesPath({ stopId, routeId, lang }) {
+  return buildPath(['vehicles'], { stopId, routeId, lang });
 }
 
 export function getAlertsPath({ stopId, routeId, lang } = {}) {
@@ -78,8 +78,8 @@ export function getAlertPath(alertId, { lang } = {}) {
   return buildPath(['alerts', alertId], { lang });
 }
 
-export function getPlacePath(point, { pace, stepFree } = {}) {
-  return buildPath(['place'], { at: formatPoint(point), pace, stepFree });
+export function getPlacePath(point, { pace, stepFree, lang } = {}) {
+  return buildPath(['place'], { at: formatPoint(point), pace, stepFree, lang });
 }
 
 function buildJourneyQuery({ from, to, pace, stepFree, lang }) {

@@ -1,0 +1,71 @@
+import * as z from 'zod/mini';
+import { getBoundsAround, isInsideBounds } from '../../geo/bounds.js';
+import { getDistanceMetres } from '../../geo/distance.js';
+import { findLocality } from '../../places/locality.js';
+import { getWalkMetresToStops } from '../../planner/planner.js';
+import { CAN_ALIGHT } from '../../timetable/callFlags.js';
+import { summariseRoute } from '../../timetable/routes.js';
+import { getStopCallIndexes } from '../../timetable/stops.js';
+import { POINT, WALKING_PREFERENCES } from '../parameters.js';
+import { translatePlaceName } from '../placeNames.js';
+import { buildStopRecord, buildWalkRecord } from '../records.js';
+
+// Each limit applies only when the one before it finds no route.
+const WALK_LIMITS_METRES = [600, 1000, 2500];
+const NAMING_RADIUS_METRES = 80;
+const AREA_KINDS = ['town', 'neighbourhood'];
+
+function findNearestPlace(places, point) {
+  const bounds = getBoundsAround(point, NAMING_RADIUS_METRES);
+  return places.list
+    .filter((place) => isInsideBounds(bounds, place) && !AREA_KINDS.includes(place.kind))
+    .sort((first, second) => getDistanceMetres(point, first) - getDistanceMetres(point, second))[0];
+}
+
+function describePoint({ network: { places }, language }, point) {
+  if (!places) return { name: null, locality: null, ...point };
+  const place = findNearestPlace(places, point);
+  return { name: place ? translatePlaceName(place, language) : null, locality: findLocality(places, point), ...point };
+}
+
+function listAlightingRouteIndexes(timetable, stopIndex) {
+  const { calls, patterns } = timetable;
+  return Array.from(getStopCallIndexes(timetable, stopIndex))
+    .filter((callIndex) => calls.flags[callIndex] & CAN_ALIGHT)
+    .map((callIndex) => patterns.routeIndexes[calls.patternIndexes[callIndex]]);
+}
+
+/** Returns `[{ routeIndex, stopIndex, metres }]`: each route with its nearest drop-off stop, shortest walk first. */
+function findNearestDropOffs(timetable, metresByStopIndex) {
+  const dropOffByRouteIndex = new Map();
+  for (const [stopIndex, metres] of metresByStopIndex) {
+    for (const routeIndex of listAlightingRouteIndexes(timetable, stopIndex)) {
+      const nearestMetres = dropOffByRouteIndex.get(routeIndex)?.metres ?? Infinity;
+      if (metres < nearestMetres) dropOffByRouteIndex.set(routeIndex, { routeIndex, stopIndex, metres });
+    }
+  }
+  return [...dropOffByRouteIndex.values()].sort(
+    (first, second) => first.metres - second.metres || first.routeIndex - second.routeIndex,
+  );
+}
+
+function findReachingDropOffs({ timetable, planner }, point, stepFree) {
+  for (const maxMetres of WALK_LIMITS_METRES) {
+    const dropOffs = findNearestDropOffs(timetable, getWalkMetresToStops(planner, point, maxMetres, { stepFree }));
+    if (dropOffs.length > 0) return dropOffs;
+  }
+  return [];
+}
+
+export const placeEndpoint = {
+  pattern: '/v1/place',
+  querySchema: z.object({ at: POINT, ...WALKING_PREFERENCES }),
+  answer: (context, { at: point, pace, stepFree }) => ({
+    place: describePoint(context, point),
+    reachingRoutes: findReachingDropOffs(context.network, point, stepFree).map(({ routeIndex, stopIndex, metres }) => ({
+      route: summariseRoute(context.timetable, routeIndex, context.language),
+      stop: buildStopRecord(context, stopIndex),
+      walk: buildWalkRecord(metres, pace),
+    })),
+  }),
+};

@@ -1,0 +1,49 @@
+import KDBush from 'kdbush';
+import { createPlanner } from '../planner/planner.js';
+import { listSearchEntries } from '../search/searchEntries.js';
+import { buildSearchIndex } from '../search/searchIndex.js';
+import { findLocality } from '../places/locality.js';
+
+function memoiseResult(compute) {
+  let result;
+  return () => (result ??= compute());
+}
+
+function buildStopTree({ count, lats, lons }) {
+  const tree = new KDBush(count);
+  for (let stopIndex = 0; stopIndex < count; stopIndex++) tree.add(lons[stopIndex], lats[stopIndex]);
+  return tree.finish();
+}
+
+/**
+ * Joins the static data that requests are answered from. `streets` and `places` are null without a region.
+ * Each index is built on first use and kept, so create one network per timetable.
+ */
+export function createNetwork({ timetable, streets = null, places = null, premiumStopIds = [] }) {
+  const { stops } = timetable;
+  const localities = new Array(stops.count);
+
+  function getStopLocality(stopIndex) {
+    if (localities[stopIndex] === undefined) {
+      localities[stopIndex] =
+        places && findLocality(places, { lat: stops.lats[stopIndex], lon: stops.lons[stopIndex] });
+    }
+    return localities[stopIndex];
+  }
+
+  return {
+    timetable,
+    streets,
+    places,
+    premiumStopIds: new Set(premiumStopIds),
+    planner: createPlanner({ timetable, streets }),
+    getStopLocality,
+    getStopTree: memoiseResult(() => buildStopTree(stops)),
+    getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries({ timetable, places, getStopLocality }))),
+  };
+}
+
+/** A network with other premium stops that shares the indexes of `network`. */
+export function replacePremiumStops(network, premiumStopIds) {
+  return { ...network, premiumStopIds: new Set(premiumStopIds) };
+}

@@ -1,0 +1,114 @@
+// The distinct words of all indexed names, and how well a query term matches each of them, from 0 to 1.
+const EXACT_QUALITY = 1;
+const SYNONYM_QUALITY = 0.97;
+const MIN_PREFIX_QUALITY = 0.8;
+const PREFIX_QUALITY_RANGE = 0.12;
+const UNDOUBLED_QUALITY = 0.8;
+const UNDOUBLED_PREFIX_QUALITY = 0.68;
+const TYPO_QUALITY = 0.45;
+const TYPO_PREFIX_QUALITY = 0.3;
+const MIN_FUZZY_PREFIX_LENGTH = 4;
+
+const DIGIT_PATTERN = /\d/;
+const DOUBLED_LETTER_PATTERN = /([a-z])\1+/g;
+
+const SYNONYM_GROUPS = [
+  ['st', 'saint', 'san', 'santa', 'sant'],
+  ['st', 'street'],
+  ['rd', 'road'],
+  ['sq', 'square'],
+  ['centre', 'center'],
+  ['harbour', 'harbor'],
+  ['ferry', 'ferries'],
+];
+
+/** Maltese names double many consonants, and riders often type them single: Valeta for Valletta. */
+function undoubleLetters(word) {
+  return word.replace(DOUBLED_LETTER_PATTERN, '$1');
+}
+
+export function createVocabulary() {
+  return { words: [], undoubledWords: [], idByWord: new Map(), idsByLeadingLetter: new Map() };
+}
+
+function addToLetterBucket({ idsByLeadingLetter }, letter, wordId) {
+  if (idsByLeadingLetter.has(letter)) idsByLeadingLetter.get(letter).push(wordId);
+  else idsByLeadingLetter.set(letter, [wordId]);
+}
+
+/** Returns the id of `word`, adding the word if it is new. */
+export function internWord(vocabulary, word) {
+  const knownId = vocabulary.idByWord.get(word);
+  if (knownId !== undefined) return knownId;
+
+  const wordId = vocabulary.words.length;
+  vocabulary.words.push(word);
+  vocabulary.undoubledWords.push(undoubleLetters(word));
+  vocabulary.idByWord.set(word, wordId);
+  addToLetterBucket(vocabulary, word[0], wordId);
+  if (word.length > 1 && word[1] !== word[0]) addToLetterBucket(vocabulary, word[1], wordId);
+  return wordId;
+}
+
+/** If `word` continues at `wordIndex` with all of `term` from `termIndex`, the length of `word` so consumed. Else 0. */
+function matchRemainder(term, termIndex, word, wordIndex) {
+  const remainingLength = term.length - termIndex;
+  if (wordIndex + remainingLength > word.length) return 0;
+  for (let offset = 0; offset < remainingLength; offset++) {
+    if (term[termIndex + offset] !== word[wordIndex + offset]) return 0;
+  }
+  return wordIndex + remainingLength;
+}
+
+/** Length of the longest prefix of `word` that is one substitution, insertion, deletion or transposition from `term`. */
+function matchWithOneTypo(term, word) {
+  let index = 0;
+  while (index < term.length && term[index] === word[index]) index++;
+  const isTransposed = term[index] === word[index + 1] && term[index + 1] === word[index];
+  return Math.max(
+    matchRemainder(term, index + 1, word, index + 1),
+    matchRemainder(term, index + 1, word, index),
+    matchRemainder(term, index, word, index + 1),
+    isTransposed ? matchRemainder(term, index + 2, word, index + 2) : 0,
+  );
+}
+
+function ratePrefix(term, word) {
+  if (!word.startsWith(term)) return 0;
+  return word === term ? EXACT_QUALITY : MIN_PREFIX_QUALITY + (PREFIX_QUALITY_RANGE * term.length) / word.length;
+}
+
+function rateMisspelling(term, undoubledTerm, word, undoubledWord) {
+  if (undoubledWord === undoubledTerm) return UNDOUBLED_QUALITY;
+  const allowsPrefix = term.length >= MIN_FUZZY_PREFIX_LENGTH;
+  if (allowsPrefix && undoubledWord.startsWith(undoubledTerm)) return UNDOUBLED_PREFIX_QUALITY;
+  const matchedLength = matchWithOneTypo(term, word);
+  if (matchedLength === word.length) return TYPO_QUALITY;
+  return allowsPrefix && matchedLength > 0 ? TYPO_PREFIX_QUALITY : 0;
+}
+
+/**
+ * Returns a Map from the id of each word that `term` matches to the quality of the match. A term with a digit is a
+ * route number or a stop code, in which a different character names a different thing, so it allows no typo.
+ */
+export function matchTerm(vocabulary, term, { allowsTypo }) {
+  const { words, undoubledWords, idByWord, idsByLeadingLetter } = vocabulary;
+  const isFuzzy = allowsTypo && !DIGIT_PATTERN.test(term);
+  const undoubledTerm = undoubleLetters(term);
+  const qualityByWordId = new Map();
+
+  // After one typo, one of the term's first two letters is still among the word's first two.
+  for (const letter of new Set(isFuzzy ? [term[0], term[1]] : [term[0]])) {
+    for (const wordId of idsByLeadingLetter.get(letter) ?? []) {
+      const word = words[wordId];
+      const quality =
+        ratePrefix(term, word) || (isFuzzy ? rateMisspelling(term, undoubledTerm, word, undoubledWords[wordId]) : 0);
+      if (quality > 0) qualityByWordId.set(wordId, quality);
+    }
+  }
+
+  for (const synonym of SYNONYM_GROUPS.filter((group) => group.includes(term)).flat()) {
+    if (synonym !== term && idByWord.has(synonym)) qualityByWordId.set(idByWord.get(synonym), SYNONYM_QUALITY);
+  }
+  return qualityByWordId;
+}

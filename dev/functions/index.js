@@ -1,0 +1,20 @@
+// The dev entry: the release's functions with the dev clock and the addresses that the dev stack chose.
+import { onRequest } from 'firebase-functions/https';
+import { createFunctions, REGION } from '../../functions/src/createFunctions.js';
+import { createLazyHandler } from '../../functions/src/lazyHandler.js';
+import { devClock } from '../clock.js';
+import { readDevSettings } from '../settings.js';
+import { getDevUptimeMs } from './cacheExpiry.js';
+
+const importPushQueue = () => import('../push/localPushQueue.js');
+
+export const { transit, account, importTimetable, indexFavourites, fanOutAlerts, runSweep } = createFunctions({
+  clock: { getTimeMs: devClock.getTimeMs, getUptimeMs: getDevUptimeMs, getAuthTimeMs: () => Date.now() },
+  getSettings: readDevSettings,
+  createPushSender: async (services) => (await importPushQueue()).createLocalPushSender(services),
+});
+
+export const devPushQueue = onRequest(
+  { region: REGION, cors: true },
+  createLazyHandler(async (services) => (await importPushQueue()).createPushQueueHandler(services)),
+);

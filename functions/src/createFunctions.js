@@ -1,0 +1,76 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { createLazyHandler } from './lazyHandler.js';
+
+export const REGION = 'europe-west1';
+
+const HTTP_OPTIONS = { region: REGION, invoker: 'public', cors: true, memory: '512MiB', cpu: 1 };
+const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memory: '512MiB', timeoutSeconds: 540 };
+
+/**
+ * Defines the Cloud Functions. An entry hands in:
+ * - `clock`: `getTimeMs()` gives epoch milliseconds; `getUptimeMs()` is monotonic and measures cache lifetimes;
+ *   `getAuthTimeMs()` is the time by which Firebase Auth dates its tokens.
+ * - `getSettings()`: `{ feedUrl, realtimeFeeds: [{ url, kind }], regionDirectory }`. It is called at run time only,
+ *   because Firebase parameters have no value while functions are being discovered.
+ * - `createPushSender({ database, logger })`: optional; resolves to a PushSender (pushes/sendDeliveries.js).
+ */
+export function createFunctions({ clock, getSettings, createPushSender }) {
+  /** `importFactory` resolves to a function that takes the services and returns the handler. */
+  function defineHandler(importFactory, loadExtraServices) {
+    return createLazyHandler(async (firebaseServices) => {
+      const [createHandler, extraServices] = await Promise.all([
+        importFactory(),
+        loadExtraServices?.(firebaseServices),
+      ]);
+      return createHandler({ clock, settings: getSettings(), ...firebaseServices, ...extraServices });
+    });
+  }
+
+  async function loadAccountServices() {
+    const { getAuth } = await import('firebase-admin/auth');
+    return { auth: getAuth() };
+  }
+
+  async function loadPushServices(firebaseServices) {
+    return { pushSender: await createPushSender?.(firebaseServices) };
+  }
+
+  return {
+    transit: onRequest(
+      { ...HTTP_OPTIONS, concurrency: 250, timeoutSeconds: 30 },
+      defineHandler(async () => (await import('./transit/transitHandler.js')).createTransitHandler),
+    ),
+    account: onRequest(
+      { ...HTTP_OPTIONS, timeoutSeconds: 60 },
+      defineHandler(
+        async () => (await import('./account/accountHandler.js')).createAccountHandler,
+        loadAccountServices,
+      ),
+    ),
+    importTimetable: onSchedule(
+      {
+        region: REGION,
+        schedule: 'every 30 minutes',
+        memory: '8GiB',
+        timeoutSeconds: 540,
+        maxInstances: 1,
+        concurrency: 1,
+      },
+      defineHandler(async () => (await import('./timetable/importHandler.js')).createImportHandler),
+    ),
+    indexFavourites: onDocumentWritten(
+      { region: REGION, document: 'favourites/{userId}', memory: '512MiB', retry: true },
+      defineHandler(async () => (await import('./pushes/subscriptions.js')).createFavouritesWriteHandler),
+    ),
+    fanOutAlerts: onSchedule(
+      EVERY_MINUTE_OPTIONS,
+      defineHandler(async () => (await import('./pushes/fanOutHandler.js')).createFanOutHandler, loadPushServices),
+    ),
+    runSweep: onSchedule(
+      EVERY_MINUTE_OPTIONS,
+      defineHandler(async () => (await import('./account/sweepHandler.js')).createSweepHandler, loadAccountServices),
+    ),
+  };
+}

@@ -22,7 +22,12 @@ export const AREA_RULES = [
   { layer: 'landuse', class: 'beach', minZoom: 11, tags: { natural: ['beach', 'sand'] } },
   { layer: 'landuse', class: 'apron', minZoom: 12, tags: { aeroway: ['apron'] } },
   { layer: 'landuse', class: 'pier', minZoom: 13, tags: { man_made: ['pier', 'breakwater'] } },
-  { layer: 'landuse', class: 'square', minZoom: 14, tags: { highway: ['pedestrian'], place: ['square'] } },
+  {
+    layer: 'landuse',
+    class: 'square',
+    minZoom: 14,
+    tags: { highway: ['pedestrian'], place: ['square'], amenity: ['bus_station'] },
+  },
   {
     layer: 'water',
     class: 'lake',

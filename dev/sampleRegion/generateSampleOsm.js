@@ -1,0 +1,36 @@
+import { randomLcg } from 'd3-random';
+import { addAirport, createAirfield } from './airport.js';
+import { addCountryside, addTownBlocks } from './blocks.js';
+import { addBusRoutes } from './busRoutes.js';
+import { addHarbours, createPiers } from './harbours.js';
+import { addLand, createLand } from './land.js';
+import { createOsmBuilder } from './osmBuilder.js';
+import { createStreetNetwork } from './streets.js';
+import { addTowns } from './towns.js';
+import { addVallettaAreas } from './valletta.js';
+
+const SEED = 1566;
+
+/**
+ * Generates the sample region in the form that `readOsmExtract` returns: Malta's real coast and towns, with invented
+ * streets, buildings, stops, routes and hotels. Every call gives the same result.
+ */
+export function generateSampleOsm() {
+  const random = randomLcg(SEED);
+  const land = createLand();
+  const airfield = createAirfield();
+  const piersByTerminal = createPiers(land);
+  const network = createStreetNetwork({ land, airfield, piers: [...piersByTerminal.values()] }, random);
+
+  const builder = createOsmBuilder();
+  addHarbours(builder, piersByTerminal);
+  const wayIdsByEdge = new Map(network.edges.map((edge) => [edge, builder.addLine(edge.line, edge.tags)]));
+  addBusRoutes(builder, wayIdsByEdge, random);
+  addLand(builder, land);
+  addTowns(builder);
+  addAirport(builder, airfield);
+  addVallettaAreas(builder);
+  addTownBlocks(builder, network, random);
+  addCountryside(builder, network, random);
+  return builder.osm;
+}

@@ -1,0 +1,139 @@
+// The rounds keep only times. Many paths can share a journey's times, so this module recovers the one that walks least:
+// a multi-criteria search backwards from the targets, confined to the states that the rounds' labels reached.
+//
+// A label is the rest of a journey from a node: `{ node, latestTime, cost, walkMetres, next }`. `next` is the first
+// remaining ride (null at a target) and `walkMetres` the walk to it. A bag is a node's Pareto set in time and cost.
+// A ride is `{ run, fromCall, toCall, nextRide, nextLabel }`, with `nextRide` when the rider stays aboard.
+import { CAN_BOARD } from '../../timetable/callFlags.js';
+import { getArrivalTime, getDepartureTime, HAS_PREVIOUS_RUN } from './searchNetwork.js';
+
+// Cost is walked metres. To break ties, each second that a change's wait is short of comfortable adds a micrometre.
+const COMFORTABLE_WAIT_SECONDS = 300;
+const COST_PER_SHORT_SECOND = 1e-6;
+
+function addToBag(bags, label) {
+  const bag = bags.get(label.node) ?? [];
+  if (bag.some((other) => other.latestTime >= label.latestTime && other.cost <= label.cost)) return;
+  const survivors = bag.filter((other) => other.latestTime > label.latestTime || other.cost < label.cost);
+  survivors.push(label);
+  bags.set(label.node, survivors);
+}
+
+function listLabels(bags) {
+  const labels = [];
+  bags.forEach((bag) => labels.push(...bag));
+  return labels;
+}
+
+/** Adds a label for each call before `ride.toCall` at which the rider can have boarded the vehicle in `round`. */
+function addBoardingLabels(state, round, ride, cost) {
+  const { search, bags } = state;
+  const { network } = search;
+  const { callNodes, callFlags, callRoutes } = network;
+  const earliestRuns = search.earliestRuns[round];
+  const { run, toCall, nextRide, nextLabel } = ride;
+
+  // No run arrives at a route's first call, so the loop ends there at the latest.
+  for (let call = toCall - 1; earliestRuns[call + 1] <= run; call--) {
+    const node = callNodes[call];
+    const latestTime = getDepartureTime(network, run, call);
+    if (callFlags[call] & CAN_BOARD && state.getReadyTime(round, node) <= latestTime) {
+      const next = { run, fromCall: call, toCall, nextRide, nextLabel };
+      addToBag(bags, { node, latestTime, cost, walkMetres: 0, next });
+    }
+    if (callFlags[call] & HAS_PREVIOUS_RUN && cost < (state.linkCosts.get(call) ?? Infinity)) {
+      state.linkCosts.set(call, cost);
+      const continuation = { run, fromCall: call, toCall, nextRide, nextLabel };
+      for (const linkedCall of network.previousCallsByCall.get(call)) {
+        const linkedRun = network.routeRunOffsets[callRoutes[linkedCall]];
+        addBoardingLabels(
+          state,
+          round,
+          { run: linkedRun, toCall: linkedCall, nextRide: continuation, nextLabel: null },
+          cost,
+        );
+      }
+    }
+  }
+}
+
+/** Extends `alightingLabels` backwards by the ride of `round`. Returns the labels at its boarding nodes. */
+function prependRides(search, getReadyTime, round, alightingLabels) {
+  const { network } = search;
+  const { offsets, indexes: calls } = network.alightings;
+  const state = { search, getReadyTime, bags: new Map(), linkCosts: new Map() };
+
+  for (const label of alightingLabels) {
+    for (let offset = offsets[label.node]; offset < offsets[label.node + 1]; offset++) {
+      const call = calls[offset];
+      const endRun = network.routeRunOffsets[network.callRoutes[call] + 1];
+      for (let run = search.earliestRuns[round][call]; run < endRun; run++) {
+        const waitSeconds = label.latestTime - getArrivalTime(network, run, call);
+        if (waitSeconds < 0) break;
+        const cost = label.cost + COST_PER_SHORT_SECOND * Math.max(0, COMFORTABLE_WAIT_SECONDS - waitSeconds);
+        addBoardingLabels(state, round, { run, toCall: call, nextRide: null, nextLabel: label }, cost);
+      }
+    }
+  }
+  return listLabels(state.bags);
+}
+
+/** Extends `boardingLabels` backwards by a transfer. Returns the labels at the nodes where `round` alights. */
+function prependTransfers(search, round, boardingLabels) {
+  const { offsets, neighbours, seconds, metres } = search.transfers.incoming;
+  const bags = new Map();
+  for (const label of boardingLabels) {
+    for (let offset = offsets[label.node]; offset < offsets[label.node + 1]; offset++) {
+      const node = neighbours[offset];
+      const latestTime = label.latestTime - seconds[offset];
+      if (search.arrivalTimes[round][node] > latestTime) continue;
+      addToBag(bags, {
+        node,
+        latestTime,
+        cost: label.cost + metres[offset],
+        walkMetres: metres[offset],
+        next: label.next,
+      });
+    }
+  }
+  return listLabels(bags);
+}
+
+function unrollPath(firstRide, firstWalkMetres) {
+  const rides = [];
+  let walkMetres = firstWalkMetres;
+  let staysAboard = false;
+  for (let ride = firstRide; ride !== null; ride = ride.nextRide ?? ride.nextLabel.next) {
+    rides.push({ run: ride.run, fromCall: ride.fromCall, toCall: ride.toCall, walkMetres, staysAboard });
+    staysAboard = ride.nextRide !== null;
+    walkMetres = staysAboard ? 0 : ride.nextLabel.walkMetres;
+  }
+  const totalWalkMetres = rides.reduce((metres, ride) => metres + ride.walkMetres, walkMetres);
+  return { rides, lastWalkMetres: walkMetres, totalWalkMetres };
+}
+
+/**
+ * Recovers the path of the journey that `search` has just found. Returns `{ rides, lastWalkMetres, totalWalkMetres }`,
+ * where a ride is `{ run, fromCall, toCall, staysAboard, walkMetres }` and `walkMetres` is the walk before it.
+ */
+export function findLeastWalkingPath(search, { departureTime, arrivalTime, boardingCount }) {
+  const sourcesByNode = new Map(search.sources.map((source) => [source.node, source]));
+  const getReadyTime = (round, node) =>
+    round === 1 ? departureTime + (sourcesByNode.get(node)?.seconds ?? Infinity) : search.readyTimes[round][node];
+
+  let labels = search.targets.map(({ node, seconds, metres }) => ({
+    node,
+    latestTime: arrivalTime - seconds,
+    cost: metres,
+    walkMetres: metres,
+    next: null,
+  }));
+  for (let round = boardingCount; round >= 1; round--) {
+    labels = prependRides(search, getReadyTime, round, labels);
+    if (round > 1) labels = prependTransfers(search, round - 1, labels);
+  }
+
+  const getTotalCost = (label) => label.cost + sourcesByNode.get(label.node).metres;
+  const best = labels.reduce((first, second) => (getTotalCost(second) < getTotalCost(first) ? second : first));
+  return unrollPath(best.next, sourcesByNode.get(best.node).metres);
+}

@@ -1,0 +1,120 @@
+// Range RAPTOR: the rounds are run for each departure from the sources, latest first, on the same labels. Whatever
+// improves a target time is a Pareto-optimal journey in departure, arrival and boardings.
+import FlatQueue from 'flatqueue';
+import { MAX_BOARDINGS } from '../rules.js';
+import { findLeastWalkingPath } from './leastWalking.js';
+import { NodeSet } from './NodeSet.js';
+import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
+import { getDepartureTime, UNREACHED } from './searchNetwork.js';
+
+/** Returns one array of labels for each round from 1. */
+function createLabels(length) {
+  const values = new Int32Array(MAX_BOARDINGS * length).fill(UNREACHED);
+  const labels = [new Int32Array(0)];
+  for (let index = 0; index < MAX_BOARDINGS; index++)
+    labels.push(values.subarray(index * length, (index + 1) * length));
+  return labels;
+}
+
+/** Queues `departure` at the time when the rider must set out, unless its route has no such run. */
+function queueDeparture({ network, departureQueue }, departure) {
+  const { call, run, walkSeconds } = departure;
+  if (run < network.routeRunOffsets[network.callRoutes[call]]) return;
+  // FlatQueue pops the least value first.
+  departureQueue.push(departure, walkSeconds - getDepartureTime(network, run, call));
+}
+
+/** Queues, for each call at a source, the last run that could end the journey by `latestArrivalTime`. */
+function queueLastDepartures(search, latestArrivalTime) {
+  const { network, bounds } = search;
+  const { boardings, callRoutes, routeRunOffsets } = network;
+  for (const { node, seconds } of search.sources) {
+    for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
+      const call = boardings.indexes[offset];
+      const route = callRoutes[call];
+      const tooLateTime = latestArrivalTime - bounds.callSeconds[call + 1] + 1;
+      const run = findEarliestRun(network, call, tooLateTime, routeRunOffsets[route], routeRunOffsets[route + 1]) - 1;
+      queueDeparture(search, { call, run, walkSeconds: seconds });
+    }
+  }
+}
+
+/**
+ * Starts a search for journeys that end by `latestArrivalTime`. `sources` and `targets` are the first and last walks as
+ * `{ node, seconds, metres }`, and `bounds` are the lower bounds towards `targets`.
+ */
+export function createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime) {
+  const search = {
+    network,
+    transfers,
+    sources,
+    targets,
+    bounds,
+    readyTimes: createLabels(network.nodeCount),
+    earliestRuns: createLabels(network.callCount),
+    arrivalTimes: createLabels(network.nodeCount),
+    // A label's round plus its lower bound on boardings can exceed the limit. Those entries prune every label.
+    targetTimes: new Int32Array(2 * MAX_BOARDINGS + 1).fill(latestArrivalTime + 1).fill(-UNREACHED, MAX_BOARDINGS + 1),
+    maxBoardings: MAX_BOARDINGS,
+    alightedNodes: new NodeSet(network.nodeCount),
+    readyNodes: new NodeSet(network.nodeCount),
+    departureQueue: new FlatQueue(),
+  };
+  queueLastDepartures(search, latestArrivalTime);
+  return search;
+}
+
+/** Restricts the rest of the search to journeys of at most `maxBoardings`. */
+export function limitBoardings(search, maxBoardings) {
+  if (maxBoardings >= search.maxBoardings) return;
+  search.maxBoardings = maxBoardings;
+  search.targetTimes.fill(-UNREACHED, maxBoardings + 1);
+}
+
+/** Returns the time that searchNextDeparture will search, or -Infinity when no departure remains. */
+export function getNextDepartureTime({ departureQueue }) {
+  return departureQueue.length > 0 ? -departureQueue.peekValue() : -Infinity;
+}
+
+function boardFirstRuns(search, departureTime) {
+  while (getNextDepartureTime(search) === departureTime) {
+    const departure = search.departureQueue.pop();
+    if (1 + search.bounds.callBoardings[departure.call + 1] > search.maxBoardings) continue;
+    scanRun(search, 1, departure.run, departure.call);
+    departure.run--;
+    queueDeparture(search, departure);
+  }
+}
+
+/** Lowers the target times by the arrivals of `round`. Returns whether that round's time improved. */
+function updateTargetTimes({ targets, targetTimes, arrivalTimes }, round) {
+  let time = UNREACHED;
+  for (let index = 0; index < targets.length; index++) {
+    time = Math.min(time, arrivalTimes[round][targets[index].node] + targets[index].seconds);
+  }
+  if (time >= targetTimes[round]) return false;
+  for (let laterRound = round; time < targetTimes[laterRound]; laterRound++) targetTimes[laterRound] = time;
+  return true;
+}
+
+/**
+ * Searches the next departure time. Returns the Pareto-optimal journeys that set out then, fewest boardings first:
+ * `{ departureTime, arrivalTime, boardingCount }` with the fields of findLeastWalkingPath.
+ */
+export function searchNextDeparture(search) {
+  const departureTime = getNextDepartureTime(search);
+  const journeys = [];
+  boardFirstRuns(search, departureTime);
+
+  for (let round = 1; search.alightedNodes.size > 0; round++) {
+    if (updateTargetTimes(search, round)) {
+      const times = { departureTime, arrivalTime: search.targetTimes[round], boardingCount: round };
+      journeys.push({ ...times, ...findLeastWalkingPath(search, times) });
+    }
+    const hasNextRound = round < search.maxBoardings;
+    if (hasNextRound) relaxTransfers(search, round);
+    search.alightedNodes.clear();
+    if (hasNextRound) scanRoutes(search, round + 1);
+  }
+  return journeys;
+}

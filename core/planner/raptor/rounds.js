@@ -1,0 +1,106 @@
+// RAPTOR's rounds (Delling, Pajor, Werneck 2012). Round `k` finds what `k` boardings reach. The labels of a round hold
+// the best value with at most that many boardings, and are kept from one departure to the next:
+//
+//   readyTimes[k][node]    the earliest time at which the rider can make boarding `k` at the node
+//   earliestRuns[k][call]  the earliest run on which the rider can arrive at the call
+//   arrivalTimes[k][node]  the earliest time at which the rider can alight at the node
+//   targetTimes[k]         the earliest end of the journey
+//
+// A label is pruned when its lower bound (see lowerBounds.js) cannot improve `targetTimes`.
+import { CAN_ALIGHT } from '../../timetable/callFlags.js';
+import { MAX_BOARDINGS } from '../rules.js';
+import { HAS_NEXT_RUN } from './searchNetwork.js';
+
+/** Lowers `labels[k][index]` to `value` for `round` and every later round. */
+function lowerLabel(labels, round, index, value) {
+  for (let laterRound = round; laterRound <= MAX_BOARDINGS && value < labels[laterRound][index]; laterRound++) {
+    labels[laterRound][index] = value;
+  }
+}
+
+/** Returns the first run from `firstRun` that leaves `call` at `time` or later; `endRun` when none before it does. */
+export function findEarliestRun({ runStarts, runTimeOffsets, departures }, call, time, firstRun, endRun) {
+  let low = firstRun;
+  let high = endRun;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (runStarts[middle] + departures[runTimeOffsets[middle] + call] < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Rides `run` onwards from `boardingCall`, until a run that is no later has been there before. */
+export function scanRun(search, round, run, boardingCall) {
+  const { network, bounds, targetTimes, alightedNodes } = search;
+  const { callNodes, callFlags, arrivals } = network;
+  const { callSeconds, callBoardings } = bounds;
+  const earliestRuns = search.earliestRuns[round];
+  const arrivalTimes = search.arrivalTimes[round];
+  const endCall = network.routeCallOffsets[network.callRoutes[boardingCall] + 1];
+  const runStart = network.runStarts[run];
+  const timeOffset = network.runTimeOffsets[run];
+
+  for (let call = boardingCall + 1; call < endCall && run < earliestRuns[call]; call++) {
+    const time = runStart + arrivals[timeOffset + call];
+    if (time + callSeconds[call] >= targetTimes[round + callBoardings[call]]) return;
+    lowerLabel(search.earliestRuns, round, call, run);
+
+    const node = callNodes[call];
+    if (callFlags[call] & CAN_ALIGHT && time < arrivalTimes[node]) {
+      lowerLabel(search.arrivalTimes, round, node, time);
+      alightedNodes.add(node);
+    }
+    if (callFlags[call] & HAS_NEXT_RUN) scanNextRuns(search, round, call);
+  }
+}
+
+/** Staying aboard is no boarding, so the next run is scanned in the same round. */
+function scanNextRuns(search, round, call) {
+  const { nextCallsByCall, routeRunOffsets, callRoutes } = search.network;
+  for (const nextCall of nextCallsByCall.get(call))
+    scanRun(search, round, routeRunOffsets[callRoutes[nextCall]], nextCall);
+}
+
+/** Takes the transfers from the nodes at which `round` improved the arrival, and marks those where it helps. */
+export function relaxTransfers(search, round) {
+  const { alightedNodes, readyNodes, targetTimes } = search;
+  const { offsets, neighbours, seconds } = search.transfers.outgoing;
+  const { nodeSeconds, nodeBoardings } = search.bounds;
+  const arrivalTimes = search.arrivalTimes[round];
+  const readyTimes = search.readyTimes[round + 1];
+
+  for (let index = 0; index < alightedNodes.size; index++) {
+    const fromNode = alightedNodes.nodes[index];
+    const arrivalTime = arrivalTimes[fromNode];
+    const endOffset = offsets[fromNode + 1];
+    for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
+      const node = neighbours[offset];
+      const time = arrivalTime + seconds[offset];
+      if (time >= readyTimes[node] || time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]) continue;
+      lowerLabel(search.readyTimes, round + 1, node, time);
+      readyNodes.add(node);
+    }
+  }
+}
+
+/** Boards the earliest run of each route at the marked nodes, where it is earlier than the run already known. */
+export function scanRoutes(search, round) {
+  const { network, readyNodes } = search;
+  const { callRoutes, routeRunOffsets } = network;
+  const { offsets, indexes: calls } = network.boardings;
+  const readyTimes = search.readyTimes[round];
+  const earliestRuns = search.earliestRuns[round];
+
+  for (let index = 0; index < readyNodes.size; index++) {
+    const node = readyNodes.nodes[index];
+    for (let offset = offsets[node]; offset < offsets[node + 1]; offset++) {
+      const call = calls[offset];
+      const route = callRoutes[call];
+      const endRun = Math.min(earliestRuns[call + 1], routeRunOffsets[route + 1]);
+      const run = findEarliestRun(network, call, readyTimes[node], routeRunOffsets[route], endRun);
+      if (run < endRun) scanRun(search, round, run, call);
+    }
+  }
+  readyNodes.clear();
+}

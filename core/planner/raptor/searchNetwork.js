@@ -1,0 +1,157 @@
+// A schedule as flat typed arrays. In a mirrored network time is negated and every route runs backwards, so boarding
+// and alighting, and arrival and departure, trade places. One search then answers both directions of a request.
+//
+// A call is one position of one route. Route `r` owns the calls from `routeCallOffsets[r]` and the runs from
+// `routeRunOffsets[r]`. A run arrives at a call at `runStarts[run] + arrivals[runTimeOffsets[run] + call]`.
+import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
+import { groupIndexesByKey } from '../../timetable/groups.js';
+import { getOrCreate } from '../cache.js';
+import { getNodes } from '../network/nodes.js';
+import { getArrivalSeconds, getDepartureSeconds } from '../network/routes.js';
+
+/** Call flag: the vehicle continues as another run, at the calls in `nextCallsByCall`. */
+export const HAS_NEXT_RUN = 4;
+/** Call flag: the vehicle comes from another run, at the calls in `previousCallsByCall`. */
+export const HAS_PREVIOUS_RUN = 8;
+/** A time or duration that no journey reaches. Sums of two stay within 31 bits. */
+export const UNREACHED = 1 << 28;
+
+export function getArrivalTime(network, run, call) {
+  return network.runStarts[run] + network.arrivals[network.runTimeOffsets[run] + call];
+}
+
+export function getDepartureTime(network, run, call) {
+  return network.runStarts[run] + network.departures[network.runTimeOffsets[run] + call];
+}
+
+/** Returns the position of `call` in the timetable's order. */
+export function getCallPosition({ isMirrored, callRoutes, routeCallOffsets }, call) {
+  const route = callRoutes[call];
+  return isMirrored ? routeCallOffsets[route + 1] - 1 - call : call - routeCallOffsets[route];
+}
+
+function getCall({ isMirrored, routeCallOffsets }, route, position) {
+  return isMirrored ? routeCallOffsets[route + 1] - 1 - position : routeCallOffsets[route] + position;
+}
+
+function buildOffsets(counts) {
+  const offsets = new Int32Array(counts.length + 1);
+  for (let index = 0; index < counts.length; index++) offsets[index + 1] = offsets[index] + counts[index];
+  return offsets;
+}
+
+function mirrorFlags(flags) {
+  return (flags & CAN_BOARD ? CAN_ALIGHT : 0) | (flags & CAN_ALIGHT ? CAN_BOARD : 0);
+}
+
+function flattenCalls(routes, isMirrored) {
+  const routeCallOffsets = buildOffsets(routes.map((route) => route.nodes.length));
+  const callCount = routeCallOffsets[routes.length];
+  const callRoutes = new Int32Array(callCount);
+  const callNodes = new Int32Array(callCount);
+  const callFlags = new Uint8Array(callCount);
+  const callMinHopSeconds = new Int32Array(callCount);
+
+  routes.forEach(({ nodes, flags, minHopSeconds }, route) => {
+    const firstCall = routeCallOffsets[route];
+    callRoutes.fill(route, firstCall, firstCall + nodes.length);
+    callNodes.set(isMirrored ? nodes.slice().reverse() : nodes, firstCall);
+    callFlags.set(isMirrored ? flags.map(mirrorFlags).reverse() : flags, firstCall);
+    callMinHopSeconds.set(isMirrored ? minHopSeconds.slice(0, -1).reverse() : minHopSeconds, firstCall);
+  });
+  return { routeCallOffsets, callCount, callRoutes, callNodes, callFlags, callMinHopSeconds };
+}
+
+function mirrorTimes(times) {
+  const { length } = times.reverse();
+  for (let index = 0; index < length; index++) times[index] = -times[index];
+  return times;
+}
+
+/** The time arrays hold the timetable's shared profiles, followed by the times of each live run. */
+function flattenRuns(routes, routeCallOffsets, timetableTimes, isMirrored) {
+  const runs = routes.flatMap((route) => (isMirrored ? route.runs.slice().reverse() : route.runs));
+  const profileLength = timetableTimes.arrivalSeconds.length;
+  const timeCount = runs.reduce((count, run) => count + (run.liveRun?.stopIndexes.length ?? 0), profileLength);
+  const arrivals = new Int32Array(timeCount);
+  const departures = new Int32Array(timeCount);
+  const runStarts = new Int32Array(runs.length);
+  const runTimeOffsets = new Int32Array(runs.length);
+  let usedTimeCount = 0;
+
+  function appendTimes(times) {
+    const timeOffset = usedTimeCount;
+    arrivals.set(times.arrivalSeconds, timeOffset);
+    departures.set(times.departureSeconds, timeOffset);
+    usedTimeCount += times.arrivalSeconds.length;
+    return timeOffset;
+  }
+
+  appendTimes(timetableTimes);
+  const routeRunOffsets = buildOffsets(routes.map((route) => route.runs.length));
+  routes.forEach(({ nodes }, route) => {
+    for (let index = routeRunOffsets[route]; index < routeRunOffsets[route + 1]; index++) {
+      const run = runs[index];
+      const timeOffset = run.liveRun ? appendTimes(run.times) : run.timeOffset;
+      runStarts[index] = isMirrored ? -run.startSeconds : run.startSeconds;
+      runTimeOffsets[index] =
+        (isMirrored ? timeCount - timeOffset - nodes.length : timeOffset) - routeCallOffsets[route];
+    }
+  });
+
+  return {
+    routeRunOffsets,
+    runs,
+    runStarts,
+    runTimeOffsets,
+    arrivals: isMirrored ? mirrorTimes(departures) : arrivals,
+    departures: isMirrored ? mirrorTimes(arrivals) : departures,
+  };
+}
+
+/** Groups the calls with `flag` by node (see timetable/groups.js). The other calls form one last, unused group. */
+function indexCallsByNode({ callNodes, callFlags }, nodeCount, flag) {
+  const keys = callNodes.map((node, call) => (callFlags[call] & flag ? node : nodeCount));
+  return groupIndexesByKey(keys, nodeCount + 1);
+}
+
+/** A linked run has a route to itself, so a link joins two calls. A cancellation or a delay past the departure breaks it. */
+function addInSeatLinks(network, { routes, inSeatLinks }) {
+  const routeByRunKey = new Map(routes.map(({ runs }, route) => [runs[0].key, route]));
+  for (const { fromKey, fromPosition, toKey, toPosition } of inSeatLinks) {
+    const fromRoute = routeByRunKey.get(fromKey);
+    const toRoute = routeByRunKey.get(toKey);
+    if (fromRoute === undefined || toRoute === undefined) continue;
+    const arrivalSeconds = getArrivalSeconds(routes[fromRoute].runs[0], fromPosition);
+    if (getDepartureSeconds(routes[toRoute].runs[0], toPosition) < arrivalSeconds) continue;
+
+    const linkedCalls = [getCall(network, fromRoute, fromPosition), getCall(network, toRoute, toPosition)];
+    const [fromCall, toCall] = network.isMirrored ? linkedCalls.reverse() : linkedCalls;
+    network.callFlags[fromCall] |= HAS_NEXT_RUN;
+    network.callFlags[toCall] |= HAS_PREVIOUS_RUN;
+    getOrCreate(network.nextCallsByCall, fromCall, () => []).push(toCall);
+    getOrCreate(network.previousCallsByCall, toCall, () => []).push(fromCall);
+  }
+}
+
+function buildSearchNetwork(planner, schedule, isMirrored) {
+  const nodeCount = getNodes(planner).count;
+  const calls = flattenCalls(schedule.routes, isMirrored);
+  const network = {
+    isMirrored,
+    nodeCount,
+    routeCount: schedule.routes.length,
+    ...calls,
+    ...flattenRuns(schedule.routes, calls.routeCallOffsets, planner.timetable.times, isMirrored),
+    boardings: indexCallsByNode(calls, nodeCount, CAN_BOARD),
+    alightings: indexCallsByNode(calls, nodeCount, CAN_ALIGHT),
+    nextCallsByCall: new Map(),
+    previousCallsByCall: new Map(),
+  };
+  addInSeatLinks(network, schedule);
+  return network;
+}
+
+export function getSearchNetwork(planner, schedule, isMirrored) {
+  return getOrCreate(schedule.searchNetworks, isMirrored, () => buildSearchNetwork(planner, schedule, isMirrored));
+}

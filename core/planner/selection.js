@@ -1,0 +1,91 @@
+// Which journeys are offered. Times here are those of the search network, where every request reads as arrive-by:
+// journeys come latest departure first. For depart-at the network is mirrored, so that means earliest arrival first.
+import { getNextDepartureTime, limitBoardings, searchNextDeparture } from './raptor/rangeSearch.js';
+import { CHANGE_PENALTY_SECONDS, FEWEST_CHANGES_WINDOW_SECONDS, MAX_BOARDINGS, MAX_OPTIONS } from './rules.js';
+
+/** The departure time when each boarding counts as CHANGE_PENALTY_SECONDS. Later is better. */
+function getScore(journey) {
+  return journey.departureTime - CHANGE_PENALTY_SECONDS * journey.boardingCount;
+}
+
+/** Whether the changes that `journey` saves over `other` are worth the time that it loses. */
+function supersedesJourney(journey, other) {
+  return (
+    journey.boardingCount < other.boardingCount &&
+    journey.arrivalTime <= other.arrivalTime &&
+    getScore(journey) > getScore(other)
+  );
+}
+
+function hasSameRuns(journey, other) {
+  return (
+    journey.rides.length === other.rides.length &&
+    journey.rides.every((ride, index) => ride.run === other.rides[index].run)
+  );
+}
+
+/** The same runs are one option, even where a loop serves the journey twice. */
+function removeRepeatedRuns(journeys) {
+  return journeys.filter((journey) => journeys.find((other) => hasSameRuns(journey, other)) === journey);
+}
+
+/**
+ * Returns the most boardings with which a journey still to come can change the selection. None of them scores above
+ * `bestRemainingScore`, so the candidates that reach that score are final. Once the first five are final, only a journey
+ * with the fewest changes can still be selected.
+ */
+function getUsefulBoardingLimit(candidates, bestRemainingScore) {
+  const finalCandidates = candidates.filter((candidate) => getScore(candidate) >= bestRemainingScore);
+  const areFirstFinal =
+    candidates.length >= MAX_OPTIONS && finalCandidates[MAX_OPTIONS - 1] === candidates[MAX_OPTIONS - 1];
+  return areFirstFinal ? findSimplestJourney(finalCandidates).boardingCount - 1 : MAX_BOARDINGS;
+}
+
+/** Returns the journey with the fewest changes; of equals, the first. */
+function findSimplestJourney(journeys) {
+  return journeys.reduce((simplest, journey) => (journey.boardingCount < simplest.boardingCount ? journey : simplest));
+}
+
+/**
+ * Runs `search` until no journey still to come can change the selection. Returns `{ candidates, hasRide }`: the journeys
+ * worth offering in search order, and whether any journey at all lies in the window.
+ *
+ * The window is `earliestDepartureTime` and `earliestArrivalTime`. No journey has fewer than `minBoardings`.
+ * `savesWalking(journey)` tells whether it walks less than walking all the way.
+ */
+export function collectCandidates(search, { earliestDepartureTime, earliestArrivalTime, minBoardings, savesWalking }) {
+  let journeys = [];
+  let candidates = [];
+  let hasRide = false;
+
+  for (let time = getNextDepartureTime(search); time >= earliestDepartureTime; time = getNextDepartureTime(search)) {
+    const bestRemainingScore = getScore({ departureTime: time, boardingCount: minBoardings });
+    limitBoardings(search, getUsefulBoardingLimit(candidates, bestRemainingScore));
+    if (search.maxBoardings < minBoardings) break;
+
+    for (const journey of searchNextDeparture(search)) {
+      journeys = journeys.filter((other) => !supersedesJourney(journey, other));
+      if (journey.arrivalTime >= earliestArrivalTime) {
+        hasRide = true;
+        if (savesWalking(journey)) journeys.push(journey);
+      } else {
+        // Every journey still to come with as many boardings lies outside the window too.
+        limitBoardings(search, journey.boardingCount - 1);
+      }
+      candidates = removeRepeatedRuns(journeys);
+    }
+  }
+  return { candidates, hasRide };
+}
+
+/**
+ * Orders `candidates` by their claim to be offered: the best when a change counts as 3 minutes, then the one with the
+ * fewest changes if it is within 30 minutes of the best, then the others in search order.
+ */
+export function rankJourneys(candidates) {
+  if (candidates.length === 0) return [];
+  const best = candidates.reduce((first, second) => (getScore(second) > getScore(first) ? second : first));
+  const simplest = findSimplestJourney(candidates);
+  const isSimplestNear = best.departureTime - simplest.departureTime <= FEWEST_CHANGES_WINDOW_SECONDS;
+  return Array.from(new Set(isSimplestNear ? [best, simplest, ...candidates] : [best, ...candidates]));
+}

@@ -35,11 +35,15 @@ function getClockOffsetMetres({ leg, calls }, nowMs) {
 
 /**
  * The progress of a rider who follows the plan, from each ride's vehicle or else from the clock, never behind
- * `confirmed`. Returns `{ progress, source }`, where `source` is 'vehicle' or 'clock'.
+ * `confirmed`. It stops before the ride that has the `problem`, unless the rider has boarded it.
+ * Returns `{ progress, source }`, where `source` is 'vehicle' or 'clock'.
  */
-export function estimateProgress({ tracks, confirmed, vehicles, nowMs }) {
+export function estimateProgress({ tracks, problem, confirmed, vehicles, nowMs }) {
   const legs = tracks.map((track) => track.leg);
   for (let legIndex = confirmed.legIndex; legIndex < legs.length; legIndex++) {
+    const isBoarded = confirmed.isAboard && legIndex === confirmed.legIndex;
+    if (legIndex === problem?.legIndex && !isBoarded) return { progress: getLegStart(legs, legIndex), source: 'clock' };
+
     const track = tracks[legIndex];
     const vehicle = isRide(track.leg) ? findRideVehicle(vehicles, track.leg, nowMs) : null;
     const offsetMetres = vehicle ? getVehicleOffsetMetres(track, vehicle) : getClockOffsetMetres(track, nowMs);

@@ -8,6 +8,8 @@ import { isRide } from './track.js';
 
 // A bus with no live data can be late, so it counts as missed only this long after its timetabled departure.
 const UNTRACKED_EXPIRY_MS = 10 * 60_000;
+// On a longer last hop, such as a ferry crossing, the alight stage starts this far from the stop.
+const ALIGHT_STAGE_METRES = 1500;
 
 function hasRideLeft(ride, vehicles, nowMs) {
   const vehicle = findRideVehicle(vehicles, ride, nowMs);
@@ -44,44 +46,56 @@ function getRideStage(rideTracks, { offsetMetres }) {
     ...laterTracks.flatMap((track) => track.calls),
   ];
   const alightingCall = remainingCalls[remainingCalls.length - 1];
+  const isAlighting = remainingCalls.length === 1 && alightingCall.offsetMetres - offsetMetres <= ALIGHT_STAGE_METRES;
   return {
-    stage: remainingCalls.length === 1 ? 'alight' : 'ride',
+    stage: isAlighting ? 'alight' : 'ride',
     target: alightingCall.place,
     alightTimeMs: alightingCall.timeMs,
     nextStop: remainingCalls[0].place,
+    nextStopTimeMs: remainingCalls[0].timeMs,
     remainingStopCount: remainingCalls.length,
     stopCount: rideTracks.reduce((count, track) => count + track.calls.length, 0),
   };
 }
 
+/** Whether the `problem` of a journey option (`{ kind, legIndex }`) still affects a rider at `progress`. */
+function isProblemAhead(problem, { legIndex, isAboard }) {
+  if (problem.legIndex !== legIndex) return problem.legIndex > legIndex;
+  return !isAboard || problem.kind !== 'missed_connection';
+}
+
 /**
  * The current stage of a journey, from the rider's `position`, else from `vehicles`, else from `nowMs`.
  * `tracks` comes from `buildTracks`. `confirmed` is the last progress that the rider's position or input established.
+ * `problem` is that of the journey option, or null.
  *
  * Returns `{ stage, source, progress }`; `source` is 'rider', 'vehicle' or 'clock'. Every stage but 'arrived' adds
  * `target` (the place to reach or wait at), `ride` (the current or next one, or null), `remainingPoints` (of the
- * current leg), `hasMissedRide` and `nextProgress` (the start of the next stage).
+ * current leg), `nextProgress` (the start of the next stage) and `problem`: the option's while it lies ahead,
+ * `{ kind: 'missed_ride', legIndex }` when the next ride has left without the rider, or null.
  * - 'walk' adds `remainingMetres`, `remainingSeconds` and `spareSeconds` (null with no ride ahead).
  * - 'wait' adds nothing.
- * - 'ride' and 'alight' add `nextStop`, `remainingStopCount`, `stopCount` and `alightTimeMs`.
+ * - 'ride' and 'alight' add `nextStop`, `nextStopTimeMs`, `remainingStopCount`, `stopCount` and `alightTimeMs`.
  */
-export function getGuidance({ tracks, confirmed, position, vehicles, nowMs }) {
+export function getGuidance({ tracks, problem, confirmed, position, vehicles, nowMs }) {
   const located = locateRider({ tracks, confirmed, position, nowMs });
   const { progress, source } = located
     ? { progress: located, source: 'rider' }
-    : estimateProgress({ tracks, confirmed, vehicles, nowMs });
+    : estimateProgress({ tracks, problem, confirmed, vehicles, nowMs });
   const { legIndex, isAboard, offsetMetres } = progress;
   if (legIndex >= tracks.length) return { stage: 'arrived', source, progress };
 
   const legs = tracks.map(({ leg }) => leg);
   const track = tracks[legIndex];
   const ride = legs.slice(legIndex).find(isRide) ?? null;
+  const hasMissedRide = source === 'rider' && !isAboard && ride !== null && hasRideLeft(ride, vehicles, nowMs);
+  const missedRide = hasMissedRide ? { kind: 'missed_ride', legIndex: legs.indexOf(ride) } : null;
   const common = {
     source,
     progress,
     ride,
     remainingPoints: sliceLine(track.line, offsetMetres, track.line.lengthMetres),
-    hasMissedRide: source === 'rider' && !isAboard && ride !== null && hasRideLeft(ride, vehicles, nowMs),
+    problem: problem && isProblemAhead(problem, progress) ? problem : missedRide,
   };
 
   if (isAboard) {
@@ -94,10 +108,4 @@ export function getGuidance({ tracks, confirmed, position, vehicles, nowMs }) {
   }
   const walkStage = getWalkStage(track, progress, { ride, riderPosition: located ? position : null, nowMs });
   return { ...common, ...walkStage, nextProgress: getLegStart(legs, legIndex + 1) };
-}
-
-/** Whether the `problem` of a journey option (`{ kind, legIndex }`) still affects a rider at `progress`. */
-export function isProblemAhead(problem, { legIndex, isAboard }) {
-  if (problem.legIndex !== legIndex) return problem.legIndex > legIndex;
-  return !isAboard || problem.kind !== 'missed_connection';
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { getGuidance, isProblemAhead } from './getGuidance.js';
+import { getGuidance } from './getGuidance.js';
 import { getLegStart } from './progress.js';
 import { createPoint, createRide, createVehicle, createWalk, getTimeMs } from './testing/journeyFixture.js';
 import { buildTracks } from './track.js';
@@ -13,10 +13,11 @@ const WAITING = getLegStart(LEGS, 1);
 const ABOARD = { ...WAITING, isAboard: true };
 
 /** `rider` is `[eastMetres, northMetres]`; `bus` is `{ eastMetres, nextStopSequence }` on RIDE. */
-function getGuidanceAt(minute, { legs = LEGS, confirmed = getLegStart(legs, 0), rider, fix, bus } = {}) {
+function getGuidanceAt(minute, { legs = LEGS, confirmed = getLegStart(legs, 0), problem, rider, fix, bus } = {}) {
   const nowMs = getTimeMs(minute);
   return getGuidance({
     tracks: buildTracks(legs),
+    problem,
     confirmed,
     position: rider ? { ...createPoint(...rider), accuracyMetres: 10, timeMs: nowMs, ...fix } : null,
     vehicles: bus ? [createVehicle(RIDE, { minute, ...bus })] : [],
@@ -101,17 +102,17 @@ describe('with the position of the rider', () => {
 
 describe('a missed ride', () => {
   test('is reported when a live bus left over a minute ago', () => {
-    assert.equal(getGuidanceAt(11.5, { confirmed: WAITING, rider: [300] }).hasMissedRide, true);
+    assert.equal(getGuidanceAt(11.5, { confirmed: WAITING, rider: [300] }).problem.kind, 'missed_ride');
   });
 
   test('is not reported while the vehicle has yet to reach the stop', () => {
     const bus = { eastMetres: 0, nextStopSequence: 1 };
-    assert.equal(getGuidanceAt(13, { confirmed: WAITING, rider: [300], bus }).hasMissedRide, false);
+    assert.equal(getGuidanceAt(13, { confirmed: WAITING, rider: [300], bus }).problem, null);
   });
 
   test('is not reported while an untracked bus may be late', () => {
     const legs = [{ ...RIDE, live: false }];
-    assert.equal(getGuidanceAt(15, { legs, rider: [300] }).hasMissedRide, false);
+    assert.equal(getGuidanceAt(15, { legs, rider: [300] }).problem, null);
   });
 });
 
@@ -159,7 +160,7 @@ describe('without a usable position', () => {
 describe('the remaining stops', () => {
   test('exclude a skipped stop', () => {
     const stops = [RIDE.stops[0], { ...RIDE.stops[1], skipped: true }];
-    assert.equal(getGuidanceAt(14, { legs: [{ ...RIDE, stops }] }).stage, 'alight');
+    assert.equal(getGuidanceAt(14, { legs: [{ ...RIDE, stops }] }).remainingStopCount, 1);
   });
 
   test('include those of a ride that the rider stays aboard for', () => {
@@ -180,16 +181,32 @@ test('confirming nextProgress advances one stage at a time', () => {
   assert.deepEqual(stages, ['wait', 'ride', 'walk', 'arrived']);
 });
 
-describe('isProblemAhead', () => {
-  test('is true for a later leg', () => {
-    assert.equal(isProblemAhead({ kind: 'cancelled', legIndex: 3 }, ABOARD), true);
+test('a long last hop delays the alight stage', () => {
+  // prettier-ignore
+  const legs = [createRide('Ferry', [[0, 0], [6000, 24]])];
+  assert.deepEqual(
+    [5, 20].map((minute) => getGuidanceAt(minute, { legs }).stage),
+    ['ride', 'alight'],
+  );
+});
+
+describe('the problem of the option', () => {
+  const problem = { kind: 'cancelled', legIndex: 1 };
+
+  test('is reported while its leg lies ahead', () => {
+    assert.deepEqual(getGuidanceAt(0, { problem }).problem, problem);
   });
 
-  test('is false for a completed leg', () => {
-    assert.equal(isProblemAhead({ kind: 'cancelled', legIndex: 1 }, getLegStart(LEGS, 2)), false);
+  test('stops the estimate before its ride', () => {
+    assertFields(getGuidanceAt(30, { problem }), { stage: 'wait', problem });
   });
 
-  test('is false for a missed connection that the rider has boarded', () => {
-    assert.equal(isProblemAhead({ kind: 'missed_connection', legIndex: 1 }, ABOARD), false);
+  test('is not reported after its leg', () => {
+    assert.equal(getGuidanceAt(20, { problem, confirmed: getLegStart(LEGS, 2) }).problem, null);
+  });
+
+  test('is not reported for a missed connection that the rider has boarded', () => {
+    const missedConnection = { kind: 'missed_connection', legIndex: 1 };
+    assert.equal(getGuidanceAt(11, { problem: missedConnection, confirmed: ABOARD }).problem, null);
   });
 });

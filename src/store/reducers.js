@@ -1,3 +1,6 @@
+import { accountApi } from './accountApi';
+import { deviceSlice } from './deviceSlice';
+import { favouritesSlice } from './favouritesSlice';
 import { activeJourneySlice } from './activeJourneySlice';
 import { journeyPreferencesSlice } from './journeyPreferencesSlice';
 import { boardSlice } from './boardSlice';
@@ -5,10 +8,15 @@ import { networkSlice } from './networkSlice';
 import { mapSlice } from './mapSlice';
 import { persistSlice } from './persistSlice';
 import { remindersSlice } from './remindersSlice';
+import { sessionSlice } from './sessionSlice';
 import { transitApi } from './transitApi';
 
 export const reducers = {
   [transitApi.reducerPath]: transitApi.reducer,
+  [accountApi.reducerPath]: accountApi.reducer,
+  device: persistSlice(deviceSlice),
+  session: persistSlice(sessionSlice),
+  favourites: persistSlice(favouritesSlice, ['uid', 'entries']),
   network: persistSlice(networkSlice, ['info', 'clockOffsetMs']),
   board: persistSlice(boardSlice),
   journeyPreferences: persistSlice(journeyPreferencesSlice),

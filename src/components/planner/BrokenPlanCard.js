@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
+import { createStyles } from '../../hooks/useTheme';
+import { getErrorMessage } from '../../utils/errors';
+import {
+  describeOptionAloud,
+  describeProblem,
+  formatTimeRange,
+  joinDetails,
+} from '../../utils/journey/describeJourney';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { LegChain } from './options/LegChain';
+
+function Replacement({ replacement: { option, isLoading, error }, nowMs, onSwitch }) {
+  const format = useTextFormat();
+  const { t, getDayOffset, formatDay } = format;
+  const styles = useStyles();
+  if (isLoading) {
+    return (
+      <SkeletonGroup style={styles.option}>
+        <Skeleton width={100} height={26} />
+        <Skeleton width={120} height={26} />
+      </SkeletonGroup>
+    );
+  }
+  if (!option)
+    return <Text variant="detailStrong">{error ? getErrorMessage(t, error) : t('planner.results.empty')}</Text>;
+
+  const day = getDayOffset(option.departAt) !== 0 && formatDay(option.departAt);
+  return (
+    <>
+      <View accessible role="group" aria-label={describeOptionAloud(option, nowMs, format)} style={styles.option}>
+        <Text variant="rowTitle" isTabular>
+          {joinDetails([day, formatTimeRange(option, format)])}
+        </Text>
+        <LegChain legs={option.legs} />
+      </View>
+      <Button isCompact label={t('planner.problem.switch')} onPress={onSwitch} />
+    </>
+  );
+}
+
+/** Explains `problem` and offers `replacement`, which is `{ option, isLoading, error }`. */
+export function BrokenPlanCard({ problem, legs, ...replacementProps }) {
+  const format = useTextFormat();
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <View style={styles.explanation}>
+        <Icon name="alert" size={22} tone="red" />
+        <View accessible role="alert" aria-live="assertive" style={styles.texts}>
+          <Text variant="rowTitle">{format.t('planner.problem.title')}</Text>
+          <Text variant="detail">{describeProblem(problem, legs, format)}</Text>
+        </View>
+      </View>
+      <Replacement {...replacementProps} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.card, backgroundColor: theme.tones.red.tint },
+  explanation: { flexDirection: 'row', gap: spacing.sm },
+  texts: { flex: 1 },
+  option: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    padding: 10,
+    borderRadius: radii.field,
+    backgroundColor: theme.colours.surface,
+  },
+}));

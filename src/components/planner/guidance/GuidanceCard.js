@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../../config/theme';
+import { Note } from '../../stop/DepartureDetails';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+
+const SOURCE_ICONS = { rider: 'locate', vehicle: 'bus', clock: 'clock' };
+
+/** Go's card: `children` over the source of the guidance and the actions of its stage. */
+export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, onShowSteps, onEnd, onDone }) {
+  const { t } = useTranslation();
+  const { stage, source } = guidance;
+  return (
+    <Card isFloating isPadded={false} style={styles.card}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+        {stage === 'arrived' ? (
+          <Button label={t('planner.done')} onPress={onDone} />
+        ) : (
+          <>
+            <View style={styles.notes}>
+              <Note icon={SOURCE_ICONS[source]} label={t(`planner.go.source.${source}`)} />
+              {isOffline && <Note icon="offline" tone="amber" label={t('planner.go.offline')} />}
+            </View>
+            <View style={styles.actions}>
+              <Button label={t('planner.go.end')} tone="red" variant="tinted" isCompact onPress={onEnd} />
+              <IconButton icon="list" tone="ink" variant="tinted" label={t('planner.go.steps')} onPress={onShowSteps} />
+              <Button
+                label={t(`planner.go.confirm.${stage}`)}
+                variant="tinted"
+                isCompact
+                onPress={onConfirmStage}
+                style={styles.confirm}
+              />
+            </View>
+          </>
+        )}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, borderRadius: radii.sheet },
+  content: { gap: spacing.md, padding: spacing.lg },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  confirm: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,95 @@
+import { isRide } from '@waslet/core/guidance/track.js';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../../config/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useTextFormat } from '../../../hooks/useTextFormat';
+import { createStyles } from '../../../hooks/useTheme';
+import { describeGuidance } from '../../../utils/journey/describeGuidance';
+import { describeBoarding, describeRideDirection } from '../../../utils/journey/describeJourney';
+import { Countdown } from '../../stop/Countdown';
+import { DepartureDetails } from '../../stop/DepartureDetails';
+import { IconTile } from '../../ui/IconTile';
+import { RouteBadge } from '../../ui/RouteBadge';
+import { Text } from '../../ui/Text';
+import { ChangeWarning } from '../timeline/ChangeWarning';
+import { getStageAppearance } from './stageAppearance';
+import { StopProgress } from './StopProgress';
+
+const ICON_TONES = { walk: 'blue', wait: 'amber', alight: 'red', arrived: 'blue' };
+
+function NextRide({ ride, isFresh, nowMs }) {
+  const format = useTextFormat();
+  const styles = useStyles();
+  const description = describeBoarding(ride, nowMs, format);
+  const isLastKnown = description.isLive && !isFresh;
+  return (
+    <View accessible role="group" aria-label={isLastKnown ? undefined : description.spoken} style={styles.nextRide}>
+      <RouteBadge route={ride.route} />
+      <View style={styles.rideTexts}>
+        <Text variant="bodyStrong">{describeRideDirection(ride, format.t)}</Text>
+        <DepartureDetails description={description} />
+      </View>
+      {isLastKnown ? <Text variant="countdown">{description.label}</Text> : <Countdown description={description} />}
+    </View>
+  );
+}
+
+/**
+ * The content of Go's card: the headline of the stage, the stops of a ride, and the next ride to board. Unless
+ * `isFresh`, the predictions in `legs` are last known ones and are not marked live.
+ */
+export function StageDetails({ guidance, legs, isFresh, nowMs }) {
+  const format = useTextFormat();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { stage, progress, ride } = guidance;
+  const { headline, detail, tone } = describeGuidance(guidance, nowMs, format);
+  const legsToBoard = legs.slice(progress.isAboard ? guidance.nextProgress.legIndex : progress.legIndex);
+  const nextRide = guidance.problem ? null : legsToBoard.find(isRide);
+  const emblem =
+    stage === 'ride' ? (
+      <RouteBadge route={ride.route} size="large" />
+    ) : (
+      <IconTile icon={getStageAppearance(guidance).icon} tone={ICON_TONES[stage]} size={52} isSquare />
+    );
+
+  return (
+    <>
+      <View style={styles.summary}>
+        {!isLargeText && emblem}
+        <View accessible style={styles.texts}>
+          <Text variant={isLargeText ? 'sheetTitle' : 'hero'} tone={tone}>
+            {headline}
+          </Text>
+          {Boolean(detail) && <Text tone="secondary">{detail}</Text>}
+        </View>
+      </View>
+      {progress.isAboard && (
+        <StopProgress
+          stopCount={guidance.stopCount}
+          remainingStopCount={guidance.remainingStopCount}
+          colour={ride.route.colour}
+        />
+      )}
+      {nextRide && <NextRide ride={nextRide} isFresh={isFresh} nowMs={nowMs} />}
+      {nextRide && progress.isAboard && <ChangeWarning ride={nextRide} />}
+    </>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  nextRide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: theme.colours.border,
+  },
+  rideTexts: { flexGrow: 1, flexBasis: '42%' },
+}));

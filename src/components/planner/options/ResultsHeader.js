@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
+import { joinDetails } from '../../../utils/journey/describeJourney';
+import { Text } from '../../ui/Text';
+
+function describeResults({ direction, optionCount, isLoading }, t) {
+  if (isLoading) return t('planner.results.searching');
+  if (direction) return t(`planner.results.page.${direction}`);
+  return optionCount > 0 ? t('planner.results.count', { count: optionCount }) : t('planner.results.label');
+}
+
+function describeSearchTime({ timeMode, timeMs }, { t, formatClock, formatDay }) {
+  if (timeMode === 'now') return t('planner.time.summary.now');
+  return t(`planner.time.summary.${timeMode}`, { time: formatClock(timeMs), day: formatDay(timeMs) });
+}
+
+/** The title of the results and the time of `search`, beside `children`. */
+export function ResultsHeader({ search, children, ...results }) {
+  const format = useTextFormat();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text variant="sheetTitle" role="heading" aria-live="polite">
+          {describeResults(results, format.t)}
+        </Text>
+        <Text variant="detail" tone="secondary">
+          {joinDetails([describeSearchTime(search, format), format.zoneNote])}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexBasis: '48%' },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
+import {
+  describeEffort,
+  describeLeaveTime,
+  formatDuration,
+  formatTimeRange,
+  joinDetails,
+} from '../../../utils/journey/describeJourney';
+import { Text } from '../../ui/Text';
+
+/** The summary of an itinerary. A broken one has its times struck through and no time to leave. */
+export function ItineraryHeader({ option, isBroken, nowMs }) {
+  const format = useTextFormat();
+  const { t, getDayOffset, formatDay } = format;
+  const day = getDayOffset(option.departAt) !== 0 && formatDay(option.departAt);
+  const titleProps = {
+    variant: 'tabTitle',
+    isTabular: true,
+    ...(isBroken && { tone: 'secondary', style: styles.struck }),
+  };
+  return (
+    <View style={styles.header}>
+      <View style={styles.line}>
+        <Text role="heading" {...titleProps}>
+          {formatTimeRange(option, format)}
+        </Text>
+        <Text {...titleProps}>{formatDuration(option.totalMin, t)}</Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="detail" tone="secondary">
+          {joinDetails([day, describeEffort(option, t)])}
+        </Text>
+        {!isBroken && <Text variant="detailStrong">{describeLeaveTime(option, nowMs, format)}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  struck: { textDecorationLine: 'line-through' },
+});

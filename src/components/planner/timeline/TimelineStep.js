@@ -1,0 +1,128 @@
+import { View } from 'react-native';
+
+import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
+import { createStyles } from '../../../hooks/useTheme';
+import { describeStop } from '../../../utils/describeStop';
+import { formatDistance } from '../../../utils/formatDistance';
+import { formatDuration, getLegMinutes, joinDetails } from '../../../utils/journey/describeJourney';
+import { AlertLine } from '../../alerts/AlertLine';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { DottedRail } from '../DottedRail';
+import { EndDot } from '../EndDot';
+import { ChangeWarning } from './ChangeWarning';
+import { PassedStops } from './PassedStops';
+import { RideSummary } from './RideSummary';
+import { TimelineRow } from './TimelineRow';
+import { useTimelineLayout } from './useTimelineLayout';
+
+const NODE_SIZE = 16;
+const RIDE_RAIL_WIDTH = 6;
+const WALK_RAIL_WIDTH = 4;
+
+/** The line from the node of `step` to the node of the next step. */
+function Rail({ step }) {
+  const { railCentreX, titleHeight } = useTimelineLayout();
+  const nodeCentreY = spacing.sm + titleHeight / 2;
+  const width = step.kind === 'ride' ? RIDE_RAIL_WIDTH : WALK_RAIL_WIDTH;
+  const frame = { position: 'absolute', left: railCentreX - width / 2, top: nodeCentreY, bottom: -nodeCentreY };
+  if (step.kind === 'ride') return <View style={[frame, { width, backgroundColor: step.leg.route.colour }]} />;
+  return <DottedRail width={width} style={[frame, { marginTop: NODE_SIZE / 2 + spacing.xs }]} />;
+}
+
+function describeTransfer({ kind, leg, waitMinutes }, t) {
+  const wait = { duration: formatDuration(waitMinutes, t) };
+  if (kind === 'wait') {
+    return joinDetails([t('planner.itinerary.changeHere'), waitMinutes > 0 && t('planner.itinerary.wait', wait)]);
+  }
+  return joinDetails([
+    t('planner.itinerary.walk', { duration: formatDuration(getLegMinutes(leg), t) }),
+    formatDistance(leg.metres, t),
+    waitMinutes > 0 && t('planner.itinerary.wait', wait),
+  ]);
+}
+
+/**
+ * One result of `listTimelineSteps`. `end` is 'from' on the first step and 'to' on the last; there, `endName` names
+ * a place that is not a stop. `alerts` are those of the step's ride.
+ */
+export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, onPress, onPressAlert }) {
+  const { t, formatClock } = useTextFormat();
+  const styles = useStyles();
+  const { kind, place, leg, previousLeg } = step;
+  const stopDetails = kind === 'ride' && describeStop(place, t);
+  const nodeColour = (leg?.route ?? previousLeg?.route)?.colour;
+  const node = end ? (
+    <EndDot end={end} size={NODE_SIZE} />
+  ) : (
+    <View style={[styles.node, { borderColor: nodeColour }]} />
+  );
+  const time = (
+    <Text variant="bodyStrong" isTabular>
+      {formatClock(step.time)}
+    </Text>
+  );
+
+  return (
+    <View style={isSelected && styles.selected}>
+      {kind !== 'arrival' && <Rail step={step} />}
+      <Touchable
+        testID={`timeline-${kind}`}
+        feedback="highlight"
+        accessibilityHint={t('planner.itinerary.showOnMap')}
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <TimelineRow time={time} node={node}>
+          <Text variant="rowTitle">{place.name ?? endName}</Text>
+          {Boolean(stopDetails) && (
+            <Text variant="detail" tone="secondary">
+              {stopDetails}
+            </Text>
+          )}
+          {kind === 'ride' && (
+            <View style={styles.ride}>
+              <RideSummary ride={leg} nowMs={nowMs} />
+              <ChangeWarning ride={leg} />
+            </View>
+          )}
+          {(kind === 'walk' || kind === 'wait') && (
+            <View style={styles.transfer}>
+              <Icon name={kind === 'walk' ? 'walk' : 'clock'} size={18} tone="secondary" />
+              <Text variant="detail" tone="secondary" style={styles.transferText}>
+                {describeTransfer(step, t)}
+              </Text>
+            </View>
+          )}
+        </TimelineRow>
+      </Touchable>
+      {alerts.length > 0 && (
+        <TimelineRow>
+          <View style={styles.alerts}>
+            <AlertLine alerts={alerts} onPressAlert={onPressAlert} />
+          </View>
+        </TimelineRow>
+      )}
+      {kind === 'ride' && <PassedStops ride={leg} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  // Translucent, because the rail of the previous step runs beneath it.
+  selected: { backgroundColor: `${theme.tones.blue.bright}0F` },
+  summary: { minHeight: TOUCH_TARGET, paddingTop: spacing.sm },
+  node: {
+    width: NODE_SIZE,
+    height: NODE_SIZE,
+    borderRadius: radii.full,
+    borderWidth: 3.5,
+    backgroundColor: theme.colours.white,
+  },
+  ride: { gap: spacing.sm, marginTop: spacing.sm },
+  alerts: { marginTop: spacing.sm },
+  transfer: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 10 },
+  transferText: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SectionLabel } from '../../../components/ui/Section';
+import { spacing } from '../../../config/theme';
+import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { useFavouriteEnds } from '../../favourites/useFavouriteEnds';
+import { SearchResults } from '../../map/SearchResults';
+import { createEnd, RIDER_LOCATION } from './plannerLink';
+
+const END_KINDS = ['stop', 'place'];
+
+function SuggestionRow({ icon, tone, ...props }) {
+  return <ListRow leading={<IconTile icon={icon} tone={tone} />} trailing={null} style={styles.row} {...props} />;
+}
+
+/** The list under an end's field: matches of `query`, or else the rider's location, the map, favourites and recents. */
+export function EndSuggestions({ query, locationProblem, onSelect, onChooseOnMap }) {
+  const { t } = useTranslation();
+  const { requestPermission } = useRiderLocation();
+  const favourites = useFavouriteEnds();
+
+  async function handleSelectLocation() {
+    if (!locationProblem || (await requestPermission()) === 'granted') onSelect(RIDER_LOCATION);
+  }
+
+  const header = (
+    <>
+      <SuggestionRow
+        icon="locate"
+        title={t('planner.ends.riderLocation')}
+        subtitle={locationProblem && t(`planner.ends.locationProblem.${locationProblem}`)}
+        onPress={locationProblem === 'outside' ? undefined : handleSelectLocation}
+      />
+      <SuggestionRow icon="map" title={t('planner.ends.chooseOnMap')} onPress={onChooseOnMap} />
+      {favourites.length > 0 && <SectionLabel style={styles.label}>{t('common.tabs.favourites')}</SectionLabel>}
+      {favourites.map((favourite) => (
+        <SuggestionRow
+          key={favourite.key}
+          icon="heart"
+          tone="red"
+          title={favourite.name}
+          onPress={() => onSelect(createEnd(favourite))}
+        />
+      ))}
+    </>
+  );
+  return (
+    <SearchResults query={query} kinds={END_KINDS} header={header} onSelect={(result) => onSelect(createEnd(result))} />
+  );
+}
+
+const styles = StyleSheet.create({
+  // These align the rows with those of SearchResults.
+  row: { paddingLeft: spacing.lg + 2, gap: spacing.md + 2 },
+  label: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useClock } from '../../../hooks/useNowMs';
+import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { useNearbyOrigin } from '../../map/useNearbyOrigin';
+import { resolvePlannerForm } from './resolvePlannerForm';
+
+const TIME_STEP_MS = 5 * 60_000;
+// How far ahead the time field starts in each mode.
+const DEFAULT_LEAD_MS = { departAt: TIME_STEP_MS, arriveBy: 60 * 60_000 };
+
+/** The rider's `position` as a journey's end. `problem` is 'denied' or 'outside' when it cannot be one. */
+function useRiderEnd() {
+  const { position } = useRiderLocation();
+  const { fallbackReason } = useNearbyOrigin();
+  const problem = fallbackReason === 'locating' ? null : fallbackReason;
+  return { position: problem ? null : position, problem };
+}
+
+/**
+ * The state of the planner's form. `onSearch` receives the values of a submission, or null when they are invalid.
+ * `initialValues` with both ends are submitted at once. A submission waits for the rider's position if an end needs it.
+ */
+export function usePlannerForm({ initialValues, onSearch }) {
+  const clock = useClock();
+  const { position, problem: locationProblem } = useRiderEnd();
+  const form = useForm({ defaultValues: initialValues, resolver: resolvePlannerForm, context: { position, clock } });
+  const storedValues = useWatch({ control: form.control });
+  const [isSubmitPending, setIsSubmitPending] = useState(Boolean(initialValues.from && initialValues.to));
+
+  const getUsableEnd = (end) => (end?.isRiderLocation && locationProblem ? null : end);
+  const values = { ...storedValues, from: getUsableEnd(storedValues.from), to: getUsableEnd(storedValues.to) };
+  const isLocating = !position && [values.from, values.to].some((end) => end?.isRiderLocation);
+
+  function completeSubmission(search) {
+    setIsSubmitPending(false);
+    onSearch(search);
+  }
+
+  const submitPendingValues = useEffectEvent(form.handleSubmit(completeSubmission, () => completeSubmission(null)));
+  useEffect(() => {
+    if (isSubmitPending && !isLocating) submitPendingValues();
+  }, [isSubmitPending, isLocating]);
+
+  function changeValues(changes) {
+    form.reset({ ...values, ...changes });
+    setIsSubmitPending(false);
+  }
+
+  function changeTimeMode(timeMode) {
+    const needsTime = values.timeMode === 'now' && timeMode !== 'now';
+    const timeMs = needsTime
+      ? Math.ceil((clock.getTimeMs() + DEFAULT_LEAD_MS[timeMode]) / TIME_STEP_MS) * TIME_STEP_MS
+      : values.timeMs;
+    changeValues({ timeMode, timeMs });
+  }
+
+  return {
+    values,
+    errors: form.formState.errors,
+    locationProblem,
+    isSubmitPending,
+    isLocating,
+    changeValues,
+    changeTimeMode,
+    swapEnds: () => changeValues({ from: values.to, to: values.from }),
+    submitSearch: () => setIsSubmitPending(true),
+  };
+}

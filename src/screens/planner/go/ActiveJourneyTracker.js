@@ -1,0 +1,49 @@
+import { isProgressAhead } from '@waslet/core/guidance/progress.js';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { playAlertHaptic } from '../../../services/haptics';
+import { confirmProgress, endJourney, markLegAlerted, updateJourneyOption } from '../../../store/activeJourneySlice';
+import { useActiveGuidance } from './useActiveGuidance';
+
+// Progress is stored in steps of this length, so that each position does not cause a write.
+const STORED_PROGRESS_STEP_METRES = 25;
+const EXPIRY_AFTER_ARRIVAL_MS = 60 * 60_000;
+
+/** Keeps the journey under Go up to date on whichever screen is open, and signals when the rider's stop is next. */
+export function ActiveJourneyTracker() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { confirmed, alertedLegIndex } = useSelector((state) => state.activeJourney);
+  const { option, result, guidance, nowMs, targetName } = useActiveGuidance();
+  const { stage, source, progress } = guidance;
+  useRiderLocation({ isPrecise: stage !== 'arrived' });
+
+  const liveOption = result.data?.realtime === 'fresh' ? result.data.option : null;
+  useEffect(() => {
+    if (liveOption) dispatch(updateJourneyOption(liveOption));
+  }, [dispatch, liveOption]);
+
+  const hasAdvanced = source === 'rider' && isProgressAhead(progress, confirmed, STORED_PROGRESS_STEP_METRES);
+  useEffect(() => {
+    if (hasAdvanced) dispatch(confirmProgress(progress));
+  }, [dispatch, hasAdvanced, progress]);
+
+  const isAlertDue = stage === 'alight' && alertedLegIndex !== progress.legIndex;
+  useEffect(() => {
+    if (!isAlertDue) return;
+    playAlertHaptic();
+    AccessibilityInfo.announceForAccessibility(`${t('planner.go.yoursIsNext')}: ${targetName}`);
+    dispatch(markLegAlerted(progress.legIndex));
+  }, [dispatch, isAlertDue, progress.legIndex, t, targetName]);
+
+  const isExpired = nowMs - Date.parse(option.arriveAt) > EXPIRY_AFTER_ARRIVAL_MS;
+  useEffect(() => {
+    if (isExpired) dispatch(endJourney());
+  }, [dispatch, isExpired]);
+
+  return null;
+}

@@ -1,0 +1,38 @@
+import { findRideVehicle } from '@waslet/core/guidance/estimateProgress.js';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { useMapCamera } from '../../../components/map/useMapCamera';
+import { useMapScene } from '../../../components/map/useMapScene';
+import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { buildJourneyScene } from '../../../utils/journey/journeyScene';
+
+// The camera is framed again each time the rider advances this far.
+const REFRAME_STEP_METRES = 50;
+
+/**
+ * Draws the journey with its completed legs dimmed, and keeps the rest of the current leg in view until the rider
+ * moves the map. Returns `{ isFollowing, resumeFollowing }`.
+ */
+export function useGuidanceMap({ legs, guidance, vehicles, nowMs }) {
+  const camera = useMapCamera();
+  const { position } = useRiderLocation();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const { stage, source, ride, progress } = guidance;
+  const { legIndex } = progress;
+  const vehicle = ride ? findRideVehicle(vehicles, ride, nowMs) : null;
+
+  const scene = useMemo(() => buildJourneyScene(legs, (_leg, index) => index < legIndex), [legs, legIndex]);
+  useMapScene({ ...scene, vehicles, selectedVehicleId: vehicle?.id, onUserMove: () => setIsFollowing(false) });
+
+  const frameStage = useEffectEvent(() => {
+    if (stage === 'arrived') camera.centreOn(legs[legs.length - 1].to);
+    else if (stage === 'wait') camera.fitPoints(vehicle ? [ride.from, vehicle] : [ride.from]);
+    else camera.fitPoints(source === 'rider' ? [position, ...guidance.remainingPoints] : guidance.remainingPoints);
+  });
+  const stepIndex = Math.floor(progress.offsetMetres / REFRAME_STEP_METRES);
+  useEffect(() => {
+    if (isFollowing) frameStage();
+  }, [isFollowing, legs, stage, legIndex, stepIndex, vehicle]);
+
+  return { isFollowing, resumeFollowing: () => setIsFollowing(true) };
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the screen is focused and `onBack` is given, Android's back button calls it and does not leave the screen. */
+export function useAndroidBack(onBack) {
+  const isEnabled = useIsFocused() && Boolean(onBack) && Platform.OS === 'android';
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

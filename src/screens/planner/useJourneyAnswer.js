@@ -1,0 +1,26 @@
+import { getJourneyPath } from '@waslet/core/api/paths.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useTransit } from '../../hooks/useTransit';
+import { getRunKey } from '../../utils/runKeys';
+
+function listVehiclesWithRoutes({ option, vehicles }) {
+  return vehicles.map((vehicle) => ({
+    ...vehicle,
+    route: option.legs.find((leg) => getRunKey(leg) === getRunKey(vehicle)).route,
+  }));
+}
+
+/**
+ * The `useTransit` result for the journey of an itinerary `link`, on the current live times. It adds `vehicles`, each
+ * with its `route`; the last known ones outlive a failed fetch.
+ */
+export function useJourneyAnswer(link, pollIntervalMs) {
+  const { i18n } = useTranslation();
+  const result = useTransit(getJourneyPath(link.id, { ...link, lang: i18n.language }), { pollIntervalMs });
+  const serverAnswer = useLastServerAnswer(result, link.id);
+  const vehicles = useMemo(() => (serverAnswer ? listVehiclesWithRoutes(serverAnswer) : []), [serverAnswer]);
+  return { ...result, vehicles };
+}

@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { getLegStart } from '@waslet/core/guidance/progress.js';
+
+// `link` holds the params of the Itinerary screen. `option` is the server's latest version of the journey, so that
+// guidance restarts with no connection. `confirmed` is the progress that the rider's position or input established.
+const initialState = { link: null, option: null, confirmed: null, alertedLegIndex: null };
+
+export const activeJourneySlice = createSlice({
+  name: 'activeJourney',
+  initialState,
+  reducers: {
+    startJourney(_state, { payload: { link, option, isAboard = false } }) {
+      return { ...initialState, link, option, confirmed: { ...getLegStart(option.legs, 0), isAboard } };
+    },
+    updateJourneyOption(state, { payload: option }) {
+      if (state.option?.id === option.id) state.option = option;
+    },
+    confirmProgress(state, { payload: progress }) {
+      state.confirmed = progress;
+    },
+    markLegAlerted(state, { payload: legIndex }) {
+      state.alertedLegIndex = legIndex;
+    },
+    endJourney: () => initialState,
+  },
+});
+
+export const { startJourney, updateJourneyOption, confirmProgress, markLegAlerted, endJourney } =
+  activeJourneySlice.actions;

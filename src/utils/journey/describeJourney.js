@@ -1,0 +1,95 @@
+// Labels of a journey option and its legs. `format` is `t` plus the result of `useTimeFormat`.
+import { DEPARTURE_EXPIRY_MS } from '@waslet/core/departures/rules.js';
+import { isRide } from '@waslet/core/guidance/track.js';
+
+import { describeDeparture, describeService } from '../describeDeparture';
+
+export const MS_PER_MINUTE = 60_000;
+const MINUTES_PER_HOUR = 60;
+
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "37 min", "1 h" or "1 h 12 min" */
+export function formatDuration(totalMinutes, t) {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const minutesText = t('stop.minutes', { minutes });
+  if (hours === 0) return minutesText;
+  const hoursText = t('planner.units.hours', { hours });
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
+}
+
+/** The duration of `leg` in minutes, rounded up and at least 1. */
+export function getLegMinutes(leg) {
+  return Math.max(1, Math.ceil((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MS_PER_MINUTE));
+}
+
+export function formatTimeRange({ departAt, arriveAt }, { formatClock }) {
+  return `${formatClock(departAt)} – ${formatClock(arriveAt)}`;
+}
+
+/** "Bus to Mosta" or "Ferry to Mġarr"; "To Mosta" for any other kind of vehicle. */
+export function describeRideDirection({ route, headsign }, t) {
+  return t([`planner.itinerary.rideTo.${route.vehicleKind}`, 'stop.to'], { headsign });
+}
+
+/** The `describeDeparture` result for the boarding of `ride`. */
+export function describeBoarding(ride, nowMs, format) {
+  const departure = {
+    scheduledAt: ride.scheduledDepartAt,
+    expectedAt: ride.live ? ride.departAt : null,
+    headsign: ride.headsign,
+    occupancy: ride.occupancy,
+    status: ride.status,
+  };
+  return describeDeparture({ departure, route: ride.route, nowMs }, format);
+}
+
+/** "6 min walk · 1 change" */
+export function describeEffort(option, t) {
+  if (!option.legs.some(isRide)) return t('planner.option.walkOnly');
+  return joinDetails([t('stop.walkTime', { minutes: option.walkMin }), describeChanges(option, t)]);
+}
+
+function describeChanges({ changes }, t) {
+  return changes === 0 ? t('planner.option.noChanges') : t('planner.option.changes', { count: changes });
+}
+
+/** "Leave in 6 min". The minutes round down, because the first walk ends exactly when the bus leaves. */
+export function describeLeaveTime(option, nowMs, { t, formatClock }) {
+  const waitMs = Date.parse(option.departAt) - nowMs;
+  const minutes = Math.floor(waitMs / MS_PER_MINUTE);
+  if (minutes >= MINUTES_PER_HOUR) return t('planner.option.leaveAt', { time: formatClock(option.departAt) });
+  if (minutes >= 1) return t('planner.option.leaveIn', { duration: formatDuration(minutes, t) });
+  if (waitMs >= -DEPARTURE_EXPIRY_MS) return t('planner.option.leaveNow');
+  return t(nowMs < Date.parse(option.arriveAt) ? 'planner.option.underWay' : 'planner.option.ended');
+}
+
+/** The times, duration, rides, walking and changes of `option`, for a screen reader. */
+export function describeOptionAloud(option, nowMs, format) {
+  const { t, formatClock } = format;
+  const [firstRide, ...laterRides] = option.legs.filter(isRide);
+  const formatMinutes = (count) => t('stop.spokenMinutes', { count });
+  return [
+    t('planner.option.spokenTimes', { depart: formatClock(option.departAt), arrive: formatClock(option.arriveAt) }),
+    formatMinutes(option.totalMin),
+    firstRide ? describeBoarding(firstRide, nowMs, format).spoken : t('planner.option.walkOnly'),
+    ...laterRides.map((ride) => describeService(ride.route, ride.headsign, t)),
+    firstRide && t('planner.option.spokenWalk', { duration: formatMinutes(option.walkMin) }),
+    firstRide && describeChanges(option, t),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** The sentence that explains `problem` (`{ kind, legIndex }`). */
+export function describeProblem(problem, legs, { t, formatClock }) {
+  const ride = legs[problem.legIndex];
+  return t(`planner.problem.${problem.kind}`, {
+    service: describeService(ride.route, null, t),
+    time: formatClock(ride.scheduledDepartAt),
+    stop: ride.from.name,
+  });
+}

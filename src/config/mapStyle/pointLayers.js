@@ -12,6 +12,8 @@ const STOP_NAMES_MIN_ZOOM = 16;
 const PASSED_STOP_NAMES_MIN_ZOOM = 14;
 const VEHICLE_RIM_WIDTH = 2.5;
 const IS_SELECTED = ['==', ['get', 'isSelected'], true];
+// The native Layer component parses any array that starts with a string as an expression.
+const BOLD_FONT = ['literal', FONT_STACKS.bold];
 
 function matchKind(...kinds) {
   return ['any', ...kinds.map((kind) => ['==', ['get', 'kind'], kind])];
@@ -52,7 +54,7 @@ function createNameLayer(source, name, palette, { size, offset, ...options }) {
     source,
     layout: {
       'text-field': ['get', 'name'],
-      'text-font': FONT_STACKS.bold,
+      'text-font': BOLD_FONT,
       'text-size': size,
       'text-anchor': 'top',
       'text-offset': [0, offset / size],
@@ -158,7 +160,7 @@ function createVehicleLayers(palette) {
       filter: ['==', ['get', 'isCovered'], false],
       layout: {
         'text-field': ['get', 'number'],
-        'text-font': FONT_STACKS.bold,
+        'text-font': BOLD_FONT,
         'text-size': ['get', 'textSize'],
         'text-allow-overlap': true,
         'text-ignore-placement': true,

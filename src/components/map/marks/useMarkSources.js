@@ -1,4 +1,4 @@
-import { getStopPoint, getStopRouteIndexes } from '@waslet/core/timetable/stops.js';
+import { getStopCallIndexes, getStopPoint } from '@waslet/core/timetable/stops.js';
 import { useEffect, useMemo, useState } from 'react';
 import { MARK_SOURCE_IDS } from '../../../config/mapStyle/createMapStyle';
 import { createObservable } from '../observable';
@@ -18,9 +18,9 @@ function createMarkSources() {
 }
 
 function listServedStops(timetable) {
-  const { ids, names, isStation } = timetable.stops;
+  const { ids, names } = timetable.stops;
   return ids.flatMap((id, stopIndex) => {
-    const isServed = !isStation[stopIndex] && getStopRouteIndexes(timetable, stopIndex).length > 0;
+    const isServed = getStopCallIndexes(timetable, stopIndex).length > 0;
     return isServed ? [{ id, name: names[stopIndex], ...getStopPoint(timetable, stopIndex) }] : [];
   });
 }

@@ -1,0 +1,64 @@
+import { getAlertPath, getAlertsPath } from '@waslet/core/api/paths.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useTransit } from '../../hooks/useTransit';
+import { hasAlertEnded } from '../../utils/describeAlert';
+
+const ALERT_POLL_INTERVAL_MS = 60_000;
+const EXPIRY_TICK_MS = 10_000;
+const OFFLINE_ERROR = { code: 'offline' };
+const UNAVAILABLE_ERROR = { code: 'unavailable' };
+
+/**
+ * The saved timetable holds no alerts, so its answer would wrongly say that there are none. Offline, this keeps the
+ * server's last answer instead, or reports the connection.
+ */
+function useAlertAnswer(path) {
+  const result = useTransit(path, { pollIntervalMs: ALERT_POLL_INTERVAL_MS });
+  const answer = useLastServerAnswer(result, path);
+  const offlineError = answer ? undefined : OFFLINE_ERROR;
+  return {
+    answer,
+    error: result.isOffline ? offlineError : result.error,
+    isOffline: result.isOffline,
+    refetch: result.refetch,
+  };
+}
+
+/** All active alerts, most severe first, and their `routes`. `alerts` keeps its identity until its content changes. */
+export function useAlerts() {
+  const { language } = useTranslation().i18n;
+  const { answer, error, isOffline, refetch } = useAlertAnswer(getAlertsPath({ lang: language }));
+  const nowMs = useNowMs(EXPIRY_TICK_MS);
+
+  const answeredAlerts = answer?.alerts;
+  const endedAlerts = answeredAlerts?.filter((alert) => hasAlertEnded(alert, nowMs)) ?? [];
+  const lastEndMs = Math.max(...endedAlerts.map(({ endsAt }) => Date.parse(endsAt)));
+  const alerts = useMemo(
+    () => answeredAlerts?.filter((alert) => !hasAlertEnded(alert, lastEndMs)) ?? [],
+    [answeredAlerts, lastEndMs],
+  );
+
+  // An empty list proves nothing while the operator's alert feed is not answering.
+  const isUnknown = Boolean(answer) && alerts.length === 0 && (isOffline || answer.realtime !== 'fresh');
+  const unknownError = isOffline ? OFFLINE_ERROR : UNAVAILABLE_ERROR;
+  return {
+    alerts,
+    routes: answer?.routes ?? [],
+    error: isUnknown ? unknownError : error,
+    isLoading: !answer && !error,
+    isOffline,
+    refetch,
+  };
+}
+
+/** One alert's `answer` (`{ alert, routes, stops }`). `hasEnded` is true once it is no longer active. */
+export function useAlert(alertId) {
+  const { language } = useTranslation().i18n;
+  const result = useAlertAnswer(getAlertPath(alertId, { lang: language }));
+  const nowMs = useNowMs(EXPIRY_TICK_MS);
+  const isPastEnd = Boolean(result.answer) && hasAlertEnded(result.answer.alert, nowMs);
+  return { ...result, hasEnded: isPastEnd || result.error?.code === 'alert_not_found' };
+}

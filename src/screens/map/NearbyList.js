@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NearbyStopRow, NearbyStopsSkeleton } from '../../components/home/NearbyStopRow';
+import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { spacing } from '../../config/theme';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
+
+const COUNTDOWN_TICK_MS = 5000;
+
+/** `nearby` is the result of useNearbyBoards. Walk times mean nothing unless measured from the rider. */
+export function NearbyList({ nearby, showsWalkTimes }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const nowMs = useNowMs(COUNTDOWN_TICK_MS);
+  const { data, error, status, isOffline, isFetching, refetch } = nearby;
+
+  if (error) return <ErrorState isCompact error={error} onRetry={refetch} />;
+  if (!data) return <NearbyStopsSkeleton />;
+  if (data.boards.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="walk"
+        title={t('map.nearby.empty')}
+        actionLabel={t('map.nearby.findStop')}
+        onAction={() => openScreen('Search')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <LiveDataNotice
+        isOffline={isOffline}
+        realtime={status === 'updating' ? null : data.realtime}
+        isRetrying={isFetching}
+        onRetry={refetch}
+        style={styles.notice}
+      />
+      {data.boards.map(({ stop, walk, departures }) => (
+        <NearbyStopRow
+          key={stop.id}
+          stop={stop}
+          walk={showsWalkTimes ? walk : null}
+          departures={departures}
+          routes={data.routes}
+          answeredAt={data.now}
+          nowMs={nowMs}
+          onPress={() => openScreen('StopDetail', { stopId: stop.id })}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs } });

@@ -1,0 +1,27 @@
+import { getNearbyBoardsPath } from '@waslet/core/api/paths.js';
+import { useTranslation } from 'react-i18next';
+import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
+import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useTransit } from '../../hooks/useTransit';
+
+const POLL_INTERVAL_MS = 30_000;
+
+function getLiveStatus({ data, error, isOffline, isFromTimetable }) {
+  if (isOffline || error) return 'offline';
+  if (!data || isFromTimetable) return 'updating';
+  return data.realtime === 'fresh' ? 'live' : 'timetable';
+}
+
+/**
+ * The `useTransit` result for the boards near `origin`, plus the `status` for the search capsule. While the rider
+ * walks, the last live answer stays until the next arrives, so that rows do not flick to timetabled times.
+ */
+export function useNearbyBoards({ point, isRider }) {
+  const { language } = useTranslation().i18n;
+  const { pace, stepFree } = useJourneyPreferences();
+  const path = point && getNearbyBoardsPath(point, { pace, stepFree, lang: language });
+  const result = useTransit(path, { pollIntervalMs: POLL_INTERVAL_MS, showSavedFirst: true });
+  const lastAnswer = useLastServerAnswer(result, isRider);
+  const status = getLiveStatus(result);
+  return { ...result, status, data: status === 'updating' ? (lastAnswer ?? result.data) : result.data };
+}

@@ -40,7 +40,8 @@ export class Row {
   getNumber(column, fallback) {
     const text = this.getText(column);
     if (text === '' && fallback !== undefined) return fallback;
-    const number = Number(text.includes(',') ? text.replace(',', '.') : text);
+    let number = Number(text);
+    if (Number.isNaN(number)) number = Number(text.replace(',', '.'));
     if (text === '' || !Number.isFinite(number)) throw this.createValueError(column, 'a number');
     return number;
   }

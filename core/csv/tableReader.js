@@ -3,16 +3,27 @@ import { CsvError } from './csvError.js';
 import { findHeader, normaliseColumnName } from './header.js';
 import { Row } from './row.js';
 
-// The header must lie within this many characters from the start, and no row may be longer.
-const MAX_PENDING_LENGTH = 256 * 1024;
+// The header must lie within this many bytes from the start, and no row may be longer.
+const MAX_PENDING_BYTES = 128 * 1024;
+// Small slices keep parsed rows short-lived, which makes them cheap to collect.
+const SLICE_BYTES = 16 * 1024;
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
 const LINE_BREAK = /\r\n|\r|\n/g;
 
 const isBlank = (value) => value.trim() === '';
 
-/** Length of the complete lines of `text`. A final CR is held back, because its LF may be in the next chunk. */
-function measureCompleteLines(text) {
-  const lineFeedIndex = text.lastIndexOf('\n');
-  return (lineFeedIndex >= 0 ? lineFeedIndex : text.slice(0, -1).lastIndexOf('\r')) + 1;
+function concatenateBytes(first, second) {
+  const bytes = new Uint8Array(first.length + second.length);
+  bytes.set(first);
+  bytes.set(second, first.length);
+  return bytes;
+}
+
+/** Length of the complete lines of `bytes`. A final CR is held back, because its LF may be in the next chunk. */
+function measureCompleteLines(bytes) {
+  const lineFeedIndex = bytes.lastIndexOf(LINE_FEED);
+  return (lineFeedIndex >= 0 ? lineFeedIndex : bytes.lastIndexOf(CARRIAGE_RETURN, -2)) + 1;
 }
 
 /** The parser recognises a quote only as the first character of a value, so padding around quotes is removed. */
@@ -25,7 +36,7 @@ function countLineBreaks(values) {
 }
 
 /**
- * Reads delimited text that arrives in chunks, and calls `handleRow(row)` for each row that is not blank.
+ * Reads delimited UTF-8 text that arrives in chunks, and calls `handleRow(row)` for each row that is not blank.
  * It accepts any line end and column order, four separators, a title above the header and padded values.
  */
 export class TableReader {
@@ -33,7 +44,8 @@ export class TableReader {
   #header = null;
   #headerFirstValue = null;
   #row = null;
-  #pendingText = '';
+  #decoder = new TextDecoder();
+  #pendingBytes = new Uint8Array(0);
   #line = 1;
 
   /** `options` is `{ fileName, requiredColumns, handleRow }`. */
@@ -41,32 +53,41 @@ export class TableReader {
     this.#options = options;
   }
 
-  pushText(text) {
-    this.#pendingText += text;
-    if (!this.#header && this.#pendingText.length <= MAX_PENDING_LENGTH) return;
-    const isOverLimit = this.#header !== null && this.#pendingText.length - text.length > MAX_PENDING_LENGTH;
-    const length = measureCompleteLines(this.#pendingText);
-    if (length === 0 && isOverLimit) throw this.#createError(`the row is longer than ${MAX_PENDING_LENGTH} characters`);
-    if (this.#parseLines(this.#pendingText.slice(0, length), !isOverLimit)) {
-      this.#pendingText = this.#pendingText.slice(length);
+  pushBytes(bytes) {
+    for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+      this.#pushSlice(bytes.subarray(offset, offset + SLICE_BYTES));
     }
   }
 
-  /** Reads the remaining text. A table with no text at all has no rows. */
+  /** Reads the remaining bytes. A table with no text at all has no rows. */
   endInput() {
-    if (!isBlank(this.#pendingText)) this.#parseLines(`${this.#pendingText}\n`, false);
+    if (isBlank(this.#decoder.decode(this.#pendingBytes))) return;
+    this.#parseLines(concatenateBytes(this.#pendingBytes, [LINE_FEED]), { mayContinue: false });
   }
 
-  /** Returns false, and reads nothing, when `text` ends inside a quoted value that the next chunk `mayContinue`. */
-  #parseLines(text, mayContinue) {
+  #pushSlice(slice) {
+    const mayContinue = this.#pendingBytes.length <= MAX_PENDING_BYTES;
+    this.#pendingBytes = concatenateBytes(this.#pendingBytes, slice);
+    if (!this.#header && this.#pendingBytes.length <= MAX_PENDING_BYTES) return;
+
+    const length = measureCompleteLines(this.#pendingBytes);
+    if (length === 0 && !mayContinue) throw this.#createError(`the row is longer than ${MAX_PENDING_BYTES} bytes`);
+    if (length > 0 && this.#parseLines(this.#pendingBytes.subarray(0, length), { mayContinue })) {
+      this.#pendingBytes = this.#pendingBytes.subarray(length);
+    }
+  }
+
+  /** Returns false, and reads nothing, when `bytes` end inside a quoted value that the next slice may continue. */
+  #parseLines(bytes, { mayContinue }) {
+    // The appended CR parses as one more, empty row unless a quoted value is still open.
+    const text = this.#decoder.decode(concatenateBytes(bytes, [CARRIAGE_RETURN]));
     const { fileName, requiredColumns } = this.#options;
     this.#header ??= findHeader(text, fileName, requiredColumns);
     this.#row ??= new Row(fileName, this.#header.columnKeys);
 
     const { separator } = this.#header;
     const hasQuotes = text.includes('"');
-    // The appended CR parses as one more, empty row unless a quoted value is still open.
-    const rows = dsvFormat(separator).parseRows(`${hasQuotes ? trimAroundQuotes(text, separator) : text}\r`);
+    const rows = dsvFormat(separator).parseRows(hasQuotes ? trimAroundQuotes(text, separator) : text);
     const isQuoteOpen = rows.pop().join(separator) !== '';
     if (isQuoteOpen && mayContinue) return false;
 

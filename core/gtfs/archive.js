@@ -5,15 +5,7 @@ import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 // DEFLATE expands by at most 1,032 times, so one slice never inflates to more than 34 MB.
 const COMPRESSED_SLICE_BYTES = 32 * 1024;
-// The rows of one slice are garbage before they are promoted out of the young generation.
-const TEXT_SLICE_BYTES = 16 * 1024;
 const CORE_TABLES = ['agency.txt', 'stops.txt', 'routes.txt', 'trips.txt', 'stop_times.txt'];
-
-function forEachSlice(bytes, sliceLength, handleSlice) {
-  for (let offset = 0; offset < bytes.length; offset += sliceLength) {
-    handleSlice(bytes.subarray(offset, offset + sliceLength), offset + sliceLength >= bytes.length);
-  }
-}
 
 /** Reads the unzipped size of each entry from the central directory, without inflating anything. */
 function readDeclaredSizes(zipBytes) {
@@ -40,7 +32,10 @@ function listEntries(zipBytes) {
     entries.push({ directory: segments.join('/'), fileName, declaredSize: sizeByPath.get(stream.name), stream });
   });
   unzip.register(UnzipInflate);
-  forEachSlice(zipBytes, COMPRESSED_SLICE_BYTES, (slice, isLast) => unzip.push(slice, isLast));
+  for (let start = 0; start < zipBytes.length; start += COMPRESSED_SLICE_BYTES) {
+    const end = start + COMPRESSED_SLICE_BYTES;
+    unzip.push(zipBytes.subarray(start, end), end >= zipBytes.length);
+  }
   return entries;
 }
 
@@ -99,10 +94,7 @@ export function streamEntry({ fileName, declaredSize, stream }, handleBytes) {
 export function readTable(archive, fileName, requiredColumns, handleRow) {
   if (!archive.has(fileName)) return;
   const reader = new TableReader({ fileName, requiredColumns, handleRow });
-  const decoder = new TextDecoder();
-  streamEntry(archive.get(fileName), (bytes) => {
-    forEachSlice(bytes, TEXT_SLICE_BYTES, (slice) => reader.pushText(decoder.decode(slice, { stream: true })));
-  });
+  streamEntry(archive.get(fileName), (bytes) => reader.pushBytes(bytes));
   reader.endInput();
 }
 

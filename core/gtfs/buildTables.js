@@ -1,6 +1,6 @@
 // Turns the importer's records into the column tables of the stored timetable, which docs/feeds.md describes.
 import { SHAPE_COORDINATE_SCALE, STOP_COORDINATE_SCALE } from '../timetable/format.js';
-import { getOrCreate, GrowableColumn } from './collections.js';
+import { assignIndex, GrowableColumn } from './collections.js';
 import { deriveDirections } from './deriveDirections.js';
 import { deriveTowards } from './deriveTowards.js';
 import { getShapePoints } from './readShapes.js';
@@ -32,11 +32,6 @@ function concatenateBlocks(blocks) {
     table: Object.fromEntries(names.map((name) => [name, concatenateIntegers(pluckValues(distinctBlocks, name))])),
     offsets: Int32Array.from(blocks, (block) => offsetByBlock.get(block)),
   };
-}
-
-/** The index of `value` in the insertion order of `indexByValue`, where it is added if new; -1 for no value. */
-function assignIndex(indexByValue, value) {
-  return value ? getOrCreate(indexByValue, value, () => indexByValue.size) : -1;
 }
 
 function buildStopTable(stops, towardsLabels) {

@@ -33,6 +33,39 @@ export function getOrCreate(map, key, createValue) {
   return value;
 }
 
+/** The index of `text` in the insertion order of `indexByText`, where it is added if new; -1 for no text. */
+export function assignIndex(indexByText, text) {
+  return text ? getOrCreate(indexByText, text, () => indexByText.size) : -1;
+}
+
+/** FNV-1a over 32-bit values. */
+function hashIntegerArrays(arrays) {
+  let hash = 0x811c9dc5;
+  for (const array of arrays) {
+    for (let index = 0; index < array.length; index++) hash = Math.imul(hash ^ array[index], 0x01000193);
+  }
+  return hash;
+}
+
+function areArraysEqual(first, second) {
+  return first.length === second.length && first.every((value, index) => value === second[index]);
+}
+
+/** A map whose key is a fixed number of integer arrays, compared by value. */
+export class IntegerArraysMap {
+  #bucketByHash = new Map();
+
+  getOrCreate(key, createValue) {
+    const bucket = getOrCreate(this.#bucketByHash, hashIntegerArrays(key), () => []);
+    let entry = bucket.find((candidate) => candidate.key.every((array, index) => areArraysEqual(array, key[index])));
+    if (!entry) {
+      entry = { key, value: createValue() };
+      bucket.push(entry);
+    }
+    return entry.value;
+  }
+}
+
 /** Orders by UTF-16 code unit, which no locale changes. */
 export function compareText(first, second) {
   if (first === second) return 0;

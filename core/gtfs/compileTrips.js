@@ -1,5 +1,5 @@
 import { getGroup, groupIndexesByKey } from '../timetable/groups.js';
-import { getOrCreate, indexRecords } from './collections.js';
+import { indexRecords, IntegerArraysMap } from './collections.js';
 import { BLANK_TIME } from './fields.js';
 import { PatternRegistry } from './patternRegistry.js';
 import { collectCalls, interpolateBlankTimes, repairBackwardTimes } from './tripCalls.js';
@@ -21,9 +21,13 @@ function findTripFault({ headways }, { arrivalSeconds }) {
   return hasNoRuns ? 'headway_trip_without_runs' : null;
 }
 
-/** Returns the first value in `valueByKey` that is deeply equal to `value`, adding `value` if there is none. */
-function internValue(valueByKey, value) {
-  return getOrCreate(valueByKey, JSON.stringify(value), () => value);
+/** Returns the first block (an object of integer arrays) in `blocks` that equals `block`, adding it if it is new. */
+function internBlock(blocks, block) {
+  return blocks.getOrCreate(Object.values(block), () => block);
+}
+
+function compareTrips(first, second) {
+  return first.pattern.index - second.pattern.index || first.runStarts[0] - second.runStarts[0];
 }
 
 /**
@@ -33,8 +37,8 @@ function internValue(valueByKey, value) {
 export function compileTrips({ stops, shapes, trips, stopTimes }, issueLog) {
   const rowsByTrip = groupIndexesByKey(stopTimes.tripIndexes, trips.list.length);
   const patternRegistry = new PatternRegistry({ stops, shapes }, issueLog);
-  const profileByKey = new Map();
-  const labelsByKey = new Map();
+  const profileByKey = new IntegerArraysMap();
+  const labelsByKey = new IntegerArraysMap();
 
   for (const [tripIndex, trip] of trips.list.entries()) {
     if (trip.isDropped) continue;
@@ -51,8 +55,8 @@ export function compileTrips({ stops, shapes, trips, stopTimes }, issueLog) {
 
     const startSeconds = calls.departureSeconds[0];
     trip.runStarts = trip.headways.length > 0 ? listHeadwayStarts(trip.headways) : [startSeconds];
-    trip.labels = internValue(labelsByKey, { sequences: calls.sequences, headsignIndexes: calls.headsignIndexes });
-    trip.profile = internValue(profileByKey, {
+    trip.labels = internBlock(labelsByKey, { sequences: calls.sequences, headsignIndexes: calls.headsignIndexes });
+    trip.profile = internBlock(profileByKey, {
       arrivalSeconds: calls.arrivalSeconds.map((seconds) => seconds - startSeconds),
       departureSeconds: calls.departureSeconds.map((seconds) => seconds - startSeconds),
     });
@@ -61,8 +65,4 @@ export function compileTrips({ stops, shapes, trips, stopTimes }, issueLog) {
   const patterns = patternRegistry.listPatterns();
   const usableTrips = patterns.flatMap((pattern) => pattern.trips);
   return { patterns, trips: indexRecords(usableTrips, compareTrips) };
-}
-
-function compareTrips(first, second) {
-  return first.pattern.index - second.pattern.index || first.runStarts[0] - second.runStarts[0];
 }

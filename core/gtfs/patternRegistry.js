@@ -1,6 +1,6 @@
 import { measureLine } from '../geo/line.js';
 import { encodePolyline } from '../geo/polyline.js';
-import { getOrCreate } from './collections.js';
+import { getOrCreate, IntegerArraysMap } from './collections.js';
 import { matchStopsToShape } from './matchStopsToShape.js';
 import { getShapePoints } from './readShapes.js';
 
@@ -12,7 +12,8 @@ export class PatternRegistry {
   #stops;
   #shapes;
   #issueLog;
-  #patternByKey = new Map();
+  #patterns = [];
+  #patternByKey = new IntegerArraysMap();
   #canonicalIdByShapeId = new Map([['', null]]);
   #canonicalIdByPolyline = new Map();
 
@@ -24,20 +25,25 @@ export class PatternRegistry {
 
   registerPattern({ routeIndex, directionId, shapeId }, { stopIndexes, flags }) {
     const canonicalId = getOrCreate(this.#canonicalIdByShapeId, shapeId, () => this.#findCanonicalShapeId(shapeId));
-    const key = JSON.stringify([routeIndex, directionId, canonicalId, stopIndexes, flags]);
-    return getOrCreate(this.#patternByKey, key, () => ({
-      index: this.#patternByKey.size,
-      routeIndex,
-      directionId,
-      stopIndexes,
-      flags,
-      trips: [],
-      ...this.#locateStops(canonicalId, stopIndexes),
-    }));
+    const shapeIndex = this.#shapes.indexById.get(canonicalId) ?? -1;
+    return this.#patternByKey.getOrCreate([[routeIndex, directionId, shapeIndex], stopIndexes, flags], () => {
+      const geometry = this.#locateStops(canonicalId, stopIndexes);
+      const pattern = {
+        index: this.#patterns.length,
+        routeIndex,
+        directionId,
+        stopIndexes,
+        flags,
+        trips: [],
+        ...geometry,
+      };
+      this.#patterns.push(pattern);
+      return pattern;
+    });
   }
 
   listPatterns() {
-    return [...this.#patternByKey.values()];
+    return this.#patterns;
   }
 
   /** Some exporters write one copy of a shape per trip. Equal shapes share the id of the first. */

@@ -1,7 +1,7 @@
 import { SHAPE_COORDINATE_SCALE } from '../timetable/format.js';
 import { getGroup, groupIndexesByKey } from '../timetable/groups.js';
 import { readTable } from './archive.js';
-import { getOrCreate, GrowableColumn } from './collections.js';
+import { assignIndex, GrowableColumn } from './collections.js';
 
 /** Reads shapes.txt into typed arrays, with coordinates at the stored precision, for `getShapePoints`. */
 export function readShapes(archive) {
@@ -12,7 +12,7 @@ export function readShapes(archive) {
   const scaledLons = new GrowableColumn();
   readTable(archive, 'shapes.txt', ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'], (row) => {
     const { lat, lon } = row.getPoint('shape_pt_lat', 'shape_pt_lon');
-    shapeIndexes.push(getOrCreate(indexById, row.getRequiredText('shape_id'), () => indexById.size));
+    shapeIndexes.push(assignIndex(indexById, row.getRequiredText('shape_id')));
     sequences.push(row.getNumber('shape_pt_sequence'));
     scaledLats.push(Math.round(lat * SHAPE_COORDINATE_SCALE));
     scaledLons.push(Math.round(lon * SHAPE_COORDINATE_SCALE));

@@ -1,6 +1,6 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
 import { readTable, streamEntry } from './archive.js';
-import { getOrCreate, GrowableColumn } from './collections.js';
+import { assignIndex, GrowableColumn } from './collections.js';
 import { BLANK_TIME, NON_NEGATIVE, readTime } from './fields.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
@@ -23,6 +23,19 @@ function assertLineCountWithinLimit(entry) {
   });
 }
 
+/** The rows of a trip are usually adjacent, and comparing an id with the previous one is faster than hashing it. */
+function createTripLookup(trips) {
+  let previousId = null;
+  let previousIndex;
+  return function findTripIndex(tripId) {
+    if (tripId !== previousId) {
+      previousId = tripId;
+      previousIndex = trips.indexById.get(tripId);
+    }
+    return previousIndex;
+  };
+}
+
 function readCallFlags(row) {
   const canBoard = row.getNumber('pickup_type', 0) !== SERVICE_NOT_AVAILABLE;
   const canAlight = row.getNumber('drop_off_type', 0) !== SERVICE_NOT_AVAILABLE;
@@ -35,6 +48,7 @@ function readCallFlags(row) {
  */
 export function readStopTimes(archive, { stops, trips }, issueLog) {
   assertLineCountWithinLimit(archive.get(FILE_NAME));
+  const findTripIndex = createTripLookup(trips);
   const indexByHeadsign = new Map();
   const columns = {
     tripIndexes: new GrowableColumn(),
@@ -42,7 +56,7 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
     stopIndexes: new GrowableColumn(),
     arrivalSeconds: new GrowableColumn(),
     departureSeconds: new GrowableColumn(),
-    flags: new GrowableColumn(Uint8Array),
+    flags: new GrowableColumn(),
     headsignIndexes: new GrowableColumn(),
     distances: new GrowableColumn(Float32Array),
   };
@@ -50,7 +64,7 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
   readTable(archive, FILE_NAME, REQUIRED_COLUMNS, (row) => {
     // An on-demand (GTFS-Flex) row has a time window instead of a time, and is no call.
     if (row.getText('start_pickup_drop_off_window')) return;
-    const tripIndex = trips.indexById.get(row.getText('trip_id'));
+    const tripIndex = findTripIndex(row.getText('trip_id'));
     if (tripIndex === undefined) {
       issueLog.addRowIssue('unknown_trip', row, 'trip_id');
       return;
@@ -61,14 +75,13 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
       trips.list[tripIndex].isDropped = true;
       return;
     }
-    const headsign = row.getText('stop_headsign');
     columns.tripIndexes.push(tripIndex);
     columns.sequences.push(row.getInteger('stop_sequence', NON_NEGATIVE));
     columns.stopIndexes.push(stopIndex);
     columns.arrivalSeconds.push(readTime(row, 'arrival_time', BLANK_TIME));
     columns.departureSeconds.push(readTime(row, 'departure_time', BLANK_TIME));
     columns.flags.push(readCallFlags(row));
-    columns.headsignIndexes.push(headsign ? getOrCreate(indexByHeadsign, headsign, () => indexByHeadsign.size) : -1);
+    columns.headsignIndexes.push(assignIndex(indexByHeadsign, row.getText('stop_headsign')));
     columns.distances.push(row.getNumber('shape_dist_traveled', NaN));
     assertWithinLimit(FILE_NAME, columns.tripIndexes.length, FEED_LIMITS.stopTimeCount);
   });

@@ -3,29 +3,42 @@ import { SECONDS_PER_DAY } from '../time/serviceDay.js';
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
 import { BLANK_TIME } from './fields.js';
 
-/** Collects the calls from the given `rowIndexes` of `stopTimes`, ordered by sequence and without duplicate rows. */
-export function collectCalls(stopTimes, rowIndexes) {
-  const { sequences, stopIndexes, arrivalSeconds, departureSeconds } = stopTimes;
+/** Orders rows by sequence, and removes repeated rows. */
+function orderRows({ sequences, stopIndexes, arrivalSeconds }, rows) {
+  if (rows.every((row, index) => index === 0 || sequences[row] > sequences[rows[index - 1]])) return rows;
   const isDuplicate = (row, other) => sequences[row] === sequences[other] && stopIndexes[row] === stopIndexes[other];
-  const rows = Array.from(rowIndexes)
+  return rows
     .sort((first, second) => sequences[first] - sequences[second] || arrivalSeconds[first] - arrivalSeconds[second])
-    .filter((row, index, sortedRows) => index === 0 || !isDuplicate(row, sortedRows[index - 1]));
+    .filter((row, index) => index === 0 || !isDuplicate(row, rows[index - 1]));
+}
 
-  const flags = rows.map((row) => stopTimes.flags[row]);
-  if (rows.length > 0) {
-    flags[0] &= ~CAN_ALIGHT;
-    flags[rows.length - 1] &= ~CAN_BOARD;
+function selectValues(column, rows) {
+  const values = new Array(rows.length);
+  for (let index = 0; index < rows.length; index++) values[index] = column[rows[index]];
+  return values;
+}
+
+/** Collects the calls from `rowIndexes` of `stopTimes`. A call with only one of its two times gets it for both. */
+export function collectCalls(stopTimes, rowIndexes) {
+  const rows = orderRows(stopTimes, rowIndexes);
+  const flags = selectValues(stopTimes.flags, rows);
+  const arrivalSeconds = selectValues(stopTimes.arrivalSeconds, rows);
+  const departureSeconds = selectValues(stopTimes.departureSeconds, rows);
+  for (let position = 0; position < rows.length; position++) {
+    if (position === 0) flags[position] &= ~CAN_ALIGHT;
+    if (position === rows.length - 1) flags[position] &= ~CAN_BOARD;
+    if (arrivalSeconds[position] === BLANK_TIME) arrivalSeconds[position] = departureSeconds[position];
+    if (departureSeconds[position] === BLANK_TIME) departureSeconds[position] = arrivalSeconds[position];
   }
   return {
     flags,
-    sequences: rows.map((row) => sequences[row]),
-    stopIndexes: rows.map((row) => stopIndexes[row]),
-    arrivalSeconds: rows.map((row) => (arrivalSeconds[row] === BLANK_TIME ? departureSeconds : arrivalSeconds)[row]),
-    departureSeconds: rows.map(
-      (row) => (departureSeconds[row] === BLANK_TIME ? arrivalSeconds : departureSeconds)[row],
-    ),
-    headsignIndexes: rows.map((row) => stopTimes.headsignIndexes[row]),
-    distances: rows.map((row) => stopTimes.distances[row]),
+    arrivalSeconds,
+    departureSeconds,
+    sequences: selectValues(stopTimes.sequences, rows),
+    stopIndexes: selectValues(stopTimes.stopIndexes, rows),
+    headsignIndexes: selectValues(stopTimes.headsignIndexes, rows),
+    // Only interpolation reads distances.
+    distances: arrivalSeconds.includes(BLANK_TIME) ? Array.from(rows, (row) => stopTimes.distances[row]) : [],
   };
 }
 

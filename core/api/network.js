@@ -1,8 +1,9 @@
 import KDBush from 'kdbush';
+import { findLocality } from '../places/locality.js';
 import { createPlanner } from '../planner/planner.js';
+import { createLocalityTownFinder } from '../search/placeNames.js';
 import { listSearchEntries } from '../search/searchEntries.js';
 import { buildSearchIndex } from '../search/searchIndex.js';
-import { findLocality } from '../places/locality.js';
 
 function memoiseResult(compute) {
   let result;
@@ -31,16 +32,18 @@ export function createNetwork({ timetable, streets = null, places = null, premiu
     return localities[stopIndex];
   }
 
-  return {
+  const network = {
     timetable,
     streets,
     places,
     premiumStopIds: new Set(premiumStopIds),
     planner: createPlanner({ timetable, streets }),
     getStopLocality,
+    findLocalityTown: createLocalityTownFinder(places),
     getStopTree: memoiseResult(() => buildStopTree(stops)),
-    getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries({ timetable, places, getStopLocality }))),
+    getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries(network))),
   };
+  return network;
 }
 
 /** A network with other premium stops that shares the indexes of `network`. */

@@ -1,5 +1,6 @@
 // Lookups and records shared by the endpoints. `context` is `{ network, timetable, realtime, nowMs, language }`.
 import { getWalkSeconds } from '../planner/rules.js';
+import { findPlaceTranslation } from '../search/placeNames.js';
 import { formatIsoDate } from '../time/serviceDay.js';
 import { summariseRoute } from '../timetable/routes.js';
 import { describeStop, getStopRouteIndexes } from '../timetable/stops.js';
@@ -31,9 +32,17 @@ export function findIndexes(table, ids) {
   return [...new Set(ids)].map((id) => table.indexById.get(id)).filter((index) => index !== undefined);
 }
 
-export function buildStopRecord({ network, timetable, language }, stopIndex) {
+/** `locality` (a name, or null) of the stop or place at `point`, in the language of the request. */
+export function translateLocality({ network, language }, locality, point) {
+  const town = language && network.findLocalityTown(locality, point);
+  return (town && findPlaceTranslation(town, language)) ?? locality;
+}
+
+export function buildStopRecord(context, stopIndex) {
+  const { network, timetable, language } = context;
   const stop = describeStop(timetable, stopIndex, language);
-  return { ...stop, locality: network.getStopLocality(stopIndex), premiumZone: network.premiumStopIds.has(stop.id) };
+  const locality = translateLocality(context, network.getStopLocality(stopIndex), stop);
+  return { ...stop, locality, premiumZone: network.premiumStopIds.has(stop.id) };
 }
 
 export function listStopRecords(context, stopIds) {

@@ -1,40 +1,54 @@
 import { createVocabulary, internWord } from './vocabulary.js';
 import { splitIntoWords } from './words.js';
 
-/**
- * Builds an inverted index over `entries` (see searchEntries.js). Each name of an entry is one document, so the words
- * of a Maltese name are never combined with those of an English one.
- */
-export function buildSearchIndex(entries) {
-  const vocabulary = createVocabulary();
-  const documentsByWordId = [];
-  const wordIdsByText = new Map();
-  const documentsByInitial = new Map();
+const JOINED_NAME_KEY_LENGTH = 2;
 
-  function getWordIds(text) {
-    let wordIds = wordIdsByText.get(text);
-    if (!wordIds) {
-      wordIds = splitIntoWords(text).map((word) => internWord(vocabulary, word));
-      wordIdsByText.set(text, wordIds);
-    }
-    return wordIds;
-  }
+export function getJoinedNameKey(joinedName) {
+  return joinedName.slice(0, JOINED_NAME_KEY_LENGTH);
+}
 
-  function addDocument(document) {
-    for (const wordId of document.wordIds) (documentsByWordId[wordId] ??= []).push(document);
-    for (const wordId of document.contextWordIds) (documentsByWordId[wordId] ??= []).push(document);
-    const initial = document.joinedName[0];
-    if (documentsByInitial.has(initial)) documentsByInitial.get(initial).push(document);
-    else documentsByInitial.set(initial, [document]);
-  }
-
-  entries.forEach((entry, entryOrder) => {
-    const contextWordIds = getWordIds(entry.context);
-    for (const { text, weight } of entry.names) {
-      const wordIds = getWordIds(text);
-      const joinedName = wordIds.map((wordId) => vocabulary.words[wordId]).join('');
-      addDocument({ entry, entryOrder, text, weight, wordIds, contextWordIds, joinedName });
+/** One document per name of each entry, in descending weight. Grouping is much quicker than sorting on Hermes. */
+function listDocuments(entries, analyseText) {
+  const documentsByWeight = new Map();
+  entries.forEach((entry, order) => {
+    for (const { text, weight, context } of entry.names) {
+      const { wordIds, joinedName } = analyseText(text);
+      const contextWordIds = analyseText(context).wordIds;
+      if (!documentsByWeight.has(weight)) documentsByWeight.set(weight, []);
+      documentsByWeight.get(weight).push({ entry, order, text, weight, wordIds, contextWordIds, joinedName });
     }
   });
-  return { vocabulary, documentsByWordId, documentsByInitial };
+  const weights = [...documentsByWeight.keys()].sort((first, second) => second - first);
+  return weights.flatMap((weight) => documentsByWeight.get(weight));
+}
+
+/** Builds an inverted index over `entries` (see searchEntries.js). */
+export function buildSearchIndex(entries) {
+  const vocabulary = createVocabulary();
+  const analysisByText = new Map();
+
+  function analyseText(text) {
+    let analysis = analysisByText.get(text);
+    if (!analysis) {
+      const words = splitIntoWords(text);
+      analysis = { wordIds: words.map((word) => internWord(vocabulary, word)), joinedName: words.join('') };
+      analysisByText.set(text, analysis);
+    }
+    return analysis;
+  }
+
+  const documents = listDocuments(entries, analyseText);
+  const documentsByWordId = vocabulary.words.map(() => []);
+  const documentsByJoinedNameKey = new Map();
+  for (const document of documents) {
+    for (const wordId of document.wordIds.concat(document.contextWordIds)) {
+      const wordDocuments = documentsByWordId[wordId];
+      if (wordDocuments.length === 0 || wordDocuments[wordDocuments.length - 1] !== document)
+        wordDocuments.push(document);
+    }
+    const key = getJoinedNameKey(document.joinedName);
+    if (!documentsByJoinedNameKey.has(key)) documentsByJoinedNameKey.set(key, []);
+    documentsByJoinedNameKey.get(key).push(document);
+  }
+  return { vocabulary, documentsByWordId, documentsByJoinedNameKey };
 }

@@ -1,10 +1,10 @@
 // The distinct words of all indexed names, and how well a query term matches each of them, from 0 to 1.
 const EXACT_QUALITY = 1;
-const SYNONYM_QUALITY = 0.97;
-const MIN_PREFIX_QUALITY = 0.8;
-const PREFIX_QUALITY_RANGE = 0.12;
+const SYNONYM_QUALITY = 0.92;
+const MIN_PREFIX_QUALITY = 0.72;
+const PREFIX_QUALITY_RANGE = 0.14;
 const UNDOUBLED_QUALITY = 0.8;
-const UNDOUBLED_PREFIX_QUALITY = 0.68;
+const UNDOUBLED_PREFIX_QUALITY = 0.62;
 const TYPO_QUALITY = 0.45;
 const TYPO_PREFIX_QUALITY = 0.3;
 const MIN_FUZZY_PREFIX_LENGTH = 4;
@@ -12,14 +12,25 @@ const MIN_FUZZY_PREFIX_LENGTH = 4;
 const DIGIT_PATTERN = /\d/;
 const DOUBLED_LETTER_PATTERN = /([a-z])\1+/g;
 
+// Abbreviations, spellings, and the English and Maltese words for what stops are often named after.
 const SYNONYM_GROUPS = [
   ['st', 'saint', 'san', 'santa', 'sant'],
   ['st', 'street'],
   ['rd', 'road'],
-  ['sq', 'square'],
+  ['sq', 'square', 'pjazza', 'misrah'],
   ['centre', 'center'],
   ['harbour', 'harbor'],
   ['ferry', 'ferries'],
+  ['airport', 'ajruport'],
+  ['hospital', 'sptar'],
+  ['university', 'universita'],
+  ['school', 'skola'],
+  ['church', 'knisja'],
+  ['garden', 'gnien'],
+  ['tower', 'torri'],
+  ['beach', 'bajja'],
+  ['hotel', 'lukanda'],
+  ['route', 'rotta'],
 ];
 
 /** Maltese names double many consonants, and riders often type them single: Valeta for Valletta. */
@@ -75,16 +86,18 @@ function matchWithOneTypo(term, word) {
 
 function ratePrefix(term, word) {
   if (!word.startsWith(term)) return 0;
-  return word === term ? EXACT_QUALITY : MIN_PREFIX_QUALITY + (PREFIX_QUALITY_RANGE * term.length) / word.length;
+  // A single letter is more often the start of a word than an initial.
+  const isExact = word === term && (term.length > 1 || DIGIT_PATTERN.test(term));
+  return isExact ? EXACT_QUALITY : MIN_PREFIX_QUALITY + (PREFIX_QUALITY_RANGE * term.length) / word.length;
 }
 
 function rateMisspelling(term, undoubledTerm, word, undoubledWord) {
-  if (undoubledWord === undoubledTerm) return UNDOUBLED_QUALITY;
-  const allowsPrefix = term.length >= MIN_FUZZY_PREFIX_LENGTH;
-  if (allowsPrefix && undoubledWord.startsWith(undoubledTerm)) return UNDOUBLED_PREFIX_QUALITY;
+  if (undoubledTerm.length >= MIN_FUZZY_PREFIX_LENGTH && undoubledWord.startsWith(undoubledTerm)) {
+    return undoubledWord === undoubledTerm ? UNDOUBLED_QUALITY : UNDOUBLED_PREFIX_QUALITY;
+  }
   const matchedLength = matchWithOneTypo(term, word);
   if (matchedLength === word.length) return TYPO_QUALITY;
-  return allowsPrefix && matchedLength > 0 ? TYPO_PREFIX_QUALITY : 0;
+  return term.length >= MIN_FUZZY_PREFIX_LENGTH && matchedLength > 0 ? TYPO_PREFIX_QUALITY : 0;
 }
 
 /**

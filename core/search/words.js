@@ -30,3 +30,7 @@ export function splitIntoWords(text) {
 export function isStopWord(word) {
   return STOP_WORDS.has(word);
 }
+
+export function listSignificantWords(text) {
+  return splitIntoWords(text).filter((word) => !isStopWord(word));
+}

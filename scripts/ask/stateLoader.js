@@ -26,18 +26,33 @@ async function loadRegion({ osmPath, feedSource }) {
   };
 }
 
-/** Returns `{ zipBytes, readRealtimeFiles(nowMs) }`. */
+async function readRealtimeSource(source, nowMs) {
+  const bytes = await readSourceBytes(source);
+  try {
+    return decodeRealtime(bytes, { receivedAtMs: nowMs });
+  } catch (cause) {
+    throw new Error(`${source}: ${cause.message}`, { cause });
+  }
+}
+
+/** Returns `{ zipBytes, readRealtimeMessages(nowMs) }`. */
 async function openOperator({ osmPath, feedSource, realtimeSources }) {
   if (feedSource) {
     return {
       zipBytes: await readSourceBytes(feedSource),
-      readRealtimeFiles: () => Promise.all(realtimeSources.map((source) => readSourceBytes(source))),
+      readRealtimeMessages: (nowMs) => Promise.all(realtimeSources.map((source) => readRealtimeSource(source, nowMs))),
     };
   }
   const { loadOperatorFeed } = await import('../../dev/operator/loadOperatorFeed.js');
   const { buildRealtimeFeeds } = await import('../../dev/operator/realtime/buildRealtimeFeeds.js');
   const { network, zipBytes } = await loadOperatorFeed(osmPath);
-  return { zipBytes, readRealtimeFiles: (nowMs) => Object.values(buildRealtimeFeeds(network, nowMs)) };
+  return {
+    zipBytes,
+    readRealtimeMessages: (nowMs) =>
+      Object.entries(buildRealtimeFeeds(network, nowMs)).map(([kind, bytes]) =>
+        decodeRealtime(bytes, { receivedAtMs: nowMs, kind }),
+      ),
+  };
 }
 
 /**
@@ -52,9 +67,7 @@ export async function createStateLoader(flags) {
   const getNowMs = () => flags.nowMs ?? Date.now();
 
   async function readRealtime(nowMs) {
-    const files = await operator.readRealtimeFiles(nowMs);
-    const messages = files.map((bytes) => decodeRealtime(bytes, { receivedAtMs: nowMs }));
-    return mergeRealtime(timetable, messages, nowMs);
+    return mergeRealtime(timetable, await operator.readRealtimeMessages(nowMs), nowMs);
   }
 
   let readAtMs = getNowMs();

@@ -3,12 +3,12 @@ import { getBoundsAround, isInsideBounds } from '../../geo/bounds.js';
 import { getDistanceMetres } from '../../geo/distance.js';
 import { findLocality } from '../../places/locality.js';
 import { getWalkMetresToStops } from '../../planner/planner.js';
+import { findPlaceTranslation } from '../../search/placeNames.js';
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { getStopCallIndexes } from '../../timetable/stops.js';
 import { POINT, WALKING_PREFERENCES } from '../parameters.js';
-import { translatePlaceName } from '../placeNames.js';
-import { buildStopRecord, buildWalkRecord } from '../records.js';
+import { buildStopRecord, buildWalkRecord, translateLocality } from '../records.js';
 
 // Each limit applies only when the one before it finds no route.
 const WALK_LIMITS_METRES = [600, 1000, 2500];
@@ -22,10 +22,12 @@ function findNearestPlace(places, point) {
     .sort((first, second) => getDistanceMetres(point, first) - getDistanceMetres(point, second))[0];
 }
 
-function describePoint({ network: { places }, language }, point) {
+function describePoint(context, point) {
+  const { places } = context.network;
   if (!places) return { name: null, locality: null, ...point };
   const place = findNearestPlace(places, point);
-  return { name: place ? translatePlaceName(place, language) : null, locality: findLocality(places, point), ...point };
+  const name = place ? (findPlaceTranslation(place, context.language) ?? place.name) : null;
+  return { name, locality: translateLocality(context, findLocality(places, point), point), ...point };
 }
 
 function listAlightingRouteIndexes(timetable, stopIndex) {

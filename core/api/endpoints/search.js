@@ -1,11 +1,18 @@
 import * as z from 'zod/mini';
+import { getDistanceMetres } from '../../geo/distance.js';
+import { findPlaceTranslation } from '../../search/placeNames.js';
 import { findMatches } from '../../search/search.js';
+import { listSignificantWords } from '../../search/words.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { createLimitSchema, POINT } from '../parameters.js';
-import { translatePlaceName } from '../placeNames.js';
-import { buildStopRecord, listStopRouteSummaries } from '../records.js';
+import { buildStopRecord, listStopRouteSummaries, translateLocality } from '../records.js';
 
 const MAX_QUERY_LENGTH = 200;
+
+function containsWords(name, otherName) {
+  const words = listSignificantWords(name);
+  return listSignificantWords(otherName).every((word) => words.includes(word));
+}
 
 const RESULT_BUILDERS = {
   stop(context, stopIndex) {
@@ -26,13 +33,13 @@ const RESULT_BUILDERS = {
     const route = summariseRoute(timetable, routeIndex, language);
     return { ...route, name: route.longName || route.shortName };
   },
-  place({ network, language }, placeIndex, matchedName) {
-    const place = network.places.list[placeIndex];
-    const { id, kind: category, lat, lon, locality } = place;
-    const name = translatePlaceName(place, language);
+  place(context, placeIndex, matchedName) {
+    const place = context.network.places.list[placeIndex];
+    const { id, kind: category, lat, lon } = place;
+    const name = findPlaceTranslation(place, context.language) ?? place.name;
+    const locality = translateLocality(context, place.locality, place);
     // The matched name tells the rider why a place with a different name is listed.
-    const otherName = name.includes(matchedName) ? null : matchedName;
-    return { id, name, lat, lon, category, locality, otherName };
+    return { id, name, lat, lon, category, locality, otherName: containsWords(name, matchedName) ? null : matchedName };
   },
 };
 
@@ -47,10 +54,10 @@ export const searchEndpoint = {
   }),
   answer: (context, { q: text, near, limit }) => ({
     results: findMatches(context.network.getSearchIndex(), text, { near, limit }).map(
-      ({ entry: { kind, index }, matchedName, distanceMetres }) => ({
+      ({ entry: { kind, index, point }, matchedName }) => ({
         kind,
         ...RESULT_BUILDERS[kind](context, index, matchedName),
-        distanceMetres: distanceMetres === null ? null : Math.round(distanceMetres),
+        distanceMetres: near && point ? Math.round(getDistanceMetres(near, point)) : null,
       }),
     ),
   }),

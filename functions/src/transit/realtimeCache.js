@@ -22,7 +22,7 @@ function createFeedCache({ url, kind }, { clock, logger }) {
   /** A held message from the future, as after the clock was set back, outranks nothing. */
   function isOutOfOrder(reply, nowMs) {
     if (getMessageAgeMs() > REORDER_WINDOW_MS) return false;
-    return reply.timeMs < message.timeMs && message.timeMs <= nowMs + REORDER_WINDOW_MS;
+    return reply.timeMs < message.timeMs && message.timeMs <= nowMs;
   }
 
   async function fetchMessage() {

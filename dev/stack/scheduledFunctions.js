@@ -1,0 +1,27 @@
+// The emulator does not fire `onSchedule` functions, so the dev stack calls them.
+import { FUNCTIONS_URL } from '../addresses.js';
+import { expireFunctionCaches } from '../functions/cacheExpiry.js';
+import { fetchText } from './http.js';
+
+const SCHEDULED_FUNCTIONS = [
+  { name: 'importTimetable', intervalSeconds: 600 },
+  { name: 'fanOutAlerts', intervalSeconds: 60 },
+  { name: 'runSweep', intervalSeconds: 60 },
+];
+
+/** Runs the scheduled function `name`, and resolves when it has finished. */
+export async function runScheduledFunction(name) {
+  await fetchText(`${FUNCTIONS_URL}/${name}-0`, { method: 'POST' });
+  expireFunctionCaches();
+}
+
+function scheduleNextRun(scheduledFunction) {
+  setTimeout(async () => {
+    await runScheduledFunction(scheduledFunction.name).catch((error) => console.error(error.message));
+    scheduleNextRun(scheduledFunction);
+  }, scheduledFunction.intervalSeconds * 1000);
+}
+
+export function startScheduler() {
+  SCHEDULED_FUNCTIONS.forEach(scheduleNextRun);
+}

@@ -1,30 +1,20 @@
-// Fills the town blocks with landmarks, parks and buildings, and the country with woods.
+// Fills the town blocks with landmarks, parks and buildings.
 import { clipPolygon } from 'lineclip';
-import { RURAL_LANDMARKS, TOWN_LANDMARKS, VALLETTA_LANDMARKS } from './data/landmarks.js';
+import { TOWN_LANDMARKS, VALLETTA_LANDMARKS } from './data/landmarks.js';
 import { HOTELS, SAINTS } from './data/names.js';
-import { smoothRing } from './geometry/curves.js';
-import {
-  createFrame,
-  createRadialRing,
-  findNearest,
-  getExtent,
-  getExtentCentre,
-  movePoint,
-  projectPoint,
-} from './geometry/plane.js';
-import { getArea, intersectShapes, offsetShape } from './geometry/polygons.js';
+import { createFrame, findNearest, getExtent, movePoint, projectPoint } from './geometry/plane.js';
+import { getArea, insetRing } from './geometry/polygons.js';
 import { getNameTags } from './osmBuilder.js';
 import { TOWNS } from './towns.js';
-import { getVallettaBlockCentre, isOnVallettaGrid } from './valletta.js';
+import { getVallettaBlockCentre, isInVallettaGreenBelt, isOnVallettaGrid } from './valletta.js';
 import { POINTS_BY_NAME } from './waypoints.js';
 
-const SETBACK_METRES = 7.5;
-const LOT_FRONTAGE_METRES = 36;
+const SETBACK_METRES = 7;
+const LOT_FRONTAGE_METRES = 44;
 const LOT_GAP_METRES = 1;
 const MIN_BUILDING_SQUARE_METRES = 90;
 const PARK_PROBABILITY = 0.045;
 const VACANT_LOT_PROBABILITY = 0.12;
-const WOOD_PROBABILITY = 0.3;
 const MIN_SCHOOL_POPULATION = 3000;
 
 /** Landmarks that fill a town block, each `{ name, point, tags, stopName }`. */
@@ -66,7 +56,7 @@ function createLots([minX, minY, maxX, maxY], random) {
     const getEdgeX = (_, index) => minX + ((index + 0.7 + random() * 0.6) * (maxX - minX)) / lotCount;
     const edgeXs = [minX, ...Array.from({ length: lotCount - 1 }, getEdgeX), maxX + LOT_GAP_METRES];
     return edgeXs.slice(1).map((endX, index) => {
-      const backY = frontY + ((minY + maxY) / 2 - frontY) * (0.62 + random() * 0.36);
+      const backY = frontY + ((minY + maxY) / 2 - frontY) * Math.min(1, 0.6 + random() * 0.9);
       return [edgeXs[index], Math.min(frontY, backY), endX - LOT_GAP_METRES, Math.max(frontY, backY)];
     });
   });
@@ -82,28 +72,21 @@ function createBuildings(block, random) {
     .filter((ring) => getArea(ring) > MIN_BUILDING_SQUARE_METRES);
 }
 
+function isPark({ point }, random) {
+  return isOnVallettaGrid(point) ? isInVallettaGreenBelt(point) : random() < PARK_PROBABILITY;
+}
+
 export function addTownBlocks(builder, { urbanDistricts, blocks }, random) {
   for (const district of urbanDistricts) builder.addArea(district, { landuse: 'residential' });
   const vacantBlocks = blocks.flatMap((block) =>
-    offsetShape([block.ring], -SETBACK_METRES).map((ring) => ({ ...block, ring })),
+    insetRing(block.ring, SETBACK_METRES).map((ring) => ({ ring, point: block.point, angle: block.angle })),
   );
   for (const { name, point, tags } of [...BLOCK_LANDMARKS, ...createTownAmenities(random), ...createHotels(random)]) {
     const [block] = vacantBlocks.splice(vacantBlocks.indexOf(findNearest(vacantBlocks, point)), 1);
     builder.addArea(block.ring, { ...tags, ...getNameTags(name) });
   }
   for (const block of vacantBlocks) {
-    if (random() < PARK_PROBABILITY) builder.addArea(block.ring, { leisure: 'park' });
+    if (isPark(block, random)) builder.addArea(block.ring, { leisure: 'park' });
     else for (const ring of createBuildings(block, random)) builder.addArea(ring, { building: 'yes' });
-  }
-}
-
-export function addCountryside(builder, { ruralDistricts }, random) {
-  for (const district of ruralDistricts.filter(() => random() < WOOD_PROBABILITY)) {
-    const radii = Array.from({ length: 11 }, () => 110 + random() * 340);
-    const outline = smoothRing(smoothRing(createRadialRing(getExtentCentre(district), radii)));
-    for (const ring of intersectShapes([district], [outline])) builder.addArea(ring, { natural: 'scrub' });
-  }
-  for (const { name, lat, lon } of RURAL_LANDMARKS) {
-    builder.addNode(projectPoint(lat, lon), { tourism: 'attraction', ...getNameTags(name) });
   }
 }

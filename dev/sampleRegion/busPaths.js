@@ -2,7 +2,7 @@
 import createGraph from 'ngraph.graph';
 import ngraphPath from 'ngraph.path';
 import { BUS_ROUTES } from './data/routes.js';
-import { findNearest, getLength } from './geometry/plane.js';
+import { findNearest, getDistance, getLength } from './geometry/plane.js';
 import { TERMINUS_BAYS } from './valletta.js';
 import { parseWaypoints } from './waypoints.js';
 
@@ -14,11 +14,17 @@ function createRouter(edges) {
   for (const edge of edges.filter(({ allowsBuses }) => allowsBuses)) {
     const [startKey, endKey] = edge.endKeys;
     const cost = getLength(edge.line) * COST_FACTORS[edge.tags.highway];
+    graph.addNode(startKey, edge.line[0]);
+    graph.addNode(endKey, edge.line.at(-1));
     graph.addLink(startKey, endKey, { edge, isForward: true, cost });
     graph.addLink(endKey, startKey, { edge, isForward: false, cost });
     junctions.push({ key: startKey, point: edge.line[0] }, { key: endKey, point: edge.line.at(-1) });
   }
-  const pathFinder = ngraphPath.aStar(graph, { oriented: true, distance: (from, to, link) => link.data.cost });
+  const pathFinder = ngraphPath.aStar(graph, {
+    oriented: true,
+    distance: (from, to, link) => link.data.cost,
+    heuristic: (from, to) => getDistance(from.data, to.data),
+  });
 
   return function findPath(from, to) {
     const nodes = pathFinder
@@ -28,6 +34,8 @@ function createRouter(edges) {
     return nodes.slice(1).map((node, index) => graph.getLink(nodes[index].id, node.id).data);
   };
 }
+
+export const reversePath = (path) => path.toReversed().map(({ edge, isForward }) => ({ edge, isForward: !isForward }));
 
 /** Removes the out-and-back detour that a waypoint just off the through road causes. */
 function removeBacktracking(path) {

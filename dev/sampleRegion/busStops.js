@@ -1,30 +1,39 @@
-// A site is where a pair of stops faces each other across a road: `{ point, angle, name }` at the middle of an edge.
+// A site is where a pair of stops faces each other across a road: `{ point, angle, name }` on an edge.
 import { BLOCK_LANDMARKS } from './blocks.js';
+import { reversePath } from './busPaths.js';
 import { findNearest, getDistance, getLength, getPositionAlong } from './geometry/plane.js';
 import { createStopNamer } from './naming.js';
 import { findNearestTown, isInTown } from './towns.js';
+import { TERMINUS_BAYS } from './valletta.js';
 import { POINTS_BY_NAME } from './waypoints.js';
 
 const URBAN_SPACING_METRES = 240;
 const RURAL_SPACING_METRES = 480;
 const MIN_EDGE_METRES = 30;
+const TERMINAL_OFFSET_METRES = 40;
 const MAX_NAMESAKE_METRES = 280;
 
 const canHoldStop = (edge) => edge.tags.highway !== 'service' && getLength(edge.line) > MIN_EDGE_METRES;
 
+/** The site at which a route that starts with `path` begins, as an `[edge, site]` entry. */
+function createTerminalSite(path, name) {
+  const { edge, isForward } = path.find((step) => canHoldStop(step.edge));
+  const fraction = Math.min(0.5, TERMINAL_OFFSET_METRES / getLength(edge.line));
+  return [edge, { ...getPositionAlong(edge.line, isForward ? fraction : 1 - fraction), name }];
+}
+
 function placeSites(routes) {
-  const sitesByEdge = new Map();
-  const edgesByRoute = routes.map(({ path }) => path.map(({ edge }) => edge).filter(canHoldStop));
-  routes.forEach(({ from, to, bay }, index) => {
-    const [firstEdge, lastEdge] = [edgesByRoute[index][0], edgesByRoute[index].at(-1)];
-    if (!bay) sitesByEdge.set(firstEdge, { ...getPositionAlong(firstEdge.line, 0.5), name: from });
-    sitesByEdge.set(lastEdge, { ...getPositionAlong(lastEdge.line, 0.5), name: to });
-  });
-  for (const edge of new Set(edgesByRoute.flat())) {
+  const sitesByEdge = new Map([
+    ...routes.filter(({ bay }) => !bay).map(({ path, from }) => createTerminalSite(path, from)),
+    ...routes.map(({ path, to }) => createTerminalSite(reversePath(path), to)),
+  ]);
+  const edges = routes.flatMap(({ path }) => path.map(({ edge }) => edge));
+  for (const edge of new Set(edges.filter(canHoldStop))) {
     const site = getPositionAlong(edge.line, 0.5);
-    const nearestSite = findNearest([...sitesByEdge.values()], site.point);
+    const nearestSite = findNearest([...sitesByEdge.values(), ...TERMINUS_BAYS], site.point);
     const spacingMetres = isInTown(site.point) ? URBAN_SPACING_METRES : RURAL_SPACING_METRES;
-    if (getDistance(nearestSite.point, site.point) > spacingMetres) sitesByEdge.set(edge, site);
+    if (!sitesByEdge.has(edge) && getDistance(nearestSite.point, site.point) > spacingMetres)
+      sitesByEdge.set(edge, site);
   }
   return sitesByEdge;
 }

@@ -1,13 +1,14 @@
 import { randomLcg } from 'd3-random';
 import { addAirport, createAirfield } from './airport.js';
-import { addCountryside, addTownBlocks } from './blocks.js';
+import { addTownBlocks } from './blocks.js';
 import { addBusRoutes } from './busRoutes.js';
-import { addHarbours, createPiers } from './harbours.js';
+import { addCountryside } from './countryside.js';
+import { addHarbours, createManoelIslandLanes, createPiers } from './harbours.js';
 import { addLand, createLand } from './land.js';
 import { createOsmBuilder } from './osmBuilder.js';
 import { createStreetNetwork } from './streets.js';
-import { addTowns } from './towns.js';
-import { addVallettaAreas } from './valletta.js';
+import { addCouncils, addTowns } from './towns.js';
+import { TERMINUS_AREA } from './valletta.js';
 
 const SEED = 1566;
 
@@ -20,7 +21,8 @@ export function generateSampleOsm() {
   const land = createLand();
   const airfield = createAirfield();
   const piersByTerminal = createPiers(land);
-  const network = createStreetNetwork({ land, airfield, piers: [...piersByTerminal.values()] }, random);
+  const offshoreStreets = [...piersByTerminal.values(), ...createManoelIslandLanes(land)];
+  const network = createStreetNetwork({ land, airfield, offshoreStreets }, random);
 
   const builder = createOsmBuilder();
   addHarbours(builder, piersByTerminal);
@@ -28,9 +30,10 @@ export function generateSampleOsm() {
   addBusRoutes(builder, wayIdsByEdge, random);
   addLand(builder, land);
   addTowns(builder);
+  addCouncils(builder);
   addAirport(builder, airfield);
-  addVallettaAreas(builder);
+  builder.addArea(TERMINUS_AREA, { amenity: 'bus_station' });
   addTownBlocks(builder, network, random);
-  addCountryside(builder, network, random);
+  addCountryside(builder, { ...land, builtUpRings: [airfield, ...network.urbanDistricts] }, random);
   return builder.osm;
 }

@@ -1,4 +1,4 @@
-import { CRUISE_TERMINAL } from './data/landmarks.js';
+import { BREAKWATERS, CRUISE_TERMINAL, MANOEL_ISLAND } from './data/landmarks.js';
 import { FERRIES } from './data/routes.js';
 import { addOvershoot, createCurve } from './geometry/curves.js';
 import { createFrame, createRectangle, getAngle, movePoint, projectPoint } from './geometry/plane.js';
@@ -6,6 +6,8 @@ import { findNearestVertex } from './land.js';
 import { getNameTags } from './osmBuilder.js';
 
 const PIER_REACH_METRES = 28;
+
+const projectPositions = (positions) => positions.map(([lat, lon]) => projectPoint(lat, lon));
 
 /** A street from the seafront across the shore nearest to `{ lat, lon }`, ending over the water. */
 function createPier(land, { lat, lon }) {
@@ -19,6 +21,17 @@ function createPier(land, { lat, lon }) {
 export function createPiers(land) {
   const terminals = [...FERRIES.flatMap(({ from, to }) => [from, to]), CRUISE_TERMINAL];
   return new Map(terminals.map((terminal) => [terminal, createPier(land, terminal)]));
+}
+
+/** The lane that crosses a bridge from Gżira to Fort Manoel, and the footpath around the island. */
+export function createManoelIslandLanes(land) {
+  const lanePoints = projectPositions(MANOEL_ISLAND.lane);
+  const lane = createCurve([findNearestVertex(land.inhabitedArea, lanePoints[0]), ...lanePoints]);
+  const path = createCurve([lanePoints[1], ...projectPositions(MANOEL_ISLAND.path), lanePoints[2]]);
+  return [
+    { line: addOvershoot(lane), tags: { highway: 'unclassified', ...getNameTags(MANOEL_ISLAND.laneName) } },
+    { line: path, tags: { highway: 'footway' } },
+  ];
 }
 
 function addCruiseTerminal(builder, pier) {
@@ -35,8 +48,11 @@ export function addHarbours(builder, piersByTerminal) {
     for (const terminal of [from, to]) {
       builder.addSharedNode(getPierTip(terminal), { amenity: 'ferry_terminal', name: terminal.name });
     }
-    const line = createCurve([getPierTip(from), ...via.map(([lat, lon]) => projectPoint(lat, lon)), getPierTip(to)]);
+    const line = createCurve([getPierTip(from), ...projectPositions(via), getPierTip(to)]);
     builder.addLine(line, { route: 'ferry', name, duration, foot: 'yes' });
   }
   addCruiseTerminal(builder, piersByTerminal.get(CRUISE_TERMINAL));
+  for (const positions of BREAKWATERS) {
+    builder.addLine(createCurve(projectPositions(positions)), { man_made: 'breakwater' });
+  }
 }

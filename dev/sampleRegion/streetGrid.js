@@ -2,7 +2,7 @@
 import { findChords, splitRing } from './geometry/chords.js';
 import { closeRing, createFrame, getAngle, getDistance, getExtent, getExtentCentre } from './geometry/plane.js';
 import { getArea } from './geometry/polygons.js';
-import { isOnVallettaGrid, VALLETTA_GRID } from './valletta.js';
+import { getVallettaGrid, isOnVallettaGrid } from './valletta.js';
 
 const MIN_BLOCK_SQUARE_METRES = 1100;
 const MIN_BLOCK_DEPTH_METRES = 24;
@@ -22,7 +22,7 @@ function getDominantAngle(ring) {
 }
 
 function chooseGrid(district, random) {
-  if (district.every(isOnVallettaGrid)) return VALLETTA_GRID;
+  if (district.every(isOnVallettaGrid)) return getVallettaGrid(getExtentCentre(district));
   return {
     origin: getExtentCentre(district),
     angle: getDominantAngle(district) + (random() < 0.5 ? 0 : Math.PI / 2),

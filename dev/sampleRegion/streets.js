@@ -61,8 +61,8 @@ function createMinorStreets(rings, random) {
   return { streets, urbanDistricts, ruralDistricts, blocks: grids.flatMap((grid) => grid.blocks) };
 }
 
-/** Returns `{ edges, urbanDistricts, ruralDistricts, blocks }`. `piers` are streets to join to the network. */
-export function createStreetNetwork({ land, airfield, piers }, random) {
+/** Returns `{ edges, urbanDistricts, ruralDistricts, blocks }`. `offshoreStreets` join it at the seafront. */
+export function createStreetNetwork({ land, airfield, offshoreStreets }, random) {
   const streetArea = subtractShape(land.inhabitedArea, [airfield]);
   const isInStreetArea = createShapeTest(streetArea);
   const isInTerminus = createShapeTest([TERMINUS_AREA]);
@@ -79,7 +79,7 @@ export function createStreetNetwork({ land, airfield, piers }, random) {
     ...land.inhabitedArea.map((ring) => ({ line: closeRing(ring), isSeafront: true })),
     { line: closeRing(airfield), tags: perimeterTags, allowsBuses: true },
     ...streets,
-    ...piers,
+    ...offshoreStreets,
   ])
     .filter((edge) => !edge.isMainRoad || isInStreetArea(getMidpoint(edge.line)))
     .map((edge) => (edge.isSeafront ? classifySeafront(edge) : edge));

@@ -10,7 +10,9 @@ const FRAME = createFrame(CITY_GATE, AXIS_ANGLE);
 const BLOCK_LENGTH_METRES = 84;
 const BLOCK_WIDTH_METRES = 58;
 const CITY_LENGTH_METRES = 1400;
-const HALF_WIDTH_METRES = 560;
+const HALF_WIDTH_METRES = 660;
+// The columns of blocks that the ditch of Valletta and the Floriana Lines take up.
+const GREEN_BELT_COLUMNS = [-1, -9];
 const BUS_STREET_INDEX = 7;
 
 const BAY_LANES = { A: -50, B: -95, C: -140 };
@@ -51,14 +53,17 @@ const CROSS_STREET_NAMES = {
   12: 'Triq l-Ixprun|Spur Street',
 };
 
-export const VALLETTA_GRID = {
-  origin: CITY_GATE,
-  angle: AXIS_ANGLE,
-  blockLengthMetres: BLOCK_LENGTH_METRES,
-  blockWidthMetres: BLOCK_WIDTH_METRES,
-  longStreetNames: LONG_STREET_NAMES,
-  crossStreetNames: CROSS_STREET_NAMES,
-};
+/** The street grid around `point`. Floriana continues Valletta's grid, but not its street names. */
+export function getVallettaGrid(point) {
+  const isInsideGate = FRAME.getLocalPoint(point).x > 0;
+  return {
+    origin: CITY_GATE,
+    angle: AXIS_ANGLE,
+    blockLengthMetres: BLOCK_LENGTH_METRES,
+    blockWidthMetres: BLOCK_WIDTH_METRES,
+    ...(isInsideGate && { longStreetNames: LONG_STREET_NAMES, crossStreetNames: CROSS_STREET_NAMES }),
+  };
+}
 
 export const VALLETTA_WAYPOINTS = {
   Bombi: FRAME.getPoint(-1080, 0),
@@ -88,6 +93,10 @@ export function isOnVallettaGrid(point) {
   return x > -800 && Math.abs(y) < HALF_WIDTH_METRES && getDistance(point, CITY_GATE) < CITY_LENGTH_METRES;
 }
 
+export function isInVallettaGreenBelt(point) {
+  return GREEN_BELT_COLUMNS.includes(Math.floor(FRAME.getLocalPoint(point).x / BLOCK_LENGTH_METRES));
+}
+
 function createStraightRoad(highway, name, from, to) {
   const line = addOvershoot([FRAME.getPoint(...from), FRAME.getPoint(...to)]);
   return { line, tags: { highway, ...(name && getNameTags(name)) }, allowsBuses: true };
@@ -101,22 +110,9 @@ export function createVallettaRoads() {
   return [
     createStraightRoad('primary', "Triq Sant'Anna|St Anne Street", [-1080, 0], [0, 0]),
     createCrossRoad('secondary', 'Triq Girolamo Cassar', 0),
-    createCrossRoad('tertiary', 'Triq l-Indipendenza|Independence Avenue', -9 * BLOCK_LENGTH_METRES),
+    createStraightRoad('tertiary', 'Triq l-Indipendenza|Independence Avenue', [-756, -720], [-756, 480]),
     createCrossRoad('tertiary', CROSS_STREET_NAMES[BUS_STREET_INDEX], BUS_STREET_INDEX * BLOCK_LENGTH_METRES),
     ...Object.values(BAY_LANES).map((x) => createStraightRoad('service', null, [x, LANE_END_METRES], [x, 0])),
     { ...laneExit, allowsBuses: false },
   ];
-}
-
-/** The council boundary puts the terminus in Valletta, although Floriana's centre is nearer to it. */
-export function addVallettaAreas(builder) {
-  const boundary = createRectangle(FRAME, [
-    BAY_LANES.C - 30,
-    -HALF_WIDTH_METRES,
-    CITY_LENGTH_METRES,
-    HALF_WIDTH_METRES,
-  ]);
-  const members = [{ type: 'way', ref: builder.addArea(boundary, {}), role: 'outer' }];
-  builder.addRelation(members, { type: 'boundary', boundary: 'administrative', admin_level: '8', name: 'Valletta' });
-  builder.addArea(TERMINUS_AREA, { amenity: 'bus_station' });
 }

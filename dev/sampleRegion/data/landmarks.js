@@ -20,12 +20,41 @@ export const BEACHES = [
 ];
 
 export const FORTS = [
-  { name: "Forti Sant'Iermu|Fort St Elmo", lat: 35.9018, lon: 14.5193, radiusMetres: 98 },
+  { name: "Forti Sant'Iermu|Fort St Elmo", lat: 35.9017, lon: 14.5192, radiusMetres: 98 },
   { name: 'Forti Manoel|Fort Manoel', lat: 35.9028, lon: 14.5055, radiusMetres: 120 },
   { name: 'Forti Rikażli|Fort Ricasoli', lat: 35.8972, lon: 14.526, radiusMetres: 115 },
   { name: "Forti Sant'Anġlu|Fort St Angelo", lat: 35.8917, lon: 14.519, radiusMetres: 90 },
   { name: 'Forti Tigné|Fort Tigné', lat: 35.9062, lon: 14.5145, radiusMetres: 65 },
 ];
+
+export const BREAKWATERS = [
+  [
+    [35.9024, 14.5203],
+    [35.9024, 14.5228],
+    [35.9015, 14.5252],
+  ],
+  [
+    [35.8979, 14.5247],
+    [35.8992, 14.5238],
+  ],
+];
+
+export const MANOEL_ISLAND = {
+  laneName: 'Triq il-Forti Manoel|Fort Manoel Road',
+  lane: [
+    [35.9033, 14.4962],
+    [35.9036, 14.4995],
+    [35.9034, 14.5008],
+    [35.9028, 14.5047],
+  ],
+  path: [
+    [35.9045, 14.5012],
+    [35.9044, 14.5048],
+    [35.9036, 14.5072],
+    [35.9013, 14.5058],
+    [35.9019, 14.5028],
+  ],
+};
 
 const CHURCH = { building: 'church', amenity: 'place_of_worship', tourism: 'attraction' };
 const ATTRACTION = { building: 'yes', tourism: 'attraction' };

@@ -6,6 +6,7 @@ export const BUS_ROUTES = {
   13: 'Valletta, Msida, Gżira, Ferries, Torri, San Ġiljan',
   14: 'Valletta, Msida, Gżira, Ferries, Sliema, San Ġiljan, Pembroke',
   15: 'Valletta, Pietà, 35.8985 14.501, Ferries, Sliema',
+  16: 'Lascaris, Kristofru, Marsamxett, Pietà, Msida, Gżira, Ferries, Torri, San Ġiljan',
   21: 'Valletta, Msida, Gżira, San Ġwann, Naxxar, Mosta',
   31: 'Valletta, Msida, Università, Mater Dei, Naxxar, Mosta, Buġibba',
   41: 'Valletta, Msida, Birkirkara, Mosta, Mellieħa, Ċirkewwa',
@@ -40,6 +41,7 @@ export const BUS_ROUTES = {
   X2: 'Ajruport, Marsa, Santa Venera, Università, Gżira, Ferries, Sliema, San Ġiljan',
   X3: "Ajruport, Luqa, Qormi, Birkirkara, Balzan, Attard, Ta' Qali, Rabat",
   X4: 'Valletta, Marsa, Luqa, Ajruport',
+  X5: 'Marsamxett, Kristofru, Lascaris, Waterfront, Marsa, Luqa, Ajruport',
 };
 
 /** Each ferry sails between two piers, which lie on the shore nearest to the given position, through `via`. */

@@ -5,6 +5,7 @@ import { getMetresPerLonDegree, METRES_PER_DEGREE } from '@waslet/core/geo/dista
 const ORIGIN = { lat: 35.9, lon: 14.5 };
 const METRES_PER_LON_DEGREE = getMetresPerLonDegree(ORIGIN.lat);
 const OSM_UNITS_PER_DEGREE = 1e7;
+const CIRCLE_VERTEX_COUNT = 24;
 
 const roundDegrees = (degrees) => Math.round(degrees * OSM_UNITS_PER_DEGREE) / OSM_UNITS_PER_DEGREE;
 
@@ -54,12 +55,11 @@ export function createRectangle(frame, [minX, minY, maxX, maxY]) {
   ];
 }
 
-/** A ring around `centre` with one vertex for each of `radii`, at equal angles. */
-export function createRadialRing(centre, radii) {
-  return radii.map((radius, index) => movePoint(centre, (2 * Math.PI * index) / radii.length, radius));
+export function createCircle(centre, radius) {
+  return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
+    movePoint(centre, (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT, radius),
+  );
 }
-
-export const createCircle = (centre, radius) => createRadialRing(centre, Array(24).fill(radius));
 
 export const closeRing = (ring) => [...ring, ring[0]];
 
@@ -93,7 +93,14 @@ export function getPositionAlong(line, fraction) {
 
 /** The item whose `point` is nearest to `target`. */
 export function findNearest(items, target) {
-  return items.reduce((nearest, item) =>
-    getDistance(item.point, target) < getDistance(nearest.point, target) ? item : nearest,
-  );
+  let nearestItem = null;
+  let nearestMetres = Infinity;
+  for (const item of items) {
+    const metres = getDistance(item.point, target);
+    if (metres < nearestMetres) {
+      nearestItem = item;
+      nearestMetres = metres;
+    }
+  }
+  return nearestItem;
 }

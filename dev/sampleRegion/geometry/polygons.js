@@ -27,6 +27,9 @@ export function offsetShape(shape, metres) {
   );
 }
 
+/** The shape that remains of `ring` when its edges move inwards by `metres`, with sharp corners. */
+export const insetRing = (ring, metres) => inflatePathsD([ring], -metres, JoinType.Miter, EndType.Polygon);
+
 /** The shape that covers `metres` on each side of `lines`. */
 export const bufferLines = (lines, metres) => inflatePathsD(lines, metres, JoinType.Miter, EndType.Square);
 

@@ -2,6 +2,7 @@
 
 /** In drawing order within each layer. Buildings match any `building` value, so they have no rule here. */
 export const AREA_RULES = [
+  { layer: 'landuse', class: 'wood', minZoom: 9, tags: { landuse: ['forest'], natural: ['wood', 'scrub', 'heath'] } },
   {
     layer: 'landuse',
     class: 'urban',
@@ -9,7 +10,6 @@ export const AREA_RULES = [
     tags: { landuse: ['residential', 'commercial', 'retail', 'industrial'] },
   },
   { layer: 'landuse', class: 'airport', minZoom: 9, tags: { aeroway: ['aerodrome'] } },
-  { layer: 'landuse', class: 'wood', minZoom: 9, tags: { landuse: ['forest'], natural: ['wood', 'scrub', 'heath'] } },
   {
     layer: 'landuse',
     class: 'park',
@@ -20,13 +20,13 @@ export const AREA_RULES = [
     },
   },
   { layer: 'landuse', class: 'beach', minZoom: 11, tags: { natural: ['beach', 'sand'] } },
-  { layer: 'landuse', class: 'apron', minZoom: 12, tags: { aeroway: ['apron'] } },
+  { layer: 'landuse', class: 'apron', minZoom: 12, tags: { aeroway: ['apron'], amenity: ['bus_station'] } },
   { layer: 'landuse', class: 'pier', minZoom: 13, tags: { man_made: ['pier', 'breakwater'] } },
   {
     layer: 'landuse',
     class: 'square',
     minZoom: 14,
-    tags: { highway: ['pedestrian'], place: ['square'], amenity: ['bus_station'] },
+    tags: { highway: ['pedestrian'], place: ['square'] },
   },
   {
     layer: 'water',

@@ -6,14 +6,15 @@ export const FIRST_LABEL_LAYER_ID = 'base-street-names';
 export const FONT_STACKS = { regular: ['Outfit-Regular'], bold: ['Outfit-SemiBold'] };
 
 const MAIN_ROAD_CLASSES = ['primary', 'secondary', 'tertiary'];
-const ROAD_CLASSES = [...MAIN_ROAD_CLASSES, 'minor', 'service'];
+const STREET_CLASSES = ['minor', 'service'];
 
 /** Zoom, then the width in points of each road class, then the width that the casing adds. */
 const ROAD_WIDTH_STOPS = [
-  [8, { primary: 0.8, secondary: 0.4, tertiary: 0, minor: 0, service: 0 }, 0.4],
-  [12, { primary: 2.6, secondary: 2, tertiary: 1.2, minor: 0.5, service: 0 }, 0.8],
-  [14, { primary: 6, secondary: 5, tertiary: 3.8, minor: 2.2, service: 0.8 }, 1.3],
-  [16, { primary: 14, secondary: 12, tertiary: 10, minor: 7, service: 3.5 }, 1.8],
+  [8, { primary: 0.8, secondary: 0.4, tertiary: 0, minor: 0, service: 0 }, 0.8],
+  [10, { primary: 2, secondary: 1.5, tertiary: 0.8, minor: 0, service: 0 }, 1.4],
+  [12, { primary: 3.6, secondary: 2.8, tertiary: 1.8, minor: 0.9, service: 0 }, 1.4],
+  [14, { primary: 7, secondary: 6, tertiary: 4.4, minor: 2.4, service: 1 }, 1.6],
+  [16, { primary: 14, secondary: 12, tertiary: 10, minor: 7, service: 4 }, 2],
   [19, { primary: 72, secondary: 64, tertiary: 56, minor: 42, service: 24 }, 3],
 ];
 
@@ -100,22 +101,27 @@ function createLineLayers(palette) {
 }
 
 function createRoadLayers(palette) {
-  const createRoadLayer = (id, { mainColour, minorColour, hasCasing }) =>
+  const createRoadLayer = (id, { classes, colour, hasCasing, minzoom = 0 }) =>
     createLayer(id, 'line', 'transport', {
-      filter: hasClass(ROAD_CLASSES),
+      minzoom,
+      filter: hasClass(classes),
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: {
-        'line-color': ['case', hasClass(['primary', 'secondary']), mainColour, minorColour],
-        'line-width': getRoadWidth({ hasCasing }),
-      },
+      paint: { 'line-color': colour, 'line-width': getRoadWidth({ hasCasing }) },
     });
+  const fillColour = ['case', hasClass(['primary', 'secondary']), palette.mainRoad, palette.street];
   return [
-    createRoadLayer('base-road-casings', {
-      mainColour: palette.mainRoadCasing,
-      minorColour: palette.streetCasing,
+    createRoadLayer('base-street-casings', {
+      classes: STREET_CLASSES,
+      colour: palette.streetCasing,
+      hasCasing: true,
+      minzoom: 14,
+    }),
+    createRoadLayer('base-main-road-casings', {
+      classes: MAIN_ROAD_CLASSES,
+      colour: palette.mainRoadCasing,
       hasCasing: true,
     }),
-    createRoadLayer('base-roads', { mainColour: palette.mainRoad, minorColour: palette.street, hasCasing: false }),
+    createRoadLayer('base-roads', { classes: [...MAIN_ROAD_CLASSES, ...STREET_CLASSES], colour: fillColour }),
   ];
 }
 

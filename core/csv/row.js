@@ -3,10 +3,12 @@ import { normaliseColumnName } from './header.js';
 import { parseDateCandidates } from './parseDate.js';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
+// Spreadsheets write 12 as 12.0 or 12.00. Three zeros are refused, because 12.000 may mean twelve thousand.
+const INTEGER = /^[+-]?\d+(?:[.,]00?)?$/;
 
 /**
  * A cursor on the current row of a table. The reader reuses it, so a row handler must not keep it.
- * A getter with no `fallback` argument throws a CsvError when the value is blank.
+ * A getter throws a CsvError that names the line and the column when the value is not of its type.
  */
 export class Row {
   line = 0;
@@ -36,21 +38,27 @@ export class Row {
     return text;
   }
 
-  /** Accepts a decimal point or a decimal comma, and no thousands separator. */
-  getNumber(column, fallback) {
+  /** Accepts a decimal point or a decimal comma. Returns NaN for a value that is blank or no number. */
+  parseNumber(column) {
     const text = this.getText(column);
-    if (text === '' && fallback !== undefined) return fallback;
-    let number = Number(text);
-    if (Number.isNaN(number)) number = Number(text.replace(',', '.'));
-    if (text === '' || !Number.isFinite(number)) throw this.createValueError(column, 'a number');
+    if (text === '') return NaN;
+    const number = Number(text);
+    return Number.isNaN(number) ? Number(text.replace(',', '.')) : number;
+  }
+
+  getNumber(column) {
+    const number = this.parseNumber(column);
+    if (!Number.isFinite(number)) throw this.createValueError(column, 'a number');
     return number;
   }
 
-  /** An integer from `min` to `max`, both inclusive. */
+  /** An integer from `min` to `max`, both inclusive. `fallback`, if given, is the result for a blank value. */
   getInteger(column, { min, max }, fallback) {
-    const number = this.getNumber(column, fallback);
-    if (number === fallback || (Number.isInteger(number) && number >= min && number <= max)) return number;
-    throw this.createValueError(column, `an integer from ${min} to ${max}`);
+    const text = this.getText(column);
+    if (text === '' && fallback !== undefined) return fallback;
+    const integer = INTEGER.test(text) ? parseInt(text, 10) : NaN;
+    if (integer >= min && integer <= max) return integer;
+    throw this.createValueError(column, `an integer from ${min} to ${max}, in digits only`);
   }
 
   /** A date, in days since 1970-01-01. */

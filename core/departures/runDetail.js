@@ -27,7 +27,8 @@ function findTimetabledRun(timetable, { tripId, day, startTime }) {
   return runIndex === undefined ? null : createDatedRun(timetable, runIndex, day);
 }
 
-function findRun(context, requestedName) {
+/** The dated run with `{ tripId, day, startTime }`, live where it is updated, deleted ones included; or null. */
+export function findRun(context, requestedName) {
   const { timetable, realtime, nowMs } = context;
   const timetabledRun = findTimetabledRun(timetable, requestedName);
   const { byKey, extras } = getLiveRuns(realtime, nowMs);
@@ -37,7 +38,8 @@ function findRun(context, requestedName) {
     findLiveRun(requestedName) ??
     findLiveRun(timetabledRun) ??
     timetabledRun ??
-    findRunVehicle(context, requestedName)?.run
+    findRunVehicle(context, requestedName)?.run ??
+    null
   );
 }
 

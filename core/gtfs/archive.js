@@ -5,6 +5,7 @@ import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 // DEFLATE expands by at most 1,032 times, so one slice never inflates to more than 34 MB.
 const COMPRESSED_SLICE_BYTES = 32 * 1024;
+const SHORT_ROW_BYTES = 32;
 const CORE_TABLES = ['agency.txt', 'stops.txt', 'routes.txt', 'trips.txt', 'stop_times.txt'];
 
 /** Reads the unzipped size of each entry from the central directory, without inflating anything. */
@@ -96,6 +97,12 @@ export function readTable(archive, fileName, requiredColumns, handleRow) {
   const reader = new TableReader({ fileName, requiredColumns, handleRow });
   streamEntry(archive.get(fileName), (bytes) => reader.pushBytes(bytes));
   reader.endInput();
+}
+
+/** A generous estimate of a table's row count, for sizing columns so that they seldom grow. */
+export function estimateRowCount(archive, fileName) {
+  const rowCount = Math.ceil((archive.get(fileName)?.declaredSize ?? 0) / SHORT_ROW_BYTES);
+  return Math.min(rowCount, FEED_LIMITS.stopTimeCount.max);
 }
 
 export function assertRequiredTables(archive) {

@@ -86,8 +86,8 @@ function buildServiceTables(services) {
 
 function buildShapeTable(shapes, shapeIds) {
   const pointOffsets = new Int32Array(shapeIds.length + 1);
-  const scaledLats = new GrowableColumn();
-  const scaledLons = new GrowableColumn();
+  const scaledLats = new GrowableColumn(shapes.scaledLats.length);
+  const scaledLons = new GrowableColumn(shapes.scaledLats.length);
   for (const [shapeIndex, shapeId] of shapeIds.entries()) {
     for (const { lat, lon } of getShapePoints(shapes, shapeId)) {
       scaledLats.push(Math.round(lat * SHAPE_COORDINATE_SCALE));

@@ -1,17 +1,15 @@
-const INITIAL_CAPACITY = 256;
-
 /** A typed array that grows, for tables with too many rows to hold as objects. */
 export class GrowableColumn {
   length = 0;
   #values;
 
-  constructor(ArrayType = Int32Array) {
-    this.#values = new ArrayType(INITIAL_CAPACITY);
+  constructor(initialCapacity, ArrayType = Int32Array) {
+    this.#values = new ArrayType(initialCapacity);
   }
 
   push(value) {
     if (this.length === this.#values.length) {
-      const grown = new this.#values.constructor(Math.ceil(this.length * 1.5));
+      const grown = new this.#values.constructor(Math.ceil(this.length * 1.5) + 1);
       grown.set(this.#values);
       this.#values = grown;
     }

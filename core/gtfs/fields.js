@@ -15,13 +15,18 @@ export function readTime(row, column, fallback) {
 
 /** 1 for accessible, 2 for not accessible, and 0 for any other value. */
 export function readWheelchair(row, column) {
-  const value = Number(row.getText(column));
+  const value = row.parseNumber(column);
   return value === 1 || value === 2 ? value : 0;
+}
+
+/** Replaces each run of white space and control characters with one space. */
+export function collapseWhitespace(text) {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** Text that riders see, or null when it is blank. Bytes that are not UTF-8 are reported. */
 export function readDisplayText(row, column, issueLog) {
-  const text = row.getText(column);
+  const text = collapseWhitespace(row.getText(column));
   if (text.includes('\uFFFD')) issueLog.addRowIssue('text_not_utf8', row, column);
   return text || null;
 }

@@ -56,7 +56,7 @@ function importArchive(archive) {
   const listedTrips = readTrips(archive, { routes, services }, issueLog);
   readFrequencies(archive, listedTrips, issueLog);
   const stopTimes = readStopTimes(archive, { stops, trips: listedTrips }, issueLog);
-  const shapes = readShapes(archive);
+  const shapes = readShapes(archive, issueLog);
 
   const { trips, patterns } = compileTrips({ stops, shapes, trips: listedTrips, stopTimes }, issueLog);
   const dayRange = requireActiveDayRange(services, trips, issueLog);

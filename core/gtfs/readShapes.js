@@ -1,16 +1,22 @@
 import { SHAPE_COORDINATE_SCALE } from '../timetable/format.js';
 import { getGroup, groupIndexesByKey } from '../timetable/groups.js';
-import { readTable } from './archive.js';
+import { estimateRowCount, readTable } from './archive.js';
 import { assignIndex, GrowableColumn } from './collections.js';
 
 /** Reads shapes.txt into typed arrays, with coordinates at the stored precision, for `getShapePoints`. */
-export function readShapes(archive) {
+export function readShapes(archive, issueLog) {
   const indexById = new Map();
-  const shapeIndexes = new GrowableColumn();
-  const sequences = new GrowableColumn(Float64Array);
-  const scaledLats = new GrowableColumn();
-  const scaledLons = new GrowableColumn();
+  const capacity = estimateRowCount(archive, 'shapes.txt');
+  const shapeIndexes = new GrowableColumn(capacity);
+  const sequences = new GrowableColumn(capacity, Float64Array);
+  const scaledLats = new GrowableColumn(capacity);
+  const scaledLons = new GrowableColumn(capacity);
   readTable(archive, 'shapes.txt', ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'], (row) => {
+    // Exporters write a blank or 0, 0 for a point that they lack.
+    if (!row.parseNumber('shape_pt_lat') && !row.parseNumber('shape_pt_lon')) {
+      issueLog.addRowIssue('shape_point_without_position', row, 'shape_id');
+      return;
+    }
     const { lat, lon } = row.getPoint('shape_pt_lat', 'shape_pt_lon');
     shapeIndexes.push(assignIndex(indexById, row.getRequiredText('shape_id')));
     sequences.push(row.getNumber('shape_pt_sequence'));

@@ -1,7 +1,7 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
-import { readTable, streamEntry } from './archive.js';
+import { estimateRowCount, readTable, streamEntry } from './archive.js';
 import { assignIndex, GrowableColumn } from './collections.js';
-import { BLANK_TIME, NON_NEGATIVE, readTime } from './fields.js';
+import { BLANK_TIME, collapseWhitespace, NON_NEGATIVE, readTime } from './fields.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 const FILE_NAME = 'stop_times.txt';
@@ -37,8 +37,8 @@ function createTripLookup(trips) {
 }
 
 function readCallFlags(row) {
-  const canBoard = row.getNumber('pickup_type', 0) !== SERVICE_NOT_AVAILABLE;
-  const canAlight = row.getNumber('drop_off_type', 0) !== SERVICE_NOT_AVAILABLE;
+  const canBoard = row.parseNumber('pickup_type') !== SERVICE_NOT_AVAILABLE;
+  const canAlight = row.parseNumber('drop_off_type') !== SERVICE_NOT_AVAILABLE;
   return (canBoard ? CAN_BOARD : 0) | (canAlight ? CAN_ALIGHT : 0);
 }
 
@@ -50,20 +50,22 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
   assertLineCountWithinLimit(archive.get(FILE_NAME));
   const findTripIndex = createTripLookup(trips);
   const indexByHeadsign = new Map();
+  const capacity = estimateRowCount(archive, FILE_NAME);
   const columns = {
-    tripIndexes: new GrowableColumn(),
-    sequences: new GrowableColumn(),
-    stopIndexes: new GrowableColumn(),
-    arrivalSeconds: new GrowableColumn(),
-    departureSeconds: new GrowableColumn(),
-    flags: new GrowableColumn(),
-    headsignIndexes: new GrowableColumn(),
-    distances: new GrowableColumn(Float32Array),
+    tripIndexes: new GrowableColumn(capacity),
+    sequences: new GrowableColumn(capacity),
+    stopIndexes: new GrowableColumn(capacity),
+    arrivalSeconds: new GrowableColumn(capacity),
+    departureSeconds: new GrowableColumn(capacity),
+    flags: new GrowableColumn(capacity),
+    headsignIndexes: new GrowableColumn(capacity),
+    distances: new GrowableColumn(capacity, Float32Array),
   };
 
   readTable(archive, FILE_NAME, REQUIRED_COLUMNS, (row) => {
+    const arrivalText = row.getText('arrival_time');
     // An on-demand (GTFS-Flex) row has a time window instead of a time, and is no call.
-    if (row.getText('start_pickup_drop_off_window')) return;
+    if (!arrivalText && row.getText('start_pickup_drop_off_window')) return;
     const tripIndex = findTripIndex(row.getText('trip_id'));
     if (tripIndex === undefined) {
       issueLog.addRowIssue('unknown_trip', row, 'trip_id');
@@ -75,17 +77,19 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
       trips.list[tripIndex].isDropped = true;
       return;
     }
+    const arrivalSeconds = readTime(row, 'arrival_time', BLANK_TIME);
+    const hasOneTime = row.getText('departure_time') === arrivalText;
     columns.tripIndexes.push(tripIndex);
     columns.sequences.push(row.getInteger('stop_sequence', NON_NEGATIVE));
     columns.stopIndexes.push(stopIndex);
-    columns.arrivalSeconds.push(readTime(row, 'arrival_time', BLANK_TIME));
-    columns.departureSeconds.push(readTime(row, 'departure_time', BLANK_TIME));
+    columns.arrivalSeconds.push(arrivalSeconds);
+    columns.departureSeconds.push(hasOneTime ? arrivalSeconds : readTime(row, 'departure_time', BLANK_TIME));
     columns.flags.push(readCallFlags(row));
     columns.headsignIndexes.push(assignIndex(indexByHeadsign, row.getText('stop_headsign')));
-    columns.distances.push(row.getNumber('shape_dist_traveled', NaN));
+    columns.distances.push(row.parseNumber('shape_dist_traveled'));
     assertWithinLimit(FILE_NAME, columns.tripIndexes.length, FEED_LIMITS.stopTimeCount);
   });
 
   const arrays = Object.entries(columns).map(([name, column]) => [name, column.toArray()]);
-  return { ...Object.fromEntries(arrays), headsigns: [...indexByHeadsign.keys()] };
+  return { ...Object.fromEntries(arrays), headsigns: [...indexByHeadsign.keys()].map(collapseWhitespace) };
 }

@@ -1,4 +1,5 @@
 import { readTable } from './archive.js';
+import { NON_NEGATIVE } from './fields.js';
 
 const FIRST_LINKED_TRIP_TYPE = 4;
 const TRANSFER_TYPES = [0, 1, 2, 3, 4, 5];
@@ -30,10 +31,9 @@ function compareTransfers(first, second) {
 export function readTransfers(archive, tables, issueLog) {
   const transfers = [];
   readTable(archive, 'transfers.txt', ['transfer_type'], (row) => {
-    const minTransferSeconds = row.getNumber('min_transfer_time', -1);
     const transfer = {
-      type: row.getNumber('transfer_type', 0),
-      minTransferSeconds: minTransferSeconds >= 0 ? Math.ceil(minTransferSeconds) : null,
+      type: row.getInteger('transfer_type', NON_NEGATIVE, 0),
+      minTransferSeconds: row.getInteger('min_transfer_time', NON_NEGATIVE, null),
     };
     for (const [property, column, table] of REFERENCES) {
       const id = row.getText(column);

@@ -13,7 +13,7 @@ function listKeys(row) {
   if (!TRANSLATED_FIELDS.includes(field)) return [];
   const recordId = row.getText('record_id');
   if (!recordId) return [getValueKey(field, row.getText('field_value'))];
-  return [getRecordKey(field, recordId, field === 'stop_headsign' ? row.getNumber('record_sub_id', null) : null)];
+  return [getRecordKey(field, recordId, field === 'stop_headsign' ? row.parseNumber('record_sub_id') : null)];
 }
 
 function sortEntries(map) {

@@ -17,7 +17,7 @@ export function readTrips(archive, { routes, services }, issueLog) {
       routeIndex,
       serviceIndex,
       headsign: readDisplayText(row, 'trip_headsign', issueLog),
-      directionId: [0, 1].indexOf(parseFloat(row.getText('direction_id'))),
+      directionId: [0, 1].indexOf(row.parseNumber('direction_id')),
       shapeId: row.getText('shape_id'),
       wheelchair: readWheelchair(row, 'wheelchair_accessible'),
       headways: [],
@@ -43,6 +43,6 @@ export function readFrequencies(archive, trips, issueLog) {
     const headwaySeconds = row.getInteger('headway_secs', { ...NON_NEGATIVE, min: 1 });
     runCount += Math.max(0, Math.ceil((endSeconds - startSeconds) / headwaySeconds));
     assertWithinLimit('frequencies.txt', runCount, FEED_LIMITS.runCount);
-    trip.headways.push({ startSeconds, endSeconds, headwaySeconds, isExact: row.getNumber('exact_times', 0) === 1 });
+    trip.headways.push({ startSeconds, endSeconds, headwaySeconds, isExact: row.parseNumber('exact_times') === 1 });
   });
 }

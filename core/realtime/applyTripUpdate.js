@@ -87,6 +87,11 @@ function restrictCallFlags(flags, { pickupType, dropOffType } = {}) {
   return flags & ~(pickupType === 'NONE' ? CAN_BOARD : 0) & ~(dropOffType === 'NONE' ? CAN_ALIGHT : 0);
 }
 
+function listAssignedStops({ stops }, { stopIndexes }, updates) {
+  const findAssignedStop = (update) => stops.indexById.get(update?.stopTimeProperties?.assignedStopId);
+  return updates.map((update, position) => findAssignedStop(update) ?? stopIndexes[position]);
+}
+
 /** Returns a copy of `scheduledRun` with the predictions and properties of `tripUpdate`. */
 export function applyTripUpdate(timetable, scheduledRun, tripUpdate) {
   const { stopTimeUpdate, vehicle, tripProperties } = tripUpdate;
@@ -95,6 +100,7 @@ export function applyTripUpdate(timetable, scheduledRun, tripUpdate) {
     ...scheduledRun,
     vehicleId: vehicle?.id || null,
     wheelchair: WHEELCHAIR_BY_VEHICLE_VALUE.get(vehicle?.wheelchairAccessible) ?? scheduledRun.wheelchair,
+    stopIndexes: listAssignedStops(timetable, scheduledRun, updates),
     flags: updates.map((update, position) =>
       restrictCallFlags(scheduledRun.flags[position], update?.stopTimeProperties),
     ),

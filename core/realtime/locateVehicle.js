@@ -1,11 +1,13 @@
 import { measureLine, projectOntoLine } from '../geo/line.js';
 import { getRunPoints } from '../timetable/datedRun.js';
 import { getPatternLine, slicePatternColumn } from '../timetable/patterns.js';
-import { listStopPositions } from './matchCalls.js';
+import { listCallPositions } from './matchCalls.js';
 
 // Where a run covers a road twice, its times decide: 10 minutes of deviation weigh as much as 30 m of distance.
 const METRES_PER_SECOND_OF_DEVIATION = 0.05;
 const AT_STOP_METRES = 20;
+// Before its departure, a vehicle may stand anywhere in the terminus.
+const AT_TERMINUS_METRES = 300;
 
 function getRunGeometry(timetable, run) {
   if (run.patternIndex < 0) {
@@ -16,12 +18,6 @@ function getRunGeometry(timetable, run) {
     line: getPatternLine(timetable, run.patternIndex),
     callOffsetsMetres: slicePatternColumn(timetable, timetable.calls.shapeOffsetsMetres, run.patternIndex),
   };
-}
-
-/** The positions that the feed allows for the vehicle's next call; none when it names no call of this run. */
-function listReportedPositions(timetable, run, { currentStopSequence, stopId }) {
-  const position = run.sequences.indexOf(currentStopSequence);
-  return position >= 0 ? [position] : listStopPositions(timetable, run, stopId);
 }
 
 /** Projects the vehicle onto the stretch of the run that leads to `nextPosition`. */
@@ -39,17 +35,20 @@ function projectOntoStretch(run, { line, callOffsetsMetres }, vehicle, nextPosit
 }
 
 /**
- * Locates `vehicle` (`{ lat, lon, timeMs, currentStopSequence, stopId }`) on `run`. Returns `offsetMetres` along the
+ * Locates `vehicle` (`{ lat, lon, timeMs, stopSequence, stopId }`) on `run`. Returns `offsetMetres` along the
  * run's line and `nextPosition`, the call that the vehicle approaches or stands at.
  */
 export function locateVehicle(timetable, run, vehicle) {
   const geometry = getRunGeometry(timetable, run);
-  const reportedPositions = listReportedPositions(timetable, run, vehicle);
+  const reportedPositions = listCallPositions(timetable, run, vehicle);
   const isReported = reportedPositions.length > 0;
   const { nextPosition, offsetMetres } = (isReported ? reportedPositions : [...run.stopIndexes.keys()])
     .map((position) => projectOntoStretch(run, geometry, vehicle, position))
     .reduce((best, other) => (other.cost < best.cost ? other : best));
-  const isAtPreviousStop =
-    !isReported && nextPosition > 0 && offsetMetres - geometry.callOffsetsMetres[nextPosition - 1] < AT_STOP_METRES;
+  if (isReported || nextPosition === 0) return { nextPosition, offsetMetres };
+
+  const isWaitingToStart = nextPosition === 1 && vehicle.timeMs < run.dayStartMs + run.departureSeconds[0] * 1000;
+  const metresPastStop = offsetMetres - geometry.callOffsetsMetres[nextPosition - 1];
+  const isAtPreviousStop = metresPastStop < (isWaitingToStart ? AT_TERMINUS_METRES : AT_STOP_METRES);
   return { nextPosition: isAtPreviousStop ? nextPosition - 1 : nextPosition, offsetMetres };
 }

@@ -4,7 +4,7 @@ export function getUpdateEpochSeconds({ arrival, departure }) {
 }
 
 /** The positions at which `run` calls at `stopId` or, failing that, at another bay of the same station. */
-export function listStopPositions({ stops }, run, stopId) {
+function listStopPositions({ stops }, run, stopId) {
   const stopIndex = stops.indexById.get(stopId);
   if (stopIndex === undefined) return [];
   const positions = [...run.stopIndexes.keys()];
@@ -14,33 +14,36 @@ export function listStopPositions({ stops }, run, stopId) {
   return positions.filter((position) => stops.parentIndexes[run.stopIndexes[position]] === stationIndex);
 }
 
-/** Of several visits to the update's stop: one after `previousPosition`, and of those the nearest in time. */
-function findPositionByStop(timetable, run, update, previousPosition) {
-  const positions = listStopPositions(timetable, run, update.stopId);
-  const laterPositions = positions.filter((position) => position > previousPosition);
-  const candidates = laterPositions.length > 0 ? laterPositions : positions;
+/** The positions that a call can have: the one with `stopSequence`, or else each visit to `stopId`. */
+export function listCallPositions(timetable, run, { stopSequence, stopId }) {
+  const position = run.sequences.indexOf(stopSequence);
+  return position >= 0 ? [position] : listStopPositions(timetable, run, stopId);
+}
+
+/** The one of `positions` that is timetabled nearest to the clock time of `update`, or else the first. */
+function selectNearestPosition(run, update, positions) {
   const epochSeconds = getUpdateEpochSeconds(update);
-  if (epochSeconds === null) return candidates[0] ?? -1;
+  if (epochSeconds === null) return positions[0];
   const seconds = epochSeconds - run.dayStartMs / 1000;
   const measureGap = (position) => Math.abs(run.scheduledDepartureSeconds[position] - seconds);
-  return candidates.sort((first, second) => measureGap(first) - measureGap(second))[0] ?? -1;
+  return positions.reduce((best, position) => (measureGap(position) < measureGap(best) ? position : best));
 }
 
-/** The position of the call that `update` is about, by its sequence or else by its stop; -1 when there is none. */
-export function findUpdatePosition(timetable, run, update, previousPosition = -1) {
-  const position = run.sequences.indexOf(update.stopSequence);
-  return position >= 0 ? position : findPositionByStop(timetable, run, update, previousPosition);
-}
-
-/** Returns the stop time update of each position of `run`, or null. Updates that match no call are ignored. */
+/**
+ * Returns the stop time update of each position of `run`, or null. Updates that match no call are ignored. An update
+ * that matches several visits to a stop gets one that lies between its neighbours in `updates`.
+ */
 export function matchUpdatesToCalls(timetable, run, updates) {
+  const matches = updates
+    .map((update) => ({ update, positions: listCallPositions(timetable, run, update) }))
+    .filter(({ positions }) => positions.length > 0);
   const updateByPosition = new Array(run.stopIndexes.length).fill(null);
   let previousPosition = -1;
-  for (const update of updates) {
-    const position = findUpdatePosition(timetable, run, update, previousPosition);
-    if (position < 0) continue;
-    updateByPosition[position] = update;
-    previousPosition = position;
+  for (const [index, { update, positions }] of matches.entries()) {
+    const nextPosition = matches[index + 1]?.positions.at(-1) ?? Infinity;
+    const orderedPositions = positions.filter((position) => position > previousPosition && position < nextPosition);
+    previousPosition = selectNearestPosition(run, update, orderedPositions.length > 0 ? orderedPositions : positions);
+    updateByPosition[previousPosition] = update;
   }
   return updateByPosition;
 }

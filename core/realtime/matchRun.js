@@ -3,7 +3,7 @@ import { parseIsoDate } from '../time/serviceDay.js';
 import { createDatedRun, getTripRunIndexes } from '../timetable/datedRun.js';
 import { getRoutePatternIndexes } from '../timetable/routes.js';
 import { getServiceDay, listServiceDays } from '../timetable/services.js';
-import { findUpdatePosition, getUpdateEpochSeconds } from './matchCalls.js';
+import { getUpdateEpochSeconds, listCallPositions } from './matchCalls.js';
 
 /** Returns `{ day, startSeconds }` of a trip descriptor; each is null when absent or malformed. */
 export function parseRunStart({ startDate = '', startTime = '' }) {
@@ -51,8 +51,8 @@ function estimateStartEpochSeconds(timetable, runIndex, updates, nowMs) {
   const template = createDatedRun(timetable, runIndex, 0, 0);
   for (const update of updates) {
     const epochSeconds = getUpdateEpochSeconds(update);
-    const position = epochSeconds === null ? -1 : findUpdatePosition(timetable, template, update);
-    if (position >= 0) return epochSeconds - template.departureSeconds[position];
+    const [position] = listCallPositions(timetable, template, update);
+    if (epochSeconds !== null && position !== undefined) return epochSeconds - template.departureSeconds[position];
   }
   return nowMs / 1000 - template.arrivalSeconds.at(-1) / 2;
 }

@@ -46,6 +46,11 @@ function normaliseSelector(
   };
 }
 
+/** A selector that names nothing would match everything, so it is discarded. */
+function hasTarget({ agencyId, routeId, routeType, stopId, tripId }) {
+  return [agencyId, routeId, routeType, stopId, tripId].some((value) => value !== null);
+}
+
 function getRouteMidpoint(timetable, routeIndex, directionId) {
   const mainPatternIndexes = timetable.routes.mainPatternIndexes[routeIndex];
   const patternIndex =
@@ -72,7 +77,7 @@ function listSignPositions(timetable, selectors, stopIds) {
 }
 
 function resolveAlert(timetable, { id, alert }) {
-  const selectors = alert.informedEntity.map((selector) => normaliseSelector(timetable, selector));
+  const selectors = alert.informedEntity.map((selector) => normaliseSelector(timetable, selector)).filter(hasTarget);
   const listDistinctIds = (field) => [...new Set(selectors.map((selector) => selector[field]).filter(Boolean))];
   const stopIds = listDistinctIds('stopId');
   return {

@@ -3,6 +3,19 @@ import { applyTripUpdate } from './applyTripUpdate.js';
 import { createDuplicatedRun, createListedRun } from './extraRuns.js';
 import { matchRun } from './matchRun.js';
 
+/** Readers find a timetabled run through its timetabled stops. A run whose stops change therefore becomes an extra. */
+function updateTimetabledRun(timetable, run, tripUpdate, nowMs) {
+  const isReplacement = tripUpdate.trip.scheduleRelationship === 'REPLACEMENT';
+  const replacement = isReplacement ? createListedRun(timetable, tripUpdate, nowMs) : null;
+  const liveRun = applyTripUpdate(timetable, replacement ?? run, tripUpdate);
+  const hasOtherStops = liveRun.stopIndexes.some((stopIndex, position) => stopIndex !== run.stopIndexes[position]);
+  if (!replacement && !hasOtherStops) return [liveRun];
+  return [
+    { ...run, status: 'deleted' },
+    { ...liveRun, runIndex: -1, startTime: run.startTime },
+  ];
+}
+
 /** The dated runs that one trip update yields; none when its trip is unknown. */
 function resolveTripUpdate(timetable, tripUpdate, nowMs) {
   const applyPredictions = (run) => (run ? [applyTripUpdate(timetable, run, tripUpdate)] : []);
@@ -16,9 +29,7 @@ function resolveTripUpdate(timetable, tripUpdate, nowMs) {
   if (!run) return [];
   if (relationship === 'CANCELED') return [{ ...run, status: 'cancelled' }];
   if (relationship === 'DELETED') return [{ ...run, status: 'deleted' }];
-  const replacement = relationship === 'REPLACEMENT' && createListedRun(timetable, tripUpdate, nowMs);
-  if (!replacement) return applyPredictions(run);
-  return [{ ...run, status: 'deleted' }, ...applyPredictions({ ...replacement, startTime: run.startTime })];
+  return updateTimetabledRun(timetable, run, tripUpdate, nowMs);
 }
 
 function indexRuns(timetable, timetabledRuns, extraRuns) {

@@ -56,7 +56,7 @@ function resolveVehicle(timetable, liveRuns, { id, timeMs, report }) {
     bearing: normaliseBearing(position.bearing),
     updatedAt: new Date(timeMs).toISOString(),
     occupancy: convertOccupancy(report.occupancyStatus),
-    location: run && locateVehicle(timetable, run, { ...point, timeMs, currentStopSequence, stopId }),
+    location: run && locateVehicle(timetable, run, { ...point, timeMs, stopSequence: currentStopSequence, stopId }),
   };
 }
 

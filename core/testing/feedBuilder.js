@@ -12,7 +12,7 @@ import { getMetresPerLonDegree, METRES_PER_DEGREE } from '../geo/distance.js';
 import { importFeed } from '../gtfs/importFeed.js';
 import { buildTimeZone } from '../time/buildTimeZone.js';
 import { formatGtfsTime, parseGtfsTime } from '../time/gtfsTime.js';
-import { getEpochMs } from '../time/zone.js';
+import { getEpochMs, getWallClock } from '../time/zone.js';
 import { loadTimetable } from '../timetable/loadTimetable.js';
 
 /** A Tuesday. */
@@ -33,6 +33,12 @@ export function getTestPoint(eastMetres, northMetres = 0) {
 export function getTestTimeMs(clockTime, date = TEST_DATE) {
   const [year, month, day] = date.split('-').map(Number);
   return getEpochMs(TEST_TIME_ZONE, { year, month, day, second: parseGtfsTime(clockTime) });
+}
+
+/** The time that clocks in Malta show at `isoTime`, as `HH:MM`, with seconds only when they are not zero. */
+export function formatTestTime(isoTime) {
+  const { hour, minute, second } = getWallClock(TEST_TIME_ZONE, Date.parse(isoTime));
+  return formatGtfsTime(hour * 3600 + minute * 60 + second).replace(/:00$/, '');
 }
 
 /** Rows of shapes.txt from `[eastMetres, northMetres]` pairs. */

@@ -57,26 +57,30 @@ function encodePayload({ properties, tables }) {
 export function encodeTimetable(content) {
   const payload = encodePayload(content);
   const bytes = new Uint8Array(HEADER_BYTES + payload.length);
-  const header = new Pbf(bytes);
-  for (const value of [MAGIC_NUMBER, FORMAT_VERSION, computeChecksum(payload)]) header.writeFixed32(value);
+  const header = new DataView(bytes.buffer);
+  header.setUint32(0, MAGIC_NUMBER, true);
+  header.setUint32(4, FORMAT_VERSION, true);
+  header.setUint32(8, computeChecksum(payload), true);
   bytes.set(payload, HEADER_BYTES);
   return bytes;
 }
 
 /** The inverse of `encodeTimetable`. It adds `version`, which identifies the content. */
 export function decodeTimetable(bytes) {
-  const pbf = new Pbf(bytes);
-  if (bytes.length <= HEADER_BYTES || pbf.readFixed32() !== MAGIC_NUMBER) {
+  const header = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (bytes.length <= HEADER_BYTES || header.getUint32(0, true) !== MAGIC_NUMBER) {
     throw new TimetableError(`The ${bytes.length} bytes are not a stored timetable`);
   }
-  const formatVersion = pbf.readFixed32();
+  const formatVersion = header.getUint32(4, true);
   if (formatVersion !== FORMAT_VERSION) {
     throw new TimetableError(`The stored timetable has format version ${formatVersion}, expected ${FORMAT_VERSION}`);
   }
-  const checksum = pbf.readFixed32();
-  if (checksum !== computeChecksum(bytes.subarray(HEADER_BYTES))) {
+  const payload = bytes.subarray(HEADER_BYTES);
+  const checksum = header.getUint32(8, true);
+  if (checksum !== computeChecksum(payload)) {
     throw new TimetableError('The stored timetable is damaged: its checksum does not match');
   }
+  const pbf = new Pbf(payload);
   const { properties, tables, integerColumns } = JSON.parse(pbf.readString());
   for (const [tableName, columnName] of integerColumns) tables[tableName][columnName] = readColumn(pbf);
   return { version: `${FORMAT_VERSION}-${checksum.toString(36)}-${bytes.length.toString(36)}`, properties, tables };

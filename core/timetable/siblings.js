@@ -52,6 +52,18 @@ function listNeighbours(timetable, stopIndex) {
   return measureStops(timetable, stopIndex, neighbourIndexes);
 }
 
+/** The neighbours with the stop's name, except those just before or after it on a route: they lie along the road. */
+function listNamesakes(timetable, stopIndex, neighbours) {
+  const { stopIndexes, patternIndexes } = timetable.calls;
+  const adjacentStopIndexes = Array.from(getStopCallIndexes(timetable, stopIndex))
+    .flatMap((call) => [call - 1, call + 1].filter((other) => patternIndexes[other] === patternIndexes[call]))
+    .map((call) => stopIndexes[call]);
+  const baseName = getBaseName(timetable, stopIndex);
+  return neighbours.filter(
+    (other) => getBaseName(timetable, other.stopIndex) === baseName && !adjacentStopIndexes.includes(other.stopIndex),
+  );
+}
+
 function findOppositeStop(timetable, stopIndex, neighbours) {
   const routeIndexes = getStopRouteIndexes(timetable, stopIndex);
   return neighbours.find(
@@ -70,8 +82,7 @@ function findSiblingStops(timetable, stopIndex) {
   if (bays.length > 0) return addRelation(bays, 'bay');
 
   const neighbours = listNeighbours(timetable, stopIndex);
-  const baseName = getBaseName(timetable, stopIndex);
-  const namesakes = neighbours.filter((neighbour) => getBaseName(timetable, neighbour.stopIndex) === baseName);
+  const namesakes = listNamesakes(timetable, stopIndex, neighbours);
   if (namesakes.length > 1) return addRelation(namesakes, 'bay');
   if (namesakes.length === 1) {
     const otherIndex = namesakes[0].stopIndex;

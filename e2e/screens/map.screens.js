@@ -1,5 +1,6 @@
 import { expect } from '../support/fixtures.js';
 import { longPressMap, waitForMap } from '../support/map.js';
+import { waitForSavedTimetable } from '../support/savedTimetable.js';
 import { defineScreen } from '../support/screens.js';
 
 const LONDON = { latitude: 51.5072, longitude: -0.1276 };
@@ -18,10 +19,8 @@ async function openHome(page, t) {
 }
 
 async function goOffline({ page, t, firebasePorts }, url) {
-  const timetableResponse = page.waitForResponse(/\/v1\/timetable/);
   await openHome(page, t);
-  await (await timetableResponse).finished();
-  await waitForMap(page);
+  await waitForSavedTimetable(page);
   await firebasePorts.block();
   await page.goto(url);
 }

@@ -21,7 +21,7 @@ export function EmbeddedMap({ scene, framedPoints, accessibilityLabel, style }) 
   const [scope] = useState(() => createMapScope(createViewport(framedPoints[0] ?? operator.capital)));
   return (
     <MapScopeContext value={scope}>
-      <ScopedMap scope={scope} label={accessibilityLabel} style={style} />
+      <ScopedMap scope={scope} label={accessibilityLabel} isEmbedded style={style} />
       <EmbeddedScene scene={scene} framedPoints={framedPoints} />
     </MapScopeContext>
   );

@@ -15,7 +15,7 @@ import { MapView } from './view/MapView';
 import { useMapResources } from './view/useMapResources';
 
 /** Draws the scene of `scope` on a map of `region`, applies its camera requests and calls its handlers. */
-export function SceneRenderer({ scope, region, label }) {
+export function SceneRenderer({ scope, region, label, isEmbedded }) {
   const { view } = scope.viewport;
   const theme = useTheme();
   const { language } = useTranslation().i18n;
@@ -62,6 +62,7 @@ export function SceneRenderer({ scope, region, label }) {
       sources={sources}
       initialView={view.get()}
       label={label}
+      isEmbedded={isEmbedded}
       onLoad={setMap}
       onViewChange={view.set}
       onUserMove={handleUserMove}

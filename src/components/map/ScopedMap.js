@@ -16,7 +16,7 @@ function UncoveredArea({ scope, style, children }) {
 }
 
 /** A map that obeys `scope`, with its data credit. If the map fails, the screens above it keep working. */
-export function ScopedMap({ scope, label, style }) {
+export function ScopedMap({ scope, label, isEmbedded = false, style }) {
   const { t } = useTranslation();
   const { region } = useServices();
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function ScopedMap({ scope, label, style }) {
   return (
     <View style={[styles.map, style]} onLayout={handleLayout}>
       <ErrorBoundary fallbackRender={renderFailure}>
-        <SceneRenderer scope={scope} region={region} label={label} />
+        <SceneRenderer scope={scope} region={region} label={label} isEmbedded={isEmbedded} />
         {Boolean(region.credit) && (
           <UncoveredArea scope={scope} style={styles.creditArea}>
             <Text variant="caption" tone="secondary" numberOfLines={1} allowFontScaling={false} style={styles.credit}>

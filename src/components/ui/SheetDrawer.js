@@ -1,13 +1,13 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motionMs, radii, spacing } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
 import { useMapInset } from '../map/useMapInset';
 import { SheetHandle } from './SheetHandle';
+import { useSnapHeights } from './useSnapHeights';
 
 const ANIMATION_CONFIG = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
 /** A sheet above this fraction of the map's height hides the map: the camera ignores it and the controls fade out. */
@@ -18,15 +18,6 @@ const CONTROLS_FADE_LENGTH = 60;
 
 function SheetBackground({ style }) {
   return <View style={[style, useStyles().background]} />;
-}
-
-/** The snap points in points. The array keeps its identity while the values stay the same. */
-function useSnapHeights(snapPoints, mapHeight) {
-  const maxHeight = mapHeight - useSafeAreaInsets().top;
-  const heightsKey = snapPoints
-    .map((snapPoint) => Math.round(Math.min(maxHeight, snapPoint <= 1 ? snapPoint * mapHeight : snapPoint)))
-    .join();
-  return useMemo(() => heightsKey.split(',').map(Number), [heightsKey]);
 }
 
 /** The phone layout's form of Sheet. */

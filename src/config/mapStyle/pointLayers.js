@@ -14,6 +14,7 @@ const VEHICLE_RIM_WIDTH = 2.5;
 const IS_SELECTED = ['==', ['get', 'isSelected'], true];
 // The native Layer component parses any array that starts with a string as an expression.
 const BOLD_FONT = ['literal', FONT_STACKS.bold];
+const NAME_ANCHORS = ['literal', ['top', 'bottom', 'left', 'right']];
 
 function matchKind(...kinds) {
   return ['any', ...kinds.map((kind) => ['==', ['get', 'kind'], kind])];
@@ -46,8 +47,14 @@ function createIconLayer(source, name, layout, options) {
   return { id: `${source}-${name}`, type: 'symbol', source, layout: iconLayout, ...options };
 }
 
-/** A feature's `name` beneath its mark. `offset` is the gap from the mark's centre, in points. */
-function createNameLayer(source, name, palette, { size, offset, ...options }) {
+/**
+ * A feature's `name`, `offset` points beneath the centre of its mark. With `isRequired` the name is never dropped, and
+ * moves to another side of the mark if that is free.
+ */
+function createNameLayer(source, name, palette, { size, offset, isRequired = false, ...options }) {
+  const placement = isRequired
+    ? { 'text-variable-anchor': NAME_ANCHORS, 'text-radial-offset': offset / size, 'text-allow-overlap': true }
+    : { 'text-anchor': 'top', 'text-offset': [0, offset / size] };
   return {
     id: `${source}-${name}`,
     type: 'symbol',
@@ -56,13 +63,18 @@ function createNameLayer(source, name, palette, { size, offset, ...options }) {
       'text-field': ['get', 'name'],
       'text-font': BOLD_FONT,
       'text-size': size,
-      'text-anchor': 'top',
-      'text-offset': [0, offset / size],
       'text-max-width': 9,
+      ...placement,
     },
     paint: { 'text-color': palette.label, 'text-halo-color': palette.labelHalo, 'text-halo-width': 2 },
     ...options,
   };
+}
+
+/** Circles take no part in label collision, so an invisible icon on each stop keeps the layers beneath off its disc. */
+function createStopObstacleLayer(source) {
+  const layout = { 'icon-image': 'change', 'icon-size': ICON_SCALE / 4 };
+  return createIconLayer(source, 'obstacle', layout, { paint: { 'icon-opacity': 0 }, minzoom: NETWORK_STOPS_MIN_ZOOM });
 }
 
 function createStopLayers(palette) {
@@ -105,11 +117,11 @@ function createHighlightedStopLayers(palette) {
   const selected = { filter: matchKind('selected') };
   return [
     createCircleLayer('stop', 'labelled', createDiscPaint(4.5, palette.stopFill, 3, palette.label), labelled),
-    createNameLayer('stop', 'labelled-name', palette, { size: 14, offset: 10, ...labelled }),
+    createNameLayer('stop', 'labelled-name', palette, { size: 14, offset: 13, isRequired: true, ...labelled }),
     createCircleLayer('stop', 'selected', createDiscPaint(9, palette.selectedStop, 2, palette.rim), selected),
     // The white centre tells the selected stop from the rider, who is blue too.
     createCircleLayer('stop', 'selected-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, selected),
-    createNameLayer('stop', 'selected-name', palette, { size: 14, offset: 13, ...selected }),
+    createNameLayer('stop', 'selected-name', palette, { size: 14, offset: 16, isRequired: true, ...selected }),
   ];
 }
 
@@ -176,6 +188,8 @@ export function createPointLayers(palette) {
     ...createStopLayers(palette),
     ...createRiderLayers(palette),
     ...createHighlightedStopLayers(palette),
+    createStopObstacleLayer('networkStop'),
+    createStopObstacleLayer('stop'),
     createAlertLayer(),
     ...createWaypointLayers(palette),
     ...createVehicleLayers(palette),

@@ -22,8 +22,8 @@ import { createPlaceParams } from './placeParams';
 import { useNearbyBoards } from './useNearbyBoards';
 import { useNearbyOrigin } from './useNearbyOrigin';
 
-// The lowest shows the header alone, and the highest stays clear of the search capsule.
-const SNAP_POINTS = [66, 0.34, 0.82];
+// The lowest shows the header alone.
+const SNAP_POINTS = [66, 0.34, 1];
 const MIN_FRAMED_RADIUS_METRES = 320;
 
 /** Keeps `point` and its nearest stop in view until the rider moves the map. Returns `[isTracking, setIsTracking]`. */

@@ -7,7 +7,7 @@ export const STREET_ZOOM = 15.5;
 
 const MAX_FIT_ZOOM = 16.5;
 /** Points kept free around fitted bounds, so that a marker on their edge is drawn whole. */
-const FIT_MARGIN = 32;
+const FIT_MARGIN = 40;
 const MIN_FIT_LENGTH = 64;
 
 /** The rectangle of the map that no bar, sheet or panel covers, in points from the map's top left corner. */

@@ -54,6 +54,7 @@ export function MapView({
   sources,
   initialView,
   label,
+  isEmbedded,
   onLoad,
   onViewChange,
   onUserMove,
@@ -78,6 +79,8 @@ export function MapView({
     <NativeMap
       mapStyle={styleJson}
       accessibilityLabel={label}
+      // A SurfaceView is faster, but cannot be clipped to rounded corners or scroll with a page.
+      androidView={isEmbedded ? 'texture' : 'surface'}
       touchRotate={false}
       touchPitch={false}
       attribution={false}

@@ -2,7 +2,6 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as WebMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MARK_IMAGE_PIXEL_RATIO } from '../../../config/mapStyle/markSizes';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera/framing';
 import { trackPointer } from './trackPointer';
 
@@ -53,9 +52,7 @@ function bindEvents(map, getProps) {
     },
   };
   map.once('style.load', () => getProps().onLoad(handle));
-  map.on('styleimagemissing', ({ id }) =>
-    map.addImage(id, getProps().resources.images[id], { pixelRatio: MARK_IMAGE_PIXEL_RATIO }),
-  );
+  map.on('styleimagemissing', ({ id }) => map.addImage(id, getProps().resources.images[id]));
   map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onUserMove());
   map.on('wheel', () => getProps().onUserMove());
   map.on('moveend', () => getProps().onViewChange({ centre: convertToPoint(map.getCenter()), zoom: map.getZoom() }));

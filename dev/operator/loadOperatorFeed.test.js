@@ -6,6 +6,7 @@ import { importFeed } from '@waslet/core/gtfs/importFeed.js';
 import { operator } from '../../src/config/operator.js';
 import { loadOperatorFeed } from './loadOperatorFeed.js';
 import { createScenario } from './realtime/scenario.js';
+import { listStandingAlerts } from './realtime/standingAlerts.js';
 import { listVehicleEntities } from './realtime/vehicles.js';
 
 const SAMPLE_INTERVAL_SECONDS = 20 * 60;
@@ -34,6 +35,12 @@ function defineRegionTests(getOsmPath) {
 
   test('the ferries are the Gozo ferry and the two harbour ferries', () => {
     assert.equal(feed.network.routes.filter(({ kind }) => kind === 'ferry').length, 3);
+  });
+
+  test('an alert concerns a stop within 1 km of the capital', () => {
+    const stopIds = listStandingAlerts(feed.network, 0).flatMap((alert) => alert.stopIds);
+    const stops = feed.network.stops.filter(({ id }) => stopIds.includes(id));
+    assert.ok(stops.some((stop) => getDistanceMetres(stop, operator.capital) < 1000));
   });
 
   for (const [description, start] of Object.entries(PERIOD_STARTS)) {

@@ -34,7 +34,12 @@ function assignServiceLevels(mainLines, hub) {
   const levels = mainLines.map((line) => getDaytimeServiceLevel(line, hub));
   const trunkIndexes = [...levels.keys()].filter((index) => levels[index] === 'trunk');
   const stride = Math.ceil(trunkIndexes.length / ALL_NIGHT_ROUTE_COUNT);
-  for (let index = 0; index < trunkIndexes.length; index += stride) levels[trunkIndexes[index]] = 'allNight';
+  const allNightIndexes = trunkIndexes.filter((lineIndex, rank) => rank % stride === 0);
+  // The end of summer time inserts an hour between two service days. Alternate routes change day at different hours,
+  // so that half of them always run.
+  allNightIndexes.forEach((lineIndex, rank) => {
+    levels[lineIndex] = rank % 2 === 0 ? 'allNightFromFive' : 'allNightFromThree';
+  });
   return levels;
 }
 

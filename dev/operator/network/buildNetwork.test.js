@@ -61,6 +61,16 @@ describe('shapes', () => {
     assert.equal(getLengthBlocks(pattern), 8);
   });
 
+  test('keep the length that the stop offsets assume when the bus turns back between junctions', () => {
+    const [pattern] = buildStraightNetwork([
+      [SOUTH_WEST, 'West'],
+      [[3.5, 0], 'Turn'],
+      [[2, 0], 'Middle'],
+    ]).patterns;
+    assert.equal(getLengthBlocks(pattern), 5);
+    assert.ok(Math.abs(measureLine(pattern.points).lengthMetres - pattern.stopOffsetsMetres.at(-1)) < 0.1);
+  });
+
   test('ignore way members that are missing from the extract', () => {
     assert.equal(getLengthBlocks(buildDetourPattern((wayIds) => [...wayIds, 999_999])), 8);
   });

@@ -4,6 +4,8 @@ import { findNearest, getTownName } from './towns.js';
 
 const MAX_BUS_STOP_DISTANCE_METRES = 800;
 const MIN_CROSSING_METRES = 200;
+const MAX_PORT_TOWN_DISTANCE_METRES = 1000;
+const TERMINAL_SUFFIX = ' Ferry Terminal';
 
 function isPublicFerry({ tags }) {
   return tags.route === 'ferry' && tags.name && tags.ferry !== 'tourist' && tags.access !== 'no';
@@ -18,21 +20,30 @@ function isCrossingInNetwork(nodes, busStops) {
 
 function nameTerminal(node, towns) {
   const name = node.tags.name ?? getTownName(towns, node);
-  return { ...node, tags: { ...node.tags, name: /ferry|terminal/i.test(name) ? name : `${name} Ferry Terminal` } };
+  return { ...node, tags: { ...node.tags, name: /ferry|terminal/i.test(name) ? name : name + TERMINAL_SUFFIX } };
 }
 
-function createFerryLine(routeNumber, nodes, towns) {
+/** The nearby town that the ferry's name mentions, or else the terminal's name. The nearest town can be across the water. */
+function getPortName(terminal, ferryName, towns) {
+  const portTown = towns.find(
+    (town) => ferryName.includes(town.tags.name) && getDistanceMetres(town, terminal) < MAX_PORT_TOWN_DISTANCE_METRES,
+  );
+  return portTown?.tags.name ?? terminal.tags.name.replace(TERMINAL_SUFFIX, '');
+}
+
+function createFerryLine(routeNumber, ferryName, nodes, towns) {
+  const [origin, destination] = [nodes[0], nodes.at(-1)].map((node) => nameTerminal(node, towns));
   const points = nodes.map(({ lat, lon }) => ({ lat, lon }));
   return {
     kind: 'ferry',
     routeNumber,
-    origin: getTownName(towns, nodes[0]),
-    destination: getTownName(towns, nodes.at(-1)),
+    origin: getPortName(origin, ferryName, towns),
+    destination: getPortName(destination, ferryName, towns),
     turnaroundIndex: null,
     points,
     calls: [
-      { stop: nameTerminal(nodes[0], towns), offsetMetres: 0 },
-      { stop: nameTerminal(nodes.at(-1), towns), offsetMetres: measureLine(points).lengthMetres },
+      { stop: origin, offsetMetres: 0 },
+      { stop: destination, offsetMetres: measureLine(points).lengthMetres },
     ],
   };
 }
@@ -41,10 +52,10 @@ function createFerryLine(routeNumber, nodes, towns) {
 export function listFerryLines(osm, towns, busStops) {
   return [...osm.ways.values()]
     .filter(isPublicFerry)
-    .map((way) => way.refs.map((id) => osm.nodes.get(id)))
-    .filter((nodes) => nodes.every(Boolean) && isCrossingInNetwork(nodes, busStops))
-    .flatMap((nodes, index) => [
-      createFerryLine(`F${index + 1}`, nodes, towns),
-      createFerryLine(`F${index + 1}`, nodes.toReversed(), towns),
+    .map((way) => ({ name: way.tags.name, nodes: way.refs.map((id) => osm.nodes.get(id)) }))
+    .filter(({ nodes }) => nodes.every(Boolean) && isCrossingInNetwork(nodes, busStops))
+    .flatMap(({ name, nodes }, index) => [
+      createFerryLine(`F${index + 1}`, name, nodes, towns),
+      createFerryLine(`F${index + 1}`, name, nodes.toReversed(), towns),
     ]);
 }

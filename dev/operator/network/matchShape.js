@@ -10,7 +10,7 @@ import { findVerticesNear } from './roadGraph.js';
 // Costs are in metres driven on the relation's own ways.
 const OFF_ROUTE_FACTOR = 4;
 const AGAINST_ONE_WAY_FACTOR = 6;
-const STOP_DISTANCE_FACTOR = 8;
+const U_TURN_COST = 400;
 const MAX_STOP_DISTANCE_METRES = 120;
 
 /** The search for a stop keeps the paths that cost at most this much more than the best one. */
@@ -21,32 +21,44 @@ function getEdgeCost(edge, routeWayIds) {
   return edge.metres * roadFactor * (edge.isAgainstOneWay ? AGAINST_ONE_WAY_FACTOR : 1);
 }
 
-/** A label is the last step of a path: `{ vertex, cost, previous, stop }`, where `stop` is set when it serves one. */
-function createStopLabel(vertex, previous, stop) {
-  const cost = (previous?.cost ?? 0) + getDistanceMetres(vertex, stop) * STOP_DISTANCE_FACTOR;
-  return { vertex, cost, previous, stop };
+/** Grows quadratically: a stop across the road costs little, and a stop a block away justifies a detour. */
+function getStopCost(distanceMetres) {
+  return 4 * distanceMetres + distanceMetres ** 2 / 6;
 }
 
-/** Dijkstra's search from all `sourceLabels` to the vertices in `candidates`. Returns the labels that serve `stop`. */
+/**
+ * A label is the last step of a path: `{ vertex, edge, cost, previous, stop }`. `edge` is the edge that led to `vertex`,
+ * and `stop` is set when the step serves one.
+ */
+function createStopLabel(vertex, previous, stop) {
+  const cost = (previous?.cost ?? 0) + getStopCost(getDistanceMetres(vertex, stop));
+  return { vertex, edge: previous?.edge, cost, previous, stop };
+}
+
+/**
+ * Dijkstra's search from all `sourceLabels` to the vertices in `candidates`. Returns the labels that serve `stop`.
+ * It settles edges instead of vertices, because the cost of a turn depends on the direction of arrival.
+ */
 function extendPaths(sourceLabels, stop, candidates, routeWayIds) {
   const queue = new FlatQueue();
   for (const label of sourceLabels) queue.push(label, label.cost);
-  const settledVertices = new Set();
+  const settledEdges = new Set();
   const stopLabels = [];
   let bestCost = Infinity;
 
   while (queue.length > 0 && queue.peekValue() < bestCost + BEAM_WIDTH) {
     const label = queue.pop();
-    if (settledVertices.has(label.vertex)) continue;
-    settledVertices.add(label.vertex);
+    if (settledEdges.has(label.edge)) continue;
+    if (label.edge) settledEdges.add(label.edge);
     if (candidates.has(label.vertex)) {
       stopLabels.push(createStopLabel(label.vertex, label, stop));
       bestCost = Math.min(bestCost, stopLabels.at(-1).cost);
     }
     for (const edge of label.vertex.edges) {
-      if (settledVertices.has(edge.target)) continue;
-      const cost = label.cost + getEdgeCost(edge, routeWayIds);
-      queue.push({ vertex: edge.target, cost, previous: label, stop: null }, cost);
+      if (settledEdges.has(edge)) continue;
+      const turnCost = edge.target === label.edge?.source ? U_TURN_COST : 0;
+      const cost = label.cost + turnCost + getEdgeCost(edge, routeWayIds);
+      queue.push({ vertex: edge.target, edge, cost, previous: label, stop: null }, cost);
     }
   }
   return stopLabels.filter(({ cost }) => cost < bestCost + BEAM_WIDTH);
@@ -83,8 +95,7 @@ export function matchShape(roadGraph, stops, routeWayIds) {
   });
   if (calls.length < 2) return null;
 
-  const cornerLabels = path.filter(({ vertex, stop }) => !vertex.isInterpolated && !stop);
-  const vertices = [path[0], ...cornerLabels, path.at(-1)].map(({ vertex }) => vertex);
+  const vertices = path.filter(({ vertex, stop }) => stop || !vertex.isInterpolated).map(({ vertex }) => vertex);
   const points = vertices.filter((vertex, index) => vertex !== vertices[index - 1]);
   return { points: points.map(({ lat, lon }) => ({ lat, lon })), calls };
 }

@@ -1,5 +1,5 @@
 // The roads that a bus can drive on. A vertex is `{ lat, lon, isInterpolated, edges }`, and an edge is
-// `{ target, wayId, metres, classFactor, isAgainstOneWay }`.
+// `{ source, target, wayId, metres, classFactor, isAgainstOneWay }`.
 import { getBoundsAround } from '@waslet/core/geo/bounds.js';
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import KDBush from 'kdbush';
@@ -44,8 +44,15 @@ function addSegment(vertices, start, end, { wayId, classFactor, oneWayDirection 
     const lat = start.lat + ((end.lat - start.lat) * index) / edgeCount;
     const lon = start.lon + ((end.lon - start.lon) * index) / edgeCount;
     const target = index === edgeCount ? end : createVertex(vertices, lat, lon, true);
-    source.edges.push({ target, wayId, metres, classFactor, isAgainstOneWay: oneWayDirection === -1 });
-    target.edges.push({ target: source, wayId, metres, classFactor, isAgainstOneWay: oneWayDirection === 1 });
+    source.edges.push({ source, target, wayId, metres, classFactor, isAgainstOneWay: oneWayDirection === -1 });
+    target.edges.push({
+      source: target,
+      target: source,
+      wayId,
+      metres,
+      classFactor,
+      isAgainstOneWay: oneWayDirection === 1,
+    });
     source = target;
   }
 }

@@ -5,11 +5,13 @@ import { SERVICE_IDS } from './calendar.js';
 import { getPeriod } from './runningTimes.js';
 
 const MINUTES_PER_DAY = 24 * 60;
+const MORNING_START_MINUTES = 5 * 60;
 const EVENING_START_MINUTES = 20 * 60;
 
 /** By service level: the daytime headways to pick from, and the earliest first and last departures in hours. */
 const SERVICE_LEVELS = {
-  allNight: { headwaysMinutes: [10, 12, 15], firstHour: 5, lastHour: Infinity },
+  allNightFromThree: { headwaysMinutes: [10, 12, 15], firstHour: 3, lastHour: Infinity },
+  allNightFromFive: { headwaysMinutes: [10, 12, 15], firstHour: 5, lastHour: Infinity },
   trunk: { headwaysMinutes: [15, 20, 30, 30], firstHour: 5.5, lastHour: 22.5 },
   local: { headwaysMinutes: [30, 30, 60], firstHour: 6, lastHour: 21 },
   night: { headwaysMinutes: [30], firstHour: 23, lastHour: 27.5 },
@@ -17,14 +19,15 @@ const SERVICE_LEVELS = {
   harbourFerry: { headwaysMinutes: [30], firstHour: 6.5, lastHour: 22 },
 };
 
-/** Maps a weekday daytime headway to the headway of evenings and weekends. */
+/** Maps a weekday daytime headway to the headway of nights and weekends. */
 const REDUCED_HEADWAYS_MINUTES = {
-  evening: { 10: 30, 12: 30, 15: 30, 20: 30, 30: 60, 45: 60, 60: 60 },
+  night: { 10: 15, 12: 20, 15: 30, 20: 30, 30: 60, 45: 60, 60: 60 },
   weekend: { 10: 15, 12: 15, 15: 20, 20: 30, 30: 45, 45: 45, 60: 60 },
 };
 
 function getHeadwayMinutes(daytimeHeadwayMinutes, serviceId, startMinutes) {
-  if (startMinutes >= EVENING_START_MINUTES) return REDUCED_HEADWAYS_MINUTES.evening[daytimeHeadwayMinutes];
+  const isDaytime = startMinutes >= MORNING_START_MINUTES && startMinutes < EVENING_START_MINUTES;
+  if (!isDaytime) return REDUCED_HEADWAYS_MINUTES.night[daytimeHeadwayMinutes];
   return serviceId === 'weekend' ? REDUCED_HEADWAYS_MINUTES.weekend[daytimeHeadwayMinutes] : daytimeHeadwayMinutes;
 }
 

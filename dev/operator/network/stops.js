@@ -1,4 +1,5 @@
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
+import { findMinimum } from '../collections.js';
 import { getRandomFraction, getRandomInteger } from '../random.js';
 
 const INACCESSIBLE_PROBABILITY = 0.04;
@@ -49,7 +50,7 @@ function clusterBays(bays) {
 function createStation(bays) {
   const getStationName = (bay) => bay.name.replace(BAY_SUFFIX, '');
   const getMean = (key) => bays.reduce((sum, bay) => sum + bay[key], 0) / bays.length;
-  const name = bays.map(getStationName).find(Boolean) ?? 'Bus Station';
+  const name = findMinimum(bays.map(getStationName).filter(Boolean), ({ length }) => length) ?? 'Bus Station';
   const station = { id: `station-${bays[0].id}`, name, lat: getMean('lat'), lon: getMean('lon') };
   for (const bay of bays) {
     bay.stationId = station.id;

@@ -1,17 +1,25 @@
 // Alerts that are active at any time. Their subjects depend only on the network, and their periods move with the date.
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
-import { findMinimum } from '../collections.js';
+import { findMinimum, groupItems } from '../collections.js';
 import { listNearbyServiceDays } from '../network/calendar.js';
 
 const MS_PER_HOUR = 3_600_000;
-const ROADWORKS_HUB_DISTANCE_METRES = 550;
+const ROADWORKS_HUB_DISTANCE_METRES = 400;
 const CLOSED_STOP_HUB_DISTANCE_METRES = 2500;
+const PENALTY_METRES_PER_PATTERN = 150;
 
-/** The stop nearest to `distanceMetres` from the hub that is neither a terminus nor a bay. */
+/** A stop about `distanceMetres` from the hub that is neither a terminus nor a bay, and that few journeys use. */
 function findRoadsideStop({ hub, stops, patterns }, distanceMetres) {
   const terminusIds = new Set(patterns.flatMap(({ stopIds }) => [stopIds[0], stopIds.at(-1)]));
   const roadsideStops = stops.filter((stop) => !terminusIds.has(stop.id) && stop.stationId === null);
-  return findMinimum(roadsideStops, (stop) => Math.abs(getDistanceMetres(stop, hub) - distanceMetres));
+  const callsByStopId = groupItems(
+    patterns.flatMap(({ stopIds }) => stopIds),
+    (stopId) => stopId,
+  );
+  return findMinimum(roadsideStops, (stop) => {
+    const patternCount = callsByStopId.get(stop.id)?.length ?? Infinity;
+    return Math.abs(getDistanceMetres(stop, hub) - distanceMetres) + patternCount * PENALTY_METRES_PER_PATTERN;
+  });
 }
 
 function createRoadworksAlert(network) {

@@ -1,43 +1,29 @@
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+// adm-zip reads the zip's directory from memory. It can only inflate an entry whole, so fflate inflates in chunks.
+import AdmZip from 'adm-zip';
+import crc32 from 'crc-32';
+import { Inflate } from 'fflate';
 import { TableReader } from '../csv/tableReader.js';
 import { FeedError } from './feedError.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 // DEFLATE expands by at most 1,032 times, so one slice never inflates to more than 34 MB.
 const COMPRESSED_SLICE_BYTES = 32 * 1024;
+const METHOD_STORED = 0;
+const METHOD_DEFLATE = 8;
 const SHORT_ROW_BYTES = 32;
 const CORE_TABLES = ['agency.txt', 'stops.txt', 'routes.txt', 'trips.txt', 'stop_times.txt'];
 
-/** Reads the unzipped size of each entry from the central directory, without inflating anything. */
-function readDeclaredSizes(zipBytes) {
-  const sizeByPath = new Map();
-  function recordSize({ name, originalSize }) {
-    sizeByPath.set(name, originalSize);
-    return false;
-  }
-  unzipSync(zipBytes, { filter: recordSize });
-  return sizeByPath;
-}
-
-/** Returns `[{ directory, fileName, declaredSize, stream }]`. A stream inflates nothing until it is started. */
+/** Returns `[{ directory, fileName, declaredSize, zipEntry }]` without inflating anything. */
 function listEntries(zipBytes) {
-  const sizeByPath = readDeclaredSizes(zipBytes);
-  const totalSize = [...sizeByPath.values()].reduce((sum, size) => sum + size, 0);
-  assertWithinLimit('The feed', totalSize, FEED_LIMITS.unzippedBytes);
-
-  const entries = [];
-  const unzip = new Unzip((stream) => {
-    const segments = stream.name.split(/[/\\]/);
-    const fileName = segments.pop().toLowerCase();
-    if (!sizeByPath.has(stream.name) || segments.includes('__MACOSX')) return;
-    entries.push({ directory: segments.join('/'), fileName, declaredSize: sizeByPath.get(stream.name), stream });
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < zipBytes.length; start += COMPRESSED_SLICE_BYTES) {
-    const end = start + COMPRESSED_SLICE_BYTES;
-    unzip.push(zipBytes.subarray(start, end), end >= zipBytes.length);
+  try {
+    return new AdmZip(zipBytes).getEntries().map((zipEntry) => {
+      const segments = zipEntry.entryName.split(/[/\\]/);
+      const fileName = segments.pop().toLowerCase();
+      return { directory: segments.join('/'), fileName, declaredSize: zipEntry.header.size, zipEntry };
+    });
+  } catch (cause) {
+    throw new FeedError(`The feed is not a complete zip file: ${cause.message}`, { cause });
   }
-  return entries;
 }
 
 /** The directory with the most core tables; the root wins a tie, and any other tie is refused. */
@@ -56,38 +42,47 @@ function findFeedDirectory(entries) {
 /** Opens a GTFS zip as a Map from lower-case file name to entry. */
 export function openArchive(zipBytes) {
   assertWithinLimit('The feed', zipBytes.length, FEED_LIMITS.zippedBytes);
-  let entries;
-  try {
-    entries = listEntries(zipBytes);
-  } catch (cause) {
-    if (cause instanceof FeedError) throw cause;
-    throw new FeedError(`The feed is not a complete zip file: ${cause.message}`, { cause });
-  }
+  const entries = listEntries(zipBytes).filter(({ directory }) => !directory.includes('__MACOSX'));
+  const totalSize = entries.reduce((sum, { declaredSize }) => sum + declaredSize, 0);
+  assertWithinLimit('The feed', totalSize, FEED_LIMITS.unzippedBytes);
   const feedDirectory = findFeedDirectory(entries);
   return new Map(entries.filter((entry) => entry.directory === feedDirectory).map((entry) => [entry.fileName, entry]));
 }
 
-/** Inflates an entry in chunks. It stops at the first byte beyond the declared size, which defeats a zip bomb. */
-export function streamEntry({ fileName, declaredSize, stream }, handleBytes) {
+function* inflateChunks(zipEntry) {
+  const { method, encrypted } = zipEntry.header;
+  if (encrypted) throw new Error('it is encrypted');
+  if (method !== METHOD_STORED && method !== METHOD_DEFLATE)
+    throw new Error(`compression method ${method} is not supported`);
+  const compressedBytes = zipEntry.getCompressedData();
+  const chunks = [];
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
+  for (let start = 0; start < compressedBytes.length; start += COMPRESSED_SLICE_BYTES) {
+    const slice = compressedBytes.subarray(start, start + COMPRESSED_SLICE_BYTES);
+    if (method === METHOD_STORED) chunks.push(slice);
+    else inflater.push(slice, start + slice.length === compressedBytes.length);
+    yield* chunks.splice(0);
+  }
+}
+
+/** Yields an entry's bytes in chunks. It stops as soon as they exceed the declared size, which defeats a zip bomb. */
+export function* readEntryChunks({ fileName, declaredSize, zipEntry }) {
   let size = 0;
-  let handlerError = null;
-  stream.ondata = (error, bytes, isLast) => {
-    if (error) throw error;
-    size += bytes.length;
-    if (size > declaredSize || (isLast && size < declaredSize)) {
-      throw new Error(`its unzipped size differs from the declared ${declaredSize} bytes`);
-    }
-    try {
-      handleBytes(bytes);
-    } catch (cause) {
-      handlerError = cause;
-      throw cause;
-    }
-  };
+  let checksum = 0;
   try {
-    stream.start();
+    for (const chunk of inflateChunks(zipEntry)) {
+      size += chunk.length;
+      if (size > declaredSize) {
+        throw new Error(
+          `it unzips to more than its declared ${declaredSize} bytes, which the limit of ${FEED_LIMITS.unzippedBytes.label} relies on`,
+        );
+      }
+      checksum = crc32.buf(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum >>> 0 !== zipEntry.header.crc) throw new Error('its checksum does not match');
   } catch (cause) {
-    throw handlerError ?? new FeedError(`${fileName} is damaged in the zip: ${cause.message}`, { cause });
+    throw new FeedError(`${fileName} cannot be unzipped: ${cause.message}`, { cause });
   }
 }
 
@@ -95,7 +90,7 @@ export function streamEntry({ fileName, declaredSize, stream }, handleBytes) {
 export function readTable(archive, fileName, requiredColumns, handleRow) {
   if (!archive.has(fileName)) return;
   const reader = new TableReader({ fileName, requiredColumns, handleRow });
-  streamEntry(archive.get(fileName), (bytes) => reader.pushBytes(bytes));
+  for (const chunk of readEntryChunks(archive.get(fileName))) reader.pushBytes(chunk);
   reader.endInput();
 }
 

@@ -1,5 +1,5 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
-import { estimateRowCount, readTable, streamEntry } from './archive.js';
+import { estimateRowCount, readEntryChunks, readTable } from './archive.js';
 import { assignIndex, GrowableColumn } from './collections.js';
 import { BLANK_TIME, collapseWhitespace, NON_NEGATIVE, readTime } from './fields.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
@@ -11,16 +11,27 @@ const MIN_ROW_BYTES = 8;
 const LINE_FEED = 10;
 const BLANK_ROW_FIRST_BYTES = new Set([...'\r\n\t ,;|'].map((character) => character.charCodeAt(0)));
 
+/** `precedingByte` is the last byte of the previous chunk. */
+function countRowStarts(bytes, precedingByte) {
+  let count = 0;
+  let previousByte = precedingByte;
+  for (let index = 0; index < bytes.length; index++) {
+    if (previousByte === LINE_FEED && !BLANK_ROW_FIRST_BYTES.has(bytes[index])) count++;
+    previousByte = bytes[index];
+  }
+  return count;
+}
+
 /** Counts lines without parsing them, so that a table past the limit is refused in a fraction of the import time. */
 function assertLineCountWithinLimit(entry) {
   if (entry.declaredSize < FEED_LIMITS.stopTimeCount.max * MIN_ROW_BYTES) return;
   let lineCount = 0;
-  streamEntry(entry, (bytes) => {
-    for (let index = 1; index < bytes.length; index++) {
-      if (bytes[index - 1] === LINE_FEED && !BLANK_ROW_FIRST_BYTES.has(bytes[index])) lineCount++;
-    }
+  let lastByte = 0;
+  for (const chunk of readEntryChunks(entry)) {
+    lineCount += countRowStarts(chunk, lastByte);
+    lastByte = chunk.at(-1) ?? lastByte;
     assertWithinLimit(FILE_NAME, lineCount, FEED_LIMITS.stopTimeCount);
-  });
+  }
 }
 
 /** The rows of a trip are usually adjacent, and comparing an id with the previous one is faster than hashing it. */

@@ -3,12 +3,18 @@ import { describe, test } from 'node:test';
 
 import { getGuidance } from './getGuidance.js';
 import { getLegStart } from './progress.js';
-import { createPoint, createRide, createVehicle, createWalk, getTimeMs } from './testing/journeyFixture.js';
+import {
+  createDirectOption,
+  createPoint,
+  createRide,
+  createVehicle,
+  createWalk,
+  getTimeMs,
+} from './testing/journeyFixture.js';
 import { buildTracks } from './track.js';
 
-// prettier-ignore
-const RIDE = createRide('13', [[300, 10], [1300, 13], [2300, 16], [3300, 19]]);
-const LEGS = [createWalk([0, 6], [300, 10]), RIDE, createWalk([3300, 19], [3600, 23])];
+const LEGS = createDirectOption().legs;
+const RIDE = LEGS[1];
 const WAITING = getLegStart(LEGS, 1);
 const ABOARD = { ...WAITING, isAboard: true };
 

@@ -17,3 +17,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // MapLibre ships no mock. With its native modules replaced, its own components run unchanged.
 require('./mockMapLibreModules');
+
+// On Android, datetimepicker requires these modules at import.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}

@@ -81,3 +81,30 @@ export function createVehicle(ride, { eastMetres, nextStopSequence, minute }) {
     ...createPoint(eastMetres),
   };
 }
+
+export function createOption(legs, overrides = {}) {
+  const { departAt } = legs[0];
+  const { arriveAt } = legs[legs.length - 1];
+  return {
+    id: legs.map((leg) => leg.tripId ?? 'walk').join('~'),
+    departAt,
+    arriveAt,
+    totalMin: (Date.parse(arriveAt) - Date.parse(departAt)) / 60_000,
+    walkMin: 0,
+    changes: legs.filter((leg) => leg.change).length,
+    live: legs.some((leg) => leg.live),
+    lastOfNight: false,
+    tight: false,
+    problem: null,
+    alertIds: [],
+    legs,
+    ...overrides,
+  };
+}
+
+/** A walk of 300 m from minute 6, a ride of three stops from minute 10, and a walk that arrives at minute 23. */
+export function createDirectOption() {
+  // prettier-ignore
+  const ride = createRide('13', [[300, 10], [1300, 13], [2300, 16], [3300, 19]]);
+  return createOption([createWalk([0, 6], [300, 10]), ride, createWalk([3300, 19], [3600, 23])], { walkMin: 8 });
+}

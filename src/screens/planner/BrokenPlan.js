@@ -11,7 +11,7 @@ import { startJourney } from '../../store/activeJourneySlice';
 import { getRunKey } from '../../utils/runKeys';
 import { createItineraryLink } from './itineraryLink';
 import { JOURNEY_POLL_INTERVAL_MS } from './refreshIntervals';
-import { getReplacementOrigin } from './replacementRequest';
+import { getReplacementOrigin } from './getReplacementOrigin';
 import { useIsActiveJourney } from './useActiveJourney';
 
 function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {

@@ -1,32 +1,59 @@
 import { isRide } from '@waslet/core/guidance/track.js';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../../config/theme';
 import { createStyles } from '../../../hooks/useTheme';
+import { describeAlert } from '../../../utils/describeAlert';
 import { getLegMinutes } from '../../../utils/journey/describeJourney';
 import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
 import { RouteBadge } from '../../ui/RouteBadge';
 import { Text } from '../../ui/Text';
 
+const LINK_HEIGHT = 26;
+
+/** A walk of up to a minute has no number, because several rounded-up minutes would exceed the option's total. */
 function WalkDisc({ leg }) {
+  const styles = useStyles();
+  const minutes = getLegMinutes(leg);
   return (
-    <View style={useStyles().walk}>
+    <View style={styles.walk}>
       <Icon name="walk" size={16} tone="secondary" />
-      <Text variant="caption" tone="secondary" isTabular>
-        {getLegMinutes(leg)}
-      </Text>
+      {minutes > 1 && (
+        <Text variant="caption" tone="secondary" isTabular style={styles.minutes}>
+          {minutes}
+        </Text>
+      )}
     </View>
   );
 }
 
-/** The legs of a journey as walk discs with their minutes, and route badges. */
-export function LegChain({ legs }) {
+function RideBadge({ leg, alerts }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const alert = alerts.find(({ id }) => leg.alertIds.includes(id));
+  const sign = alert && describeAlert(alert, t);
+  return (
+    <View style={styles.link}>
+      <RouteBadge route={leg.route} style={styles.badge} />
+      {sign && (
+        <View style={styles.sign}>
+          <IconTile icon={sign.icon} tone={sign.tone} size={LINK_HEIGHT} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The legs of a journey as walk discs and route badges. A ride shows the sign of its first alert among `alerts`. */
+export function LegChain({ legs, alerts = [] }) {
   const styles = useStyles();
   return (
     <View style={styles.chain}>
       {legs.map((leg, index) => (
         <View key={index} style={styles.link}>
-          {isRide(leg) ? <RouteBadge route={leg.route} style={styles.badge} /> : <WalkDisc leg={leg} />}
+          {isRide(leg) ? <RideBadge leg={leg} alerts={alerts} /> : <WalkDisc leg={leg} />}
           {index < legs.length - 1 && <Icon name="chevronRight" size={14} tone="outline" />}
         </View>
       ))}
@@ -37,14 +64,15 @@ export function LegChain({ legs }) {
 const useStyles = createStyles((theme) => ({
   chain: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xs },
   link: { flexDirection: 'row', alignItems: 'center' },
-  badge: { minWidth: 36, minHeight: 26 },
+  badge: { minWidth: 36, minHeight: LINK_HEIGHT },
+  sign: { marginLeft: 2 },
   walk: {
-    minHeight: 26,
+    minHeight: LINK_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.xs,
-    paddingRight: 7,
+    paddingHorizontal: 5,
     borderRadius: radii.full,
     backgroundColor: theme.tones.neutral.tint,
   },
+  minutes: { paddingRight: 2 },
 }));

@@ -22,15 +22,19 @@ import { OptionTag } from './OptionTag';
 
 const SKELETON_CHAIN_WIDTHS = ['55%', '70%', '45%'];
 
-/** `alerts` are those of the option. `isDrawn` marks the option that the map shows. */
+/** Live, scheduled, or how late or early the first ride is. */
+function LiveState({ boarding: { tone, statusLabel, isLive } }) {
+  return tone === 'amber' ? <Pill label={statusLabel} tone={tone} /> : <LiveMark isLive={isLive} />;
+}
+
+/** `alerts` are those of the option, most severe first. `isDrawn` marks the option that the map shows. */
 export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
   const format = useTextFormat();
   const { t } = format;
   const styles = useStyles();
   const firstRide = option.legs.find(isRide);
   const boarding = firstRide && describeBoarding(firstRide, nowMs, format);
-  const isOffSchedule = boarding?.tone === 'amber';
-  const alertsLabel = alerts.length > 0 && t('planner.option.alerts', { count: alerts.length });
+  const alertsLabel = alerts.length > 0 && t('alerts.count', { count: alerts.length });
   const spokenLabel = [
     describeOptionAloud(option, nowMs, format),
     ...tags.map((name) => t(`planner.tags.${name}`)),
@@ -48,12 +52,21 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
       style={[styles.card, isDrawn && styles.drawn]}
     >
       <View style={styles.tier}>
-        <Text variant="countdown">{formatTimeRange(option, format)}</Text>
+        <View style={styles.group}>
+          <Text variant="countdown">{formatTimeRange(option, format)}</Text>
+          {boarding && <LiveState boarding={boarding} />}
+        </View>
         <Text variant="countdown">{formatDuration(option.totalMin, t)}</Text>
       </View>
       <View style={styles.tier}>
-        <LegChain legs={option.legs} />
-        {boarding && <LiveMark isLive={boarding.isLive} />}
+        <LegChain legs={option.legs} alerts={alerts} />
+        {tags.length > 0 && (
+          <View style={styles.group}>
+            {tags.map((name) => (
+              <OptionTag key={name} name={name} />
+            ))}
+          </View>
+        )}
       </View>
       <View style={styles.tier}>
         <Text variant="detail" tone="secondary">
@@ -63,21 +76,6 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
           {describeLeaveTime(option, nowMs, format)}
         </Text>
       </View>
-      {(tags.length > 0 || isOffSchedule || alertsLabel) && (
-        <View style={styles.tags}>
-          {tags.map((name) => (
-            <OptionTag key={name} name={name} />
-          ))}
-          {isOffSchedule && <Pill label={boarding.statusLabel} tone="amber" />}
-          {alertsLabel && (
-            <Pill
-              icon="alert"
-              label={alertsLabel}
-              tone={alerts.some(({ severity }) => severity === 'severe') ? 'red' : 'amber'}
-            />
-          )}
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -115,8 +113,8 @@ const useStyles = createStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: 6,
   },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   skeletons: { gap: spacing.sm },
 }));

@@ -3,7 +3,8 @@ import { CsvError } from './csvError.js';
 import { findHeader, normaliseColumnName } from './header.js';
 import { Row } from './row.js';
 
-// The header must lie within this many bytes from the start, and no row may be longer.
+const HEADER_SEARCH_BYTES = 32 * 1024;
+// No row may be longer.
 const MAX_PENDING_BYTES = 128 * 1024;
 // Small slices keep parsed rows short-lived, which makes them cheap to collect.
 const SLICE_BYTES = 16 * 1024;
@@ -12,13 +13,6 @@ const CARRIAGE_RETURN = 13;
 const LINE_BREAK = /\r\n|\r|\n/g;
 
 const isBlank = (value) => value.trim() === '';
-
-function concatenateBytes(first, second) {
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
-  return bytes;
-}
 
 /** Length of the complete lines of `bytes`. A final CR is held back, because its LF may be in the next chunk. */
 function measureCompleteLines(bytes) {
@@ -29,6 +23,15 @@ function measureCompleteLines(bytes) {
 /** The parser recognises a quote only as the first character of a value, so padding around quotes is removed. */
 function trimAroundQuotes(text, separator) {
   return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*") *`, 'gm'), '$1$2');
+}
+
+/** Parses complete lines. When `text` ends inside a quoted value, `isQuoteOpen` is true and `rows` lacks that row. */
+function parseRows(text, separator) {
+  const format = dsvFormat(separator);
+  if (!text.includes('"')) return { rows: format.parseRows(text), hasQuotes: false, isQuoteOpen: false };
+  // The appended CR parses as one more, empty row unless a quoted value is still open.
+  const rows = format.parseRows(`${trimAroundQuotes(text, separator)}\r`);
+  return { rows, hasQuotes: true, isQuoteOpen: rows.pop().join(separator) !== '' };
 }
 
 function countLineBreaks(values) {
@@ -45,7 +48,8 @@ export class TableReader {
   #headerFirstValue = null;
   #row = null;
   #decoder = new TextDecoder();
-  #pendingBytes = new Uint8Array(0);
+  #buffer = new Uint8Array(MAX_PENDING_BYTES + SLICE_BYTES);
+  #pendingLength = 0;
   #line = 1;
 
   /** `options` is `{ fileName, requiredColumns, handleRow }`. */
@@ -61,34 +65,33 @@ export class TableReader {
 
   /** Reads the remaining bytes. A table with no text at all has no rows. */
   endInput() {
-    if (isBlank(this.#decoder.decode(this.#pendingBytes))) return;
-    this.#parseLines(concatenateBytes(this.#pendingBytes, [LINE_FEED]), { mayContinue: false });
+    const text = this.#decoder.decode(this.#buffer.subarray(0, this.#pendingLength));
+    if (!isBlank(text)) this.#readLines(`${text}\n`, { mayContinue: false });
   }
 
   #pushSlice(slice) {
-    const mayContinue = this.#pendingBytes.length <= MAX_PENDING_BYTES;
-    this.#pendingBytes = concatenateBytes(this.#pendingBytes, slice);
-    if (!this.#header && this.#pendingBytes.length <= MAX_PENDING_BYTES) return;
+    this.#buffer.set(slice, this.#pendingLength);
+    this.#pendingLength += slice.length;
+    const isBufferFull = this.#pendingLength > MAX_PENDING_BYTES;
+    if (!this.#header && this.#pendingLength < HEADER_SEARCH_BYTES) return;
 
-    const length = measureCompleteLines(this.#pendingBytes);
-    if (length === 0 && !mayContinue) throw this.#createError(`the row is longer than ${MAX_PENDING_BYTES} bytes`);
-    if (length > 0 && this.#parseLines(this.#pendingBytes.subarray(0, length), { mayContinue })) {
-      this.#pendingBytes = this.#pendingBytes.subarray(length);
+    const length = measureCompleteLines(this.#buffer.subarray(0, this.#pendingLength));
+    const text = this.#decoder.decode(this.#buffer.subarray(0, length));
+    if (length > 0 && this.#readLines(text, { mayContinue: !isBufferFull })) {
+      this.#buffer.copyWithin(0, length, this.#pendingLength);
+      this.#pendingLength -= length;
     }
+    if (this.#pendingLength > MAX_PENDING_BYTES)
+      throw this.#createError(`the row is longer than ${MAX_PENDING_BYTES} bytes`);
   }
 
-  /** Returns false, and reads nothing, when `bytes` end inside a quoted value that the next slice may continue. */
-  #parseLines(bytes, { mayContinue }) {
-    // The appended CR parses as one more, empty row unless a quoted value is still open.
-    const text = this.#decoder.decode(concatenateBytes(bytes, [CARRIAGE_RETURN]));
+  /** Returns false, and reads nothing, when `text` ends inside a quoted value that the next slice may continue. */
+  #readLines(text, { mayContinue }) {
     const { fileName, requiredColumns } = this.#options;
     this.#header ??= findHeader(text, fileName, requiredColumns);
     this.#row ??= new Row(fileName, this.#header.columnKeys);
 
-    const { separator } = this.#header;
-    const hasQuotes = text.includes('"');
-    const rows = dsvFormat(separator).parseRows(hasQuotes ? trimAroundQuotes(text, separator) : text);
-    const isQuoteOpen = rows.pop().join(separator) !== '';
+    const { rows, hasQuotes, isQuoteOpen } = parseRows(text, this.#header.separator);
     if (isQuoteOpen && mayContinue) return false;
 
     for (const values of rows) {

@@ -21,9 +21,9 @@ const computeChecksum = (bytes) => crc32.buf(bytes) >>> 0;
 function writeColumn(pbf, values) {
   pbf.writeVarint(values.length);
   let previous = 0;
-  for (const value of values) {
-    pbf.writeSVarint((value - previous) | 0);
-    previous = value;
+  for (let index = 0; index < values.length; index++) {
+    pbf.writeSVarint((values[index] - previous) | 0);
+    previous = values[index];
   }
 }
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import simplify from 'simplify-js';
-import { BAYS, BEACHES, FORTS } from './data/landmarks.js';
+import { AREAS, BAYS, BEACHES, FORTS } from './data/landmarks.js';
 import { smoothRing } from './geometry/curves.js';
 import { createCircle, findNearest, movePoint, projectPoint } from './geometry/plane.js';
 import { getArea, intersectShapes, mergeRings, offsetShape, subtractShape } from './geometry/polygons.js';
@@ -91,6 +91,9 @@ export function addLand(builder, land) {
   for (const ring of offsetShape(islets, -SEAFRONT_SETBACK_METRES)) builder.addArea(ring, { natural: 'scrub' });
   for (const { name, lat, lon } of BAYS)
     builder.addNode(projectPoint(lat, lon), { natural: 'bay', ...getNameTags(name) });
+  for (const { name, place, lat, lon } of AREAS) {
+    builder.addNode(projectPoint(lat, lon), { place, ...getNameTags(name) });
+  }
   addBeaches(builder, land);
   addForts(builder);
 }

@@ -49,7 +49,6 @@ function createMinorStreets(rings, random) {
   const getStreetName = createStreetNamer(random);
   const { districts, lines } = divideIntoDistricts(rings, random);
   const urbanDistricts = districts.filter((district) => isInTown(getExtentCentre(district)));
-  const ruralDistricts = districts.filter((district) => !urbanDistricts.includes(district));
   const grids = urbanDistricts.map((district) => {
     const town = findNearestTown(getExtentCentre(district));
     return layStreetGrid(district, () => getStreetName(town), random);
@@ -58,10 +57,10 @@ function createMinorStreets(rings, random) {
     .flatMap((grid) => grid.streets)
     .map(({ line, name }) => ({ line: addOvershoot(line), tags: { highway: 'residential', ...getNameTags(name) } }));
   const streets = [...lines.map((line) => createDistrictStreet(line, getStreetName)), ...gridStreets];
-  return { streets, urbanDistricts, ruralDistricts, blocks: grids.flatMap((grid) => grid.blocks) };
+  return { streets, urbanDistricts, blocks: grids.flatMap((grid) => grid.blocks) };
 }
 
-/** Returns `{ edges, urbanDistricts, ruralDistricts, blocks }`. `offshoreStreets` join it at the seafront. */
+/** Returns `{ edges, urbanDistricts, blocks }`. `offshoreStreets` join it at the seafront. */
 export function createStreetNetwork({ land, airfield, offshoreStreets }, random) {
   const streetArea = subtractShape(land.inhabitedArea, [airfield]);
   const isInStreetArea = createShapeTest(streetArea);

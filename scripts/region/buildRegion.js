@@ -1,5 +1,5 @@
 // The cached region build. `options` is `{ onProgress(text), cacheDirectory }`, both optional. Each step imports its
-// code only on a cache miss, so that a warm start loads none of the build's libraries.
+// code only on a cache miss, so that a warm start loads none of the steps' libraries.
 import { readFile } from 'node:fs/promises';
 import { getCachedFile } from './cache.js';
 import { resolveProjectPath } from './paths.js';

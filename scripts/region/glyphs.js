@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import fontnik from 'fontnik';
+import { getCachedFile } from './cache.js';
 
 const RANGE_SIZE = 256;
 // No font has glyphs in the UTF-16 surrogate block.
@@ -12,7 +13,14 @@ const FONTS_BY_STACK = { 'Outfit-Regular': REGULAR_FONT, 'Outfit-SemiBold': SEMI
 
 const readFont = (specifier) => readFile(new URL(import.meta.resolve(specifier)));
 
-const renderRange = (font, start) => promisify(fontnik.range)({ font, start, end: start + RANGE_SIZE - 1 });
+/** The bytes of the range that begins at code point `start`. The lockfile in the cache key pins the font's version. */
+async function renderRange(specifier, start) {
+  const entry = { fileName: 'glyphs.pbf', inputPaths: [import.meta.filename], variant: `${specifier}:${start}` };
+  const rangePath = await getCachedFile(entry, async () =>
+    promisify(fontnik.range)({ font: await readFont(specifier), start, end: start + RANGE_SIZE - 1 }),
+  );
+  return readFile(rangePath);
+}
 
 /** The Set of code points that the map font can draw. All its weights have the same ones. */
 export async function readFontCodePoints() {
@@ -28,10 +36,13 @@ export async function buildGlyphs() {
   const starts = new Set([...(await readFontCodePoints())].map((codePoint) => codePoint - (codePoint % RANGE_SIZE)));
   const ranges = [];
   for (const [fontStack, specifier] of Object.entries(FONTS_BY_STACK)) {
-    const font = await readFont(specifier);
     for (const start of starts) {
-      ranges.push({ fontStack, range: `${start}-${start + RANGE_SIZE - 1}`, bytes: await renderRange(font, start) });
+      ranges.push({
+        fontStack,
+        range: `${start}-${start + RANGE_SIZE - 1}`,
+        bytes: await renderRange(specifier, start),
+      });
     }
   }
-  return { ranges, emptyRangeBytes: await renderRange(await readFont(REGULAR_FONT), EMPTY_RANGE_START) };
+  return { ranges, emptyRangeBytes: await renderRange(REGULAR_FONT, EMPTY_RANGE_START) };
 }

@@ -1,5 +1,13 @@
 // Real landmarks at approximate positions. A name is "Maltese" or "Maltese|English".
 
+export const AREAS = [
+  { name: 'Għawdex|Gozo', place: 'island', lat: 36.044, lon: 14.241 },
+  { name: 'Kemmuna|Comino', place: 'island', lat: 36.011, lon: 14.337 },
+  { name: 'Paceville', place: 'suburb', lat: 35.9235, lon: 14.4905 },
+  { name: 'Buġibba', place: 'suburb', lat: 35.9525, lon: 14.4185 },
+  { name: 'Tigné', place: 'suburb', lat: 35.9085, lon: 14.5105 },
+];
+
 export const BAYS = [
   { name: 'Il-Port il-Kbir|Grand Harbour', lat: 35.8937, lon: 14.5168 },
   { name: 'Marsamxett|Marsamxett Harbour', lat: 35.8992, lon: 14.5035 },

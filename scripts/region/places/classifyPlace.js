@@ -17,7 +17,10 @@ const KIND_RULES = [
       man_made: ['lighthouse'],
     },
   },
-  { kind: 'neighbourhood', tags: { place: ['suburb', 'quarter', 'neighbourhood', 'hamlet', 'locality'] } },
+  {
+    kind: 'neighbourhood',
+    tags: { place: ['suburb', 'quarter', 'neighbourhood', 'hamlet', 'locality', 'island'], natural: ['bay'] },
+  },
   { kind: 'park', tags: { leisure: ['park', 'garden', 'nature_reserve'] } },
   { kind: 'church', tags: { amenity: ['place_of_worship'] } },
   { kind: 'shop', tags: { shop: ['mall', 'supermarket', 'department_store'], amenity: ['marketplace'] } },
@@ -40,8 +43,22 @@ const KIND_RULES = [
   },
 ];
 
+const NOTABILITY_BONUS = 20;
+
 // OpenStreetMap has no established tag for a cruise terminal, so its name identifies it.
 const CRUISE_TERMINAL_NAME = /\bcruise (liner |ship |passenger )?(port|terminal)$/i;
+
+// Boat-trip kiosks and planned landings are also tagged as ferry terminals.
+const UNSCHEDULED_LANDING_NAME = /\bcruises\b|under construction/i;
+
+/** The element's name, or its Maltese or English name when it has no other. Empty when it has none. */
+export const getName = (tags) => (tags.name ?? tags['name:mt'] ?? tags['name:en'] ?? '').trim();
+
+function isUnscheduledLanding(tags) {
+  return (
+    tags.amenity === 'ferry_terminal' && (tags.ferry === 'tourist' || UNSCHEDULED_LANDING_NAME.test(getName(tags)))
+  );
+}
 
 function isCruiseTerminal(tags) {
   const isFacility = tags.building || tags.landuse || tags.amenity === 'ferry_terminal';
@@ -50,14 +67,15 @@ function isCruiseTerminal(tags) {
 
 /** The place kind of an element with these `tags`, or null when it is not a place. */
 export function getPlaceKind(tags) {
-  if (!tags.name?.trim()) return null;
+  if (!getName(tags) || isUnscheduledLanding(tags)) return null;
   if (tags.aeroway === 'aerodrome') return tags.iata ? 'airport' : 'landmark';
   if (isCruiseTerminal(tags)) return 'cruise_terminal';
   return findRule(KIND_RULES, tags)?.kind ?? null;
 }
 
-/** Orders places of one kind: the capital, then by population, then by how thoroughly the place is tagged. */
+/** Orders places of one kind: the capital, then by population, notability and how thoroughly the place is tagged. */
 export function getImportance(tags) {
   if (tags.capital === 'yes') return Number.MAX_SAFE_INTEGER;
-  return (Number.parseInt(tags.population, 10) || 0) + Object.keys(tags).length;
+  const isNotable = tags.wikidata || tags.wikipedia || tags.amenity === 'hospital';
+  return (Number.parseInt(tags.population, 10) || 0) + (isNotable ? NOTABILITY_BONUS : 0) + Object.keys(tags).length;
 }

@@ -1,10 +1,10 @@
+import { getBounds, isInsideBounds } from '@waslet/core/geo/bounds.js';
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import { PLACE_KINDS } from '@waslet/core/places/kinds.js';
 import { createLocalityIndex, findLocality } from '@waslet/core/places/locality.js';
-import { isInsideRings } from '@waslet/core/places/rings.js';
 import simplify from 'simplify-js';
 import { getCentre, getPolygons } from '../osm/geometry.js';
-import { getImportance, getPlaceKind } from './classifyPlace.js';
+import { getImportance, getName, getPlaceKind } from './classifyPlace.js';
 
 const COUNCIL_ADMIN_LEVEL = '8';
 const BOUNDARY_TOLERANCE_DEGREES = 0.00003;
@@ -34,17 +34,18 @@ function extractBoundaries(osm) {
 
 /** The main passenger terminal of `airport`. The centre of an airfield is on a runway, far from any street. */
 function findTerminalPosition(osm, airport) {
-  const rings = getPolygons(osm, airport).flat();
+  // A terminal can lie outside the airport's polygon, which follows the airside fence.
+  const bounds = getBounds(getPolygons(osm, airport).flat(2));
   return [...osm.ways.values(), ...osm.relations.values()]
     .filter(({ tags }) => tags.aeroway === 'terminal')
     .sort((first, second) => getImportance(second.tags) - getImportance(first.tags))
     .map((terminal) => getCentre(osm, terminal))
-    .find((centre) => centre && isInsideRings(rings, centre));
+    .find((centre) => centre && isInsideBounds(bounds, centre));
 }
 
 function getOtherNames(tags) {
   const names = OTHER_NAME_KEYS.flatMap((key) => tags[key]?.split(';') ?? []).map((name) => name.trim());
-  return [...new Set(names)].filter((name) => name && name !== tags.name);
+  return [...new Set(names)].filter((name) => name && name !== getName(tags));
 }
 
 function createPlace(osm, element, idPrefix) {
@@ -52,11 +53,11 @@ function createPlace(osm, element, idPrefix) {
   const kind = getPlaceKind(tags);
   if (!kind) return null;
   const position = (kind === 'airport' && findTerminalPosition(osm, element)) || getCentre(osm, element);
-  if (!position) return null;
+  if (!position || (osm.bounds && !isInsideBounds(osm.bounds, position))) return null;
   return {
     id: `${idPrefix}${element.id}`,
     kind,
-    name: tags.name,
+    name: getName(tags),
     names: { mt: tags['name:mt'] ?? null, en: tags['name:en'] ?? null },
     otherNames: getOtherNames(tags),
     ...position,

@@ -18,15 +18,15 @@ function groupByLayer(features, zoom) {
   return layers;
 }
 
+function encodeTile(features, zoom) {
+  return vtPbf.fromGeojsonVt(groupByLayer(features, zoom), { version: 2, extent: TILE_OPTIONS.extent });
+}
+
 function* cutTileAndDescendants(tileIndex, zoom, x, y) {
-  const features = tileIndex.getTile(zoom, x, y)?.features ?? [];
-  if (features.length === 0) return;
-  yield {
-    zoom,
-    x,
-    y,
-    bytes: vtPbf.fromGeojsonVt(groupByLayer(features, zoom), { version: 2, extent: TILE_OPTIONS.extent }),
-  };
+  const tile = tileIndex.getTile(zoom, x, y);
+  if (!tile) return;
+  // A tile whose features are all too small for its zoom is empty, but its descendants may not be.
+  if (tile.features.length > 0) yield { zoom, x, y, bytes: encodeTile(tile.features, zoom) };
   if (zoom === MAX_ZOOM) return;
   for (const childX of [2 * x, 2 * x + 1]) {
     for (const childY of [2 * y, 2 * y + 1]) yield* cutTileAndDescendants(tileIndex, zoom + 1, childX, childY);

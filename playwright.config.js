@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { APP_URL, READY_URL } from './dev/addresses.js';
+import { getChromiumLaunchOptions, PHONE_CONTEXT } from './e2e/support/browser.js';
+import { screensVariant } from './e2e/support/screensVariant.js';
+
+export default defineConfig({
+  outputDir: process.env.PLAYWRIGHT_OUTPUT_DIR ?? 'test-results',
+  // The tests share one local operator and one dev clock.
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: { ...PHONE_CONTEXT, baseURL: APP_URL, launchOptions: getChromiumLaunchOptions(), screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'screens', testDir: 'e2e/screens', testMatch: '*.screens.js', use: screensVariant.contextOptions },
+  ],
+  webServer: {
+    command: 'npm run dev',
+    url: READY_URL,
+    reuseExistingServer: true,
+    timeout: 420_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+});

@@ -39,6 +39,8 @@ export default defineConfig([
       eqeqeq: ['error', 'smart'],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      // A region directory exists only after a build.
+      'import/no-unresolved': ['error', { ignore: ['^\\./(assets/)?region(/settings\\.json)?$'] }],
       // These three parse every imported package, which multiplies the lint time.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

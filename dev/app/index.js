@@ -1,0 +1,32 @@
+// The dev entry: the app on the emulators, with the local stand-ins and the region that `npm run dev` built.
+import { registerRootComponent } from 'expo';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { createApp } from '../../App';
+import { operator } from '../../src/config/operator';
+import { createFirebaseClients } from '../../src/services/firebase';
+import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
+import { createLocalPushService } from '../push/localPushService';
+import { pushOverlays } from '../push/pushDisplay';
+import { region } from './region';
+import operatorOverrides from './region/settings.json';
+
+const emulatorHost = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? LOOPBACK_HOST;
+const functionsUrl = FUNCTIONS_URL.replace(LOOPBACK_HOST, emulatorHost);
+
+const { auth, firestore } = createFirebaseClients({ apiKey: 'emulator', projectId: PROJECT_ID });
+connectAuthEmulator(auth, `http://${emulatorHost}:${PORTS.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firestore, emulatorHost, PORTS.firestore);
+
+registerRootComponent(
+  createApp({
+    auth,
+    firestore,
+    functionsUrl,
+    operator: { ...operator, ...operatorOverrides },
+    customerCare: { email: 'care@operator.example', socialUrl: 'https://social.example/operator' },
+    region,
+    pushService: createLocalPushService({ functionsUrl }),
+    overlays: pushOverlays,
+  }),
+);

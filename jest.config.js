@@ -1,0 +1,43 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@maplibre',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  '@?firebase',
+  'd3-dsv',
+  'fflate',
+  'udsv',
+  'flatqueue',
+  'flatbush',
+  'kdbush',
+  'pbf',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+const createProject = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/mockNativeModules.js'],
+  transform: {
+    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+});
+
+export default {
+  testTimeout: 30_000,
+  projects: [createProject('ios', ['**/*.test.js']), createProject('android', ['**/*.phone.test.js'])],
+};

@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { probeServer, useGetNetworkInfoQuery } from '../store/transitApi';
+import { useIsOffline } from './useIsOffline';
+import { useIsWatched } from './useIsWatched';
+import { useNetworkInfo } from './useNetworkInfo';
+import { useServices } from './useServices';
+
+const ONLINE_POLL_INTERVAL_MS = 15 * 60_000;
+const OFFLINE_POLL_INTERVAL_MS = 10_000;
+const DOWNLOAD_RETRY_MS = 30_000;
+
+// NetInfo only signals that the connection changed. Its own reachability test would contact a third party.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Keeps the network info, the offline state and the saved timetable current. Mounted once, at the root. */
+export function useNetworkSync() {
+  const dispatch = useDispatch();
+  const { savedNetwork } = useServices();
+  const isInForeground = useIsWatched();
+  const isOffline = useIsOffline();
+  const networkInfo = useNetworkInfo();
+
+  const pollIntervalMs = isOffline || !networkInfo ? OFFLINE_POLL_INTERVAL_MS : ONLINE_POLL_INTERVAL_MS;
+  useGetNetworkInfoQuery(undefined, { pollingInterval: isInForeground ? pollIntervalMs : 0 });
+
+  useEffect(() => {
+    if (!isInForeground) return undefined;
+    // NetInfo also calls a new listener once, which covers the return to the foreground.
+    return NetInfo.addEventListener(() => dispatch(probeServer()));
+  }, [dispatch, isInForeground]);
+
+  useEffect(() => {
+    if (!networkInfo) return undefined;
+    const updateNetwork = () =>
+      savedNetwork.update(networkInfo).then(
+        () => clearInterval(retryTimer),
+        (error) => console.info(`The saved timetable was not updated: ${error.message}`),
+      );
+    const retryTimer = setInterval(updateNetwork, DOWNLOAD_RETRY_MS);
+    updateNetwork();
+    return () => clearInterval(retryTimer);
+  }, [savedNetwork, networkInfo]);
+}

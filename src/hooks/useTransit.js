@@ -1,0 +1,80 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { answerRequest } from '@waslet/core/api/answerRequest.js';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useGetAnswerQuery } from '../store/transitApi';
+import { isRetryableError } from '../utils/errors';
+import { useIsOffline } from './useIsOffline';
+import { useIsWatched } from './useIsWatched';
+import { useNetworkInfo } from './useNetworkInfo';
+import { useClock } from './useNowMs';
+import { useSavedNetwork } from './useSavedNetwork';
+
+// The cached answer of a polled path is not shown when its refresh starts later than this.
+const MAX_POLLED_ANSWER_AGE_MS = 120_000;
+
+/** Answers `path` on the phone. It is computed again when `requestId` changes or the clock is corrected. */
+function useSavedAnswer(path, requestId) {
+  const network = useSavedNetwork();
+  const clock = useClock();
+  const clockOffsetMs = useSelector((state) => state.network.clockOffsetMs);
+
+  return useMemo(() => {
+    if (!path || !network) return null;
+    const { status, body } = answerRequest({ network, realtime: null, nowMs: clock.getTimeMs() }, path);
+    return status === 200 ? { data: body } : { error: { code: body.error.code } };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- requestId and clockOffsetMs stand for the time.
+  }, [path, network, clock, requestId, clockOffsetMs]);
+}
+
+/**
+ * The public API's answer to `path`; null skips the request.
+ *
+ * - `pollIntervalMs` polls only while the screen is watched, and refetches at once when it is watched again.
+ * - When the request fails, times out or gets a 5xx, `isOffline` is true and `data` is computed from the saved
+ *   timetable, with nothing live in it. `isFromTimetable` marks such data.
+ * - `showSavedFirst` also gives the saved answer while the first request is in flight.
+ * - `error` is `{ code }`, and is set only when there is no data.
+ */
+export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } = {}) {
+  const isWatched = useIsWatched();
+  const isServerOffline = useIsOffline();
+  const hasTimeZone = useNetworkInfo() !== null;
+  const query = useGetAnswerQuery(path ?? skipToken, {
+    pollingInterval: isWatched ? pollIntervalMs : 0,
+    refetchOnMountOrArgChange: true,
+  });
+
+  const { isUninitialized, refetch: refetchQuery } = query;
+  const refetch = useCallback(() => {
+    if (!isUninitialized) refetchQuery();
+  }, [isUninitialized, refetchQuery]);
+
+  const hasFailed = Boolean(query.error) && isRetryableError(query.error);
+  const refetchIfOutdated = useEffectEvent(() => {
+    if (pollIntervalMs > 0 || hasFailed) refetch();
+  });
+  useEffect(() => {
+    if (isWatched) refetchIfOutdated();
+  }, [isWatched, isServerOffline]);
+
+  const isExpired = pollIntervalMs > 0 && query.startedTimeStamp - query.fulfilledTimeStamp > MAX_POLLED_ANSWER_AGE_MS;
+  const serverData = hasTimeZone && !query.error && !isExpired ? query.currentData : undefined;
+  const isAwaitingServer = Boolean(path) && !serverData && !query.error;
+  const isOffline = hasFailed || (isAwaitingServer && isServerOffline);
+
+  const needsSavedAnswer = isOffline || (isAwaitingServer && showSavedFirst);
+  const savedAnswer = useSavedAnswer(needsSavedAnswer ? path : null, hasFailed ? query.requestId : null);
+
+  const data = serverData ?? savedAnswer?.data;
+  const error = data ? undefined : (isOffline && savedAnswer?.error) || query.error;
+  return {
+    data,
+    error,
+    isLoading: Boolean(path) && !data && !error,
+    isFetching: query.isFetching,
+    isOffline,
+    isFromTimetable: Boolean(savedAnswer?.data),
+    refetch,
+  };
+}

@@ -1,0 +1,74 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { linking } from './linking';
+import { PageHeader } from './PageHeader';
+import { overlayRoutes, pageRoutes, tabRoutes } from './routes';
+import { renderInsideBoundary } from './ScreenBoundary';
+import { TabNavigator } from './TabNavigator';
+import { PresentationsContext } from './useOpenScreen';
+
+const Stack = createNativeStackNavigator();
+
+const presentations = Object.fromEntries(
+  [...overlayRoutes, ...tabRoutes, ...pageRoutes].map(({ name, presentation }) => [name, presentation]),
+);
+
+// The header is inside the KeyboardAvoidingView, which then starts at the top of the window and needs no offset.
+function renderPage({ options, navigation, children }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {options.title && <PageHeader title={options.title} onBack={navigation.goBack} />}
+      {renderInsideBoundary({ children })}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** `children` are mounted above every screen once the container is ready, so they can navigate at once. */
+export function RootNavigator({ children, onReady, ...containerProps }) {
+  const [isReady, setIsReady] = useState(false);
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: { ...DefaultTheme.colors, background: theme.colours.page, card: theme.colours.surface },
+  };
+  const formatDocumentTitle = (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+
+  function handleReady() {
+    setIsReady(true);
+    onReady?.();
+  }
+
+  return (
+    <PresentationsContext value={presentations}>
+      <NavigationContainer
+        linking={linking}
+        theme={navigationTheme}
+        documentTitle={{ formatter: formatDocumentTitle }}
+        onReady={handleReady}
+        {...containerProps}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {pageRoutes.map(({ name, component, titleKey }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={renderPage}
+              options={{ title: titleKey && t(titleKey) }}
+            />
+          ))}
+        </Stack.Navigator>
+        {isReady && children}
+      </NavigationContainer>
+    </PresentationsContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { fonts, radii, spacing } from '../config/theme';
+import { createStyles } from '../hooks/useTheme';
+
+const RAIL_WIDTH = 88;
+
+/** The bottom bar, or the left rail when `tabBarPosition` is 'left'. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  const focusedOptions = descriptors[state.routes[state.index].key].options;
+  if (focusedOptions.hidesTabBar) return null;
+
+  const isRail = focusedOptions.tabBarPosition === 'left';
+  const insetStyle = isRail
+    ? { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top + spacing.lg }
+    : { paddingBottom: insets.bottom };
+
+  function handlePress(route, isFocused) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[isRail ? styles.rail : styles.bar, insetStyle]}>
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const isFocused = index === state.index;
+        const tone = isFocused ? 'blue' : 'secondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isFocused}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            onPress={() => handlePress(route, isFocused)}
+            style={[styles.tab, !isRail && styles.barTab]}
+          >
+            {isFocused && <View style={[styles.tick, isRail ? styles.railTick : styles.barTick]} />}
+            <View style={[styles.lozenge, isFocused && styles.focusedLozenge]}>
+              <Icon name={icon} size={22} tone={tone} />
+            </View>
+            <Text variant="caption" tone={tone} allowFontScaling={false} style={styles.label}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colours, tones }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.hairline, backgroundColor: colours.surface },
+  rail: { gap: spacing.md, borderRightWidth: 1, borderColor: colours.hairline, backgroundColor: colours.surface },
+  tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
+  barTab: { flex: 1 },
+  tick: { position: 'absolute', borderRadius: radii.full, backgroundColor: tones.blue.bright },
+  barTick: { top: -1, width: 24, height: 3 },
+  railTick: { top: 11, left: 0, width: 3, height: 24 },
+  lozenge: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
+  focusedLozenge: { backgroundColor: tones.blue.tint },
+  // Five labels cannot grow in one row. As in system tab bars, a long press shows the label enlarged on iOS.
+  label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+}));

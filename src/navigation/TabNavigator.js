@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { createMapStackNavigator } from './createMapStackNavigator';
+import { overlayRoutes, tabRoutes } from './routes';
+import { renderInsideBoundary } from './ScreenBoundary';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const MapStack = createMapStackNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+function shouldHideTabBar(mapTabRoute) {
+  const overlayName = getFocusedRouteNameFromRoute(mapTabRoute);
+  return overlayRoutes.some(({ name, hidesTabBar }) => name === overlayName && hidesTabBar);
+}
+
+function MapNavigator() {
+  return (
+    <MapStack.Navigator initialRouteName="MapHome" screenLayout={renderInsideBoundary}>
+      {overlayRoutes.map(({ name, component }) => (
+        <MapStack.Screen key={name} name={name} component={component} />
+      ))}
+    </MapStack.Navigator>
+  );
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const tabBarPosition = useIsWideLayout() ? 'left' : 'bottom';
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderInsideBoundary}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tabs.Screen
+        name="Map"
+        component={MapNavigator}
+        options={({ route }) => ({ title: t('common.tabs.map'), icon: 'map', hidesTabBar: shouldHideTabBar(route) })}
+      />
+      {tabRoutes.map(({ name, component, titleKey, icon }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(titleKey), icon }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

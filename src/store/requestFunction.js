@@ -1,0 +1,19 @@
+import { fetchBaseQuery } from '@reduxjs/toolkit/query/react';
+
+const sendRequest = fetchBaseQuery();
+
+function getErrorCode({ status, data }) {
+  if (status === 'FETCH_ERROR' || status === 'TIMEOUT_ERROR') return 'offline';
+  const isRefusal = status >= 400 && status < 500;
+  return (isRefusal && data?.error?.code) || 'unavailable';
+}
+
+/**
+ * An RTK Query base query for the Cloud Functions. `path` starts with the function's name.
+ * Resolves to `{ data }` or `{ error: { code } }`, where `code` is the server's refusal, 'offline' or 'unavailable'.
+ */
+export async function requestFunction({ path, ...fetchOptions }, api) {
+  const { data, error } = await sendRequest({ url: api.extra.functionsUrl + path, ...fetchOptions }, api, {});
+  if (error) return { error: { code: getErrorCode(error) } };
+  return data ? { data } : { error: { code: 'unavailable' } };
+}

@@ -17,23 +17,6 @@ function sendSignal(pid, signal) {
   }
 }
 
-/**
- * Keeps a list of the descendants of `pid`. They cannot be found after their parent has crashed, and the Firebase CLI
- * starts Java in a process group of its own, where no signal from the terminal reaches it.
- */
-function trackDescendants(pid) {
-  let descendantPids = [];
-  async function refreshPids() {
-    descendantPids = await pidtree(pid).catch(() => descendantPids);
-    return descendantPids;
-  }
-  const timer = setInterval(refreshPids, DESCENDANT_POLL_INTERVAL_MS);
-  return function stopTracking() {
-    clearInterval(timer);
-    return refreshPids();
-  };
-}
-
 function forwardOutput(child, logPath, onLine) {
   mkdirSync(path.dirname(logPath), { recursive: true });
   const logStream = createWriteStream(logPath);
@@ -53,15 +36,25 @@ function forwardOutput(child, logPath, onLine) {
 export function startChildProcess({ command, args, cwd, env, logPath, onLine }) {
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'pipe'] });
   forwardOutput(child, logPath, onLine);
-  const stopTracking = trackDescendants(child.pid);
   const exited = new Promise((resolve) => child.on('exit', resolve).on('error', resolve));
+  const hasExited = () => child.exitCode !== null || child.signalCode !== null;
+
+  // Descendants cannot be listed after their parent has exited, and the Firebase CLI starts Java in its own process
+  // group, where no signal from the terminal reaches it. So the list is refreshed while the child runs and stops.
+  let descendantPids = [];
+  async function refreshDescendants() {
+    if (!hasExited()) descendantPids = await pidtree(child.pid).catch(() => descendantPids);
+  }
+  const refreshTimer = setInterval(refreshDescendants, DESCENDANT_POLL_INTERVAL_MS);
 
   async function stop() {
-    const descendantPids = await stopTracking();
+    clearInterval(refreshTimer);
+    await refreshDescendants();
+    const initialPids = descendantPids;
     child.kill('SIGTERM');
-    await waitUntil(() => child.exitCode !== null || child.signalCode !== null, STOP_TIMEOUT_MS);
+    await waitUntil(() => refreshDescendants().then(hasExited), STOP_TIMEOUT_MS);
     child.kill('SIGKILL');
-    for (const pid of descendantPids) sendSignal(pid, 'SIGKILL');
+    for (const pid of new Set([...initialPids, ...descendantPids])) sendSignal(pid, 'SIGKILL');
     await exited;
   }
   return { exited, stop };

@@ -20,7 +20,8 @@ export function createSupervisor() {
   }
 
   function reportFailure(error) {
-    if (!isStopping) console.error(error.message);
+    const isProgrammingError = (error instanceof TypeError || error instanceof ReferenceError) && !error.code;
+    if (!isStopping) console.error(isProgrammingError ? error : error.message);
     stopAndExit(1);
   }
 

@@ -1,4 +1,4 @@
-import * as runDetail from '../departures/runDetail.js';
+import { findRun } from '../departures/runDetail.js';
 import { parseIsoDate } from '../time/serviceDay.js';
 import { createDirectWalk } from './directWalk.js';
 import { parseJourneyId } from './itinerary/journeyId.js';
@@ -10,7 +10,7 @@ import { MAX_TRANSFER_WALK_METRES, MAX_WALK_ONLY_METRES, MAX_WIDENED_END_WALK_ME
 
 /** Returns the ride that a journey id names, without its walk, or null when its run or its calls are unknown. */
 function resolveRide(context, { tripId, serviceDate, startTime, fromStopSequence, toStopSequence, staysAboard }) {
-  const datedRun = runDetail.findRun(context, { tripId, day: parseIsoDate(serviceDate), startTime });
+  const datedRun = findRun(context, { tripId, day: parseIsoDate(serviceDate), startTime });
   if (!datedRun) return null;
   const fromPosition = datedRun.sequences.indexOf(fromStopSequence);
   const toPosition = datedRun.sequences.indexOf(toStopSequence);

@@ -1,7 +1,7 @@
 // Translates between a rider's request and the search. The search always reads as arrive-by, so a depart-at request
 // runs on the mirrored network, from the destination to the origin.
 import { getNodes } from './network/nodes.js';
-import { getDatedRun } from './network/schedule.js';
+import { getDatedRun } from './network/runs.js';
 import { listWalksToStops } from './network/stopWalks.js';
 import { getTransfers } from './network/transfers.js';
 import { computeLowerBounds } from './raptor/lowerBounds.js';

@@ -1,11 +1,11 @@
 // The change between two consecutive rides (see legs.js).
 import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED } from '../../timetable/callFlags.js';
 import { summariseRoute } from '../../timetable/routes.js';
-import { getArrivalSeconds, getDepartureSeconds } from '../network/routes.js';
-import { getDatedRun } from '../network/schedule.js';
+import { getArrivalSeconds, getDatedRun, getDepartureSeconds } from '../network/runs.js';
 import { findTransferRule, getTransferSeconds } from '../network/transferRules.js';
 import { getWalkSeconds, TIGHT_CHANGE_SECONDS } from '../rules.js';
-import { formatInstant, getRideArrivalMs, getRideDepartureMs, isRideLive } from './legs.js';
+import { formatInstant } from './formatInstant.js';
+import { getRideArrivalMs, getRideDepartureMs, isRideLive } from './legs.js';
 
 function getChangeSide({ stopIndexes, routeIndex, tripIndex }, position) {
   return { stopIndex: stopIndexes[position], routeIndex, tripIndex };
@@ -36,10 +36,11 @@ function listSections({ stopIndexes, flags }, fromStopIndex, toStopIndex) {
 function findLaterRide({ timetable, schedule }, { datedRun, fromPosition, toPosition }, earliestMs) {
   const earliestSeconds = (earliestMs - schedule.originMs) / 1000;
   const fromStopIndex = datedRun.stopIndexes[fromPosition];
+  const toStopIndex = datedRun.stopIndexes[toPosition];
   let best = null;
   for (const route of schedule.routes) {
-    if (!route.stopIndexes.includes(fromStopIndex)) continue;
-    for (const section of listSections(route, fromStopIndex, datedRun.stopIndexes[toPosition])) {
+    if (!route.stopIndexes.includes(fromStopIndex) || !route.stopIndexes.includes(toStopIndex)) continue;
+    for (const section of listSections(route, fromStopIndex, toStopIndex)) {
       const run = route.runs.find(
         (candidate) => getDepartureSeconds(candidate, section.fromPosition) >= earliestSeconds,
       );

@@ -7,11 +7,8 @@ import { IS_LIVE, IS_SKIPPED } from '../../timetable/callFlags.js';
 import { getRunHeadsign, getRunPoints, identifyRun } from '../../timetable/datedRun.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { findRunVehicle } from '../../vehicles/vehicles.js';
+import { formatInstant } from './formatInstant.js';
 import { describeStopPlace } from './places.js';
-
-export function formatInstant(timeMs) {
-  return new Date(timeMs).toISOString();
-}
 
 export function getRideDepartureMs({ datedRun, fromPosition }) {
   return datedRun.dayStartMs + datedRun.departureSeconds[fromPosition] * 1000;

@@ -1,6 +1,6 @@
 // In-seat transfers (type 4) between the runs of a schedule.
 import { getOrCreate } from '../cache.js';
-import { getArrivalSeconds, getDepartureSeconds } from './routes.js';
+import { getArrivalSeconds, getDepartureSeconds } from './runs.js';
 import { listInSeatRules } from './transferRules.js';
 
 function getTripStopIndexes({ trips, patterns, calls }, tripIndex) {

@@ -1,24 +1,16 @@
 // Routes in the sense of the RAPTOR paper: runs with the same calls, of which none overtakes another.
-//
-// Route: `{ stopIndexes, nodes, flags, minHopSeconds, runs }`, with arrays by position and runs in order of time.
-// Run:   `{ key, runIndex, day, liveRun, startSeconds, times, timeOffset }`. `liveRun` is the dated run of a trip update,
-//        or null. Times count from the origin of the schedule that holds the run.
+// A route is `{ stopIndexes, nodes, flags, minHopSeconds, runs }`, with arrays by position and runs in order of time.
+import { getArrivalSeconds, getDepartureSeconds } from './runs.js';
 
-export function getArrivalSeconds(run, position) {
-  return run.startSeconds + run.times.arrivalSeconds[run.timeOffset + position];
-}
-
-export function getDepartureSeconds(run, position) {
-  return run.startSeconds + run.times.departureSeconds[run.timeOffset + position];
-}
+const MAX_INT32 = 2 ** 31 - 1;
 
 function sharesTimeProfile(run, otherRun) {
   return run.times === otherRun.times && run.timeOffset === otherRun.timeOffset;
 }
 
-/** Whether `run`, which starts no earlier than `leadingRun`, is ahead of it at any call. */
+/** Whether `run` is ahead of `leadingRun` at any call. */
 function overtakesRun(run, leadingRun, callCount) {
-  if (sharesTimeProfile(run, leadingRun)) return false;
+  if (sharesTimeProfile(run, leadingRun)) return run.startSeconds < leadingRun.startSeconds;
   for (let position = 0; position < callCount; position++) {
     if (getArrivalSeconds(run, position) < getArrivalSeconds(leadingRun, position)) return true;
     if (getDepartureSeconds(run, position) < getDepartureSeconds(leadingRun, position)) return true;
@@ -26,21 +18,24 @@ function overtakesRun(run, leadingRun, callCount) {
   return false;
 }
 
-/** Returns, by position, the least time of any run from its departure there to its next arrival. */
-function getMinHopSeconds(runs, callCount) {
-  const minHopSeconds = new Int32Array(callCount);
+/** Lowers each entry of `minHopSeconds` to the time that `run` takes from that position to the next. */
+function lowerHopSeconds(minHopSeconds, run) {
+  for (let position = 0; position < minHopSeconds.length; position++) {
+    const hopSeconds = getArrivalSeconds(run, position + 1) - getDepartureSeconds(run, position);
+    if (hopSeconds < minHopSeconds[position]) minHopSeconds[position] = hopSeconds;
+  }
+}
+
+function createRoute(calls, runs) {
+  const minHopSeconds = new Int32Array(calls.nodes.length - 1).fill(MAX_INT32);
   runs.forEach((run, index) => {
-    if (index > 0 && sharesTimeProfile(run, runs[index - 1])) return;
-    for (let position = 0; position < callCount - 1; position++) {
-      const hopSeconds = getArrivalSeconds(run, position + 1) - getDepartureSeconds(run, position);
-      if (index === 0 || hopSeconds < minHopSeconds[position]) minHopSeconds[position] = hopSeconds;
-    }
+    if (index === 0 || !sharesTimeProfile(run, runs[index - 1])) lowerHopSeconds(minHopSeconds, run);
   });
-  return minHopSeconds;
+  return { ...calls, minHopSeconds, runs };
 }
 
 /** Partitions `runs`, which share `calls` (`{ stopIndexes, nodes, flags }`), into routes. */
-export function buildRoutes({ calls, runs }) {
+export function buildRoutes(calls, runs) {
   const callCount = calls.nodes.length;
   const partitions = [];
   runs.sort((first, second) => getDepartureSeconds(first, 0) - getDepartureSeconds(second, 0));
@@ -49,9 +44,18 @@ export function buildRoutes({ calls, runs }) {
     if (partition) partition.push(run);
     else partitions.push([run]);
   }
-  return partitions.map((members) => ({
-    ...calls,
-    minHopSeconds: getMinHopSeconds(members, callCount),
-    runs: members,
-  }));
+  return partitions.map((members) => createRoute(calls, members));
+}
+
+/** Inserts `run` into `route`, whose calls it shares, unless it overtakes or is overtaken. Returns whether it did. */
+export function insertRun({ runs, nodes, minHopSeconds }, run) {
+  const departureSeconds = getDepartureSeconds(run, 0);
+  let index = 0;
+  while (index < runs.length && getDepartureSeconds(runs[index], 0) <= departureSeconds) index++;
+
+  if (index > 0 && overtakesRun(run, runs[index - 1], nodes.length)) return false;
+  if (index < runs.length && overtakesRun(runs[index], run, nodes.length)) return false;
+  runs.splice(index, 0, run);
+  lowerHopSeconds(minHopSeconds, run);
+  return true;
 }

@@ -1,18 +1,27 @@
 // Range RAPTOR: the rounds are run for each departure from the sources, latest first, on the same labels. Whatever
 // improves a target time is a Pareto-optimal journey in departure, arrival and boardings.
 import FlatQueue from 'flatqueue';
+import { getOrCreate } from '../cache.js';
 import { MAX_BOARDINGS } from '../rules.js';
 import { findLeastWalkingPath } from './leastWalking.js';
 import { NodeSet } from './NodeSet.js';
 import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
 import { getDepartureTime, UNREACHED } from './searchNetwork.js';
 
-/** Returns one array of labels for each round from 1. */
-function createLabels(length) {
-  const values = new Int32Array(MAX_BOARDINGS * length).fill(UNREACHED);
-  const labels = [new Int32Array(0)];
-  for (let index = 0; index < MAX_BOARDINGS; index++)
-    labels.push(values.subarray(index * length, (index + 1) * length));
+const labelsByNetwork = new WeakMap();
+
+function createRoundLabels(length) {
+  return Array.from({ length: MAX_BOARDINGS + 1 }, (_, round) => new Int32Array(round === 0 ? 0 : length));
+}
+
+/** Returns the labels of rounds.js, all UNREACHED. They are reused, so a network holds one search at a time. */
+function resetLabels(network) {
+  const labels = getOrCreate(labelsByNetwork, network, () => ({
+    readyTimes: createRoundLabels(network.nodeCount),
+    earliestRuns: createRoundLabels(network.callCount),
+    arrivalTimes: createRoundLabels(network.nodeCount),
+  }));
+  for (const values of Object.values(labels).flat()) values.fill(UNREACHED);
   return labels;
 }
 
@@ -26,14 +35,12 @@ function queueDeparture({ network, departureQueue }, departure) {
 
 /** Queues, for each call at a source, the last run that could end the journey by `latestArrivalTime`. */
 function queueLastDepartures(search, latestArrivalTime) {
-  const { network, bounds } = search;
-  const { boardings, callRoutes, routeRunOffsets } = network;
+  const { boardings } = search.network;
   for (const { node, seconds } of search.sources) {
     for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
       const call = boardings.indexes[offset];
-      const route = callRoutes[call];
-      const tooLateTime = latestArrivalTime - bounds.callSeconds[call + 1] + 1;
-      const run = findEarliestRun(network, call, tooLateTime, routeRunOffsets[route], routeRunOffsets[route + 1]) - 1;
+      const tooLateTime = latestArrivalTime - search.bounds.callSeconds[call + 1] + 1;
+      const run = findEarliestRun(search, call, tooLateTime) - 1;
       queueDeparture(search, { call, run, walkSeconds: seconds });
     }
   }
@@ -44,18 +51,20 @@ function queueLastDepartures(search, latestArrivalTime) {
  * `{ node, seconds, metres }`, and `bounds` are the lower bounds towards `targets`.
  */
 export function createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime) {
+  const { readyTimes, earliestRuns, arrivalTimes } = resetLabels(network);
   const search = {
     network,
     transfers,
     sources,
     targets,
     bounds,
-    readyTimes: createLabels(network.nodeCount),
-    earliestRuns: createLabels(network.callCount),
-    arrivalTimes: createLabels(network.nodeCount),
+    readyTimes,
+    earliestRuns,
+    arrivalTimes,
     // A label's round plus its lower bound on boardings can exceed the limit. Those entries prune every label.
     targetTimes: new Int32Array(2 * MAX_BOARDINGS + 1).fill(latestArrivalTime + 1).fill(-UNREACHED, MAX_BOARDINGS + 1),
     maxBoardings: MAX_BOARDINGS,
+    runCursors: network.routeRunOffsets.slice(1),
     alightedNodes: new NodeSet(network.nodeCount),
     readyNodes: new NodeSet(network.nodeCount),
     departureQueue: new FlatQueue(),

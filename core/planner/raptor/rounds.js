@@ -9,7 +9,7 @@
 // A label is pruned when its lower bound (see lowerBounds.js) cannot improve `targetTimes`.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
 import { MAX_BOARDINGS } from '../rules.js';
-import { HAS_NEXT_RUN } from './searchNetwork.js';
+import { getDepartureTime, HAS_NEXT_RUN } from './searchNetwork.js';
 
 /** Lowers `labels[k][index]` to `value` for `round` and every later round. */
 function lowerLabel(labels, round, index, value) {
@@ -18,16 +18,19 @@ function lowerLabel(labels, round, index, value) {
   }
 }
 
-/** Returns the first run from `firstRun` that leaves `call` at `time` or later; `endRun` when none before it does. */
-export function findEarliestRun({ runStarts, runTimeOffsets, departures }, call, time, firstRun, endRun) {
-  let low = firstRun;
-  let high = endRun;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (runStarts[middle] + departures[runTimeOffsets[middle] + call] < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+/**
+ * Returns the first run of its route that leaves `call` at `time` or later, or one past the route's last run. Successive
+ * look-ups on a route are close in time, so stepping from the previous result is faster than a binary search.
+ */
+export function findEarliestRun({ network, runCursors }, call, time) {
+  const route = network.callRoutes[call];
+  const firstRun = network.routeRunOffsets[route];
+  const endRun = network.routeRunOffsets[route + 1];
+  let run = runCursors[route];
+  while (run > firstRun && getDepartureTime(network, run - 1, call) >= time) run--;
+  while (run < endRun && getDepartureTime(network, run, call) < time) run++;
+  runCursors[route] = run;
+  return run;
 }
 
 /** Rides `run` onwards from `boardingCall`, until a run that is no later has been there before. */
@@ -86,20 +89,23 @@ export function relaxTransfers(search, round) {
 
 /** Boards the earliest run of each route at the marked nodes, where it is earlier than the run already known. */
 export function scanRoutes(search, round) {
-  const { network, readyNodes } = search;
+  const { network, readyNodes, targetTimes } = search;
   const { callRoutes, routeRunOffsets } = network;
   const { offsets, indexes: calls } = network.boardings;
+  const { callSeconds, callBoardings } = search.bounds;
   const readyTimes = search.readyTimes[round];
   const earliestRuns = search.earliestRuns[round];
 
   for (let index = 0; index < readyNodes.size; index++) {
     const node = readyNodes.nodes[index];
-    for (let offset = offsets[node]; offset < offsets[node + 1]; offset++) {
+    const time = readyTimes[node];
+    const endOffset = offsets[node + 1];
+    for (let offset = offsets[node]; offset < endOffset; offset++) {
       const call = calls[offset];
-      const route = callRoutes[call];
-      const endRun = Math.min(earliestRuns[call + 1], routeRunOffsets[route + 1]);
-      const run = findEarliestRun(network, call, readyTimes[node], routeRunOffsets[route], endRun);
-      if (run < endRun) scanRun(search, round, run, call);
+      if (time + callSeconds[call + 1] >= targetTimes[round + callBoardings[call + 1]]) continue;
+      const run = findEarliestRun(search, call, time);
+      if (run < earliestRuns[call + 1] && run < routeRunOffsets[callRoutes[call] + 1])
+        scanRun(search, round, run, call);
     }
   }
   readyNodes.clear();

@@ -7,7 +7,7 @@ import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
 import { groupIndexesByKey } from '../../timetable/groups.js';
 import { getOrCreate } from '../cache.js';
 import { getNodes } from '../network/nodes.js';
-import { getArrivalSeconds, getDepartureSeconds } from '../network/routes.js';
+import { getArrivalSeconds, getDepartureSeconds } from '../network/runs.js';
 
 /** Call flag: the vehicle continues as another run, at the calls in `nextCallsByCall`. */
 export const HAS_NEXT_RUN = 4;
@@ -57,7 +57,7 @@ function flattenCalls(routes, isMirrored) {
     callRoutes.fill(route, firstCall, firstCall + nodes.length);
     callNodes.set(isMirrored ? nodes.slice().reverse() : nodes, firstCall);
     callFlags.set(isMirrored ? flags.map(mirrorFlags).reverse() : flags, firstCall);
-    callMinHopSeconds.set(isMirrored ? minHopSeconds.slice(0, -1).reverse() : minHopSeconds, firstCall);
+    callMinHopSeconds.set(isMirrored ? minHopSeconds.slice().reverse() : minHopSeconds, firstCall);
   });
   return { routeCallOffsets, callCount, callRoutes, callNodes, callFlags, callMinHopSeconds };
 }

@@ -62,6 +62,10 @@ describe('with the position of the rider', () => {
     assert.equal(getGuidanceAt(2, { confirmed: WAITING, rider: [450] }).stage, 'wait');
   });
 
+  test('a detour along the route is not arrival at the stop', () => {
+    assert.equal(getGuidanceAt(2, { rider: [500] }).stage, 'walk');
+  });
+
   test('moving along the route at the departure is boarding', () => {
     const guidance = getGuidanceAt(10.5, { confirmed: WAITING, rider: [450] });
     assertFields(guidance, { stage: 'ride', remainingStopCount: 3, stopCount: 3, nextStop: RIDE.stops[0] });

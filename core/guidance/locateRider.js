@@ -30,7 +30,7 @@ function locateOnLeg(tracks, start, position, nowMs) {
   const { offsetMetres } = projection;
   if (isRide(leg) && !start.isAboard) {
     const minOffsetMetres = isDepartureDue(leg, nowMs) ? Math.min(BOARDING_METRES, line.lengthMetres) : DETOUR_METRES;
-    if (offsetMetres < minOffsetMetres) return start;
+    if (offsetMetres < minOffsetMetres) return offsetMetres <= ARRIVAL_RADIUS_METRES ? start : null;
   }
   if (line.lengthMetres - offsetMetres <= ARRIVAL_RADIUS_METRES) {
     const legs = tracks.map((track) => track.leg);

@@ -9,8 +9,12 @@ export const activeJourneySlice = createSlice({
   name: 'activeJourney',
   initialState,
   reducers: {
-    startJourney(_state, { payload: { link, option, isAboard = false } }) {
-      return { ...initialState, link, option, confirmed: { ...getLegStart(option.legs, 0), isAboard } };
+    startJourney(_state, { payload: { link, option } }) {
+      return { ...initialState, link, option, confirmed: getLegStart(option.legs, 0) };
+    },
+    /** Replaces the journey with one that has the same legs up to the current ride, so progress is kept. */
+    rerouteJourney(state, { payload: { link, option } }) {
+      return { ...state, link, option };
     },
     updateJourneyOption(state, { payload: option }) {
       if (state.option?.id === option.id) state.option = option;

@@ -16,7 +16,7 @@ import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { LegChain } from './options/LegChain';
 
-function Replacement({ replacement: { option, isLoading, error }, nowMs, onSwitch }) {
+function Replacement({ replacement: { option, fromName, isLoading, error }, nowMs, onSwitch }) {
   const format = useTextFormat();
   const { t, getDayOffset, formatDay } = format;
   const styles = useStyles();
@@ -35,9 +35,14 @@ function Replacement({ replacement: { option, isLoading, error }, nowMs, onSwitc
   return (
     <>
       <View accessible role="group" aria-label={describeOptionAloud(option, nowMs, format)} style={styles.option}>
-        <Text variant="rowTitle" isTabular>
-          {joinDetails([day, formatTimeRange(option, format)])}
-        </Text>
+        <View style={styles.times}>
+          <Text variant="rowTitle" isTabular>
+            {formatTimeRange(option, format)}
+          </Text>
+          <Text variant="detail" tone="secondary">
+            {joinDetails([day, t('planner.problem.from', { name: fromName })])}
+          </Text>
+        </View>
         <LegChain legs={option.legs} />
       </View>
       <Button isCompact label={t('planner.problem.switch')} onPress={onSwitch} />
@@ -45,7 +50,7 @@ function Replacement({ replacement: { option, isLoading, error }, nowMs, onSwitc
   );
 }
 
-/** Explains `problem` and offers `replacement`, which is `{ option, isLoading, error }`. */
+/** Explains `problem` and offers `replacement`, which is `{ option, fromName, isLoading, error }`. */
 export function BrokenPlanCard({ problem, legs, ...replacementProps }) {
   const format = useTextFormat();
   const styles = useStyles();
@@ -67,6 +72,7 @@ const useStyles = createStyles((theme) => ({
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.card, backgroundColor: theme.tones.red.tint },
   explanation: { flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1 },
+  times: { maxWidth: '100%' },
   option: {
     flexDirection: 'row',
     flexWrap: 'wrap',

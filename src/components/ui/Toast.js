@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
 // Clears the tab bar and a pinned footer.
-const BOTTOM_OFFSET = 92;
+const BOTTOM_OFFSET = 144;
 
 const ToastContext = createContext(null);
 

@@ -1,4 +1,4 @@
-import { getJourneysPath } from '@waslet/core/api/paths.js';
+import { getJourneyPath, getJourneysPath } from '@waslet/core/api/paths.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -7,32 +7,47 @@ import { BrokenPlanCard } from '../../components/planner/BrokenPlanCard';
 import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { useTransit } from '../../hooks/useTransit';
 import { playLightHaptic } from '../../services/haptics';
-import { startJourney } from '../../store/activeJourneySlice';
-import { getRunKey } from '../../utils/runKeys';
+import { rerouteJourney, startJourney } from '../../store/activeJourneySlice';
 import { createItineraryLink } from './itineraryLink';
 import { JOURNEY_POLL_INTERVAL_MS } from './refreshIntervals';
-import { getReplacementOrigin } from './getReplacementOrigin';
+import { getJoinedJourneyId, getReplacementOrigin } from './replacement';
 import { useIsActiveJourney } from './useActiveJourney';
 
-function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
+/**
+ * The `option` that now arrives first from `origin`, and the `journey` (`{ link, option }`) to switch to. With kept
+ * rides, that journey includes them, so guidance continues on the current ride.
+ */
+function useReplacement(link, { from, fromName, departAtMs, keptRides }, nowMs) {
   const { t, i18n } = useTranslation();
+  const lang = i18n.language;
+  const request = { ...link, from, fromName: fromName ?? t('planner.ends.riderLocation') };
+  const searchPath = getJourneysPath({ ...request, departAt: departAtMs > nowMs ? departAtMs : null, lang });
+  const search = useTransit(searchPath, { pollIntervalMs: JOURNEY_POLL_INTERVAL_MS });
+  const option = search.data?.options[0];
+  const joined = useTransit(
+    option && keptRides ? getJourneyPath(getJoinedJourneyId(keptRides, option), { ...link, lang }) : null,
+  );
+
+  const wholeOption = keptRides ? joined.data?.option : option;
+  return {
+    option: wholeOption && option,
+    journey: wholeOption && { link: createItineraryLink(wholeOption, keptRides ? link : request), option: wholeOption },
+    fromName: request.fromName,
+    isLoading: search.isLoading || joined.isLoading,
+    error: search.error ?? joined.error,
+  };
+}
+
+function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
   const dispatch = useDispatch();
   const isActive = useIsActiveJourney(link);
-  const { position } = useRiderLocation();
-  const [origin] = useState(() => getReplacementOrigin({ link, option, guidance, position }));
-
-  const request = { ...link, from: origin.from, fromName: origin.fromName ?? t('planner.ends.riderLocation') };
-  const departAt = origin.departAtMs > nowMs ? origin.departAtMs : null;
-  const { data, isLoading, error } = useTransit(getJourneysPath({ ...request, departAt, lang: i18n.language }), {
-    pollIntervalMs: JOURNEY_POLL_INTERVAL_MS,
-  });
-  const replacement = data?.options[0];
+  const [position] = useState(useRiderLocation().position);
+  const origin = getReplacementOrigin({ link, option, guidance, position });
+  const { journey, ...replacement } = useReplacement(link, origin, nowMs);
 
   function handleSwitch() {
-    const journey = { link: createItineraryLink(replacement, request), option: replacement };
-    const isAboard = guidance.progress.isAboard && getRunKey(replacement.legs[0]) === getRunKey(guidance.ride);
     playLightHaptic();
-    if (isActive) dispatch(startJourney({ ...journey, isAboard }));
+    if (isActive) dispatch(origin.keptRides ? rerouteJourney(journey) : startJourney(journey));
     onSwitch?.(journey);
   }
 
@@ -40,7 +55,7 @@ function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
     <BrokenPlanCard
       problem={guidance.problem}
       legs={option.legs}
-      replacement={{ option: replacement, isLoading, error }}
+      replacement={replacement}
       nowMs={nowMs}
       onSwitch={handleSwitch}
     />
@@ -52,7 +67,7 @@ function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
  * Go, if this is that journey, and calls `onSwitch({ link, option })`.
  */
 export function BrokenPlan(props) {
-  const { progress, nextStop } = props.guidance;
-  // The origin is fixed for each leg and stop, so that a new position does not cause a new request.
-  return <ReplacementOffer key={`${progress.legIndex} ${nextStop?.stopId}`} {...props} />;
+  const { progress, source } = props.guidance;
+  // The rider's position is read once for each key, so that every new position does not cause a request.
+  return <ReplacementOffer key={`${progress.legIndex} ${source}`} {...props} />;
 }

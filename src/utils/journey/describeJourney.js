@@ -21,9 +21,11 @@ export function formatDuration(totalMinutes, t) {
   return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
-/** The duration of `leg` in minutes, rounded up and at least 1. */
+/** The minutes of `leg`, at least 1. A ride's are the difference of the clock times shown at its ends. */
 export function getLegMinutes(leg) {
-  return Math.max(1, Math.ceil((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MS_PER_MINUTE));
+  const start = Date.parse(leg.departAt) / MS_PER_MINUTE;
+  const end = Date.parse(leg.arriveAt) / MS_PER_MINUTE;
+  return Math.max(1, isRide(leg) ? Math.floor(end) - Math.floor(start) : Math.round(end - start));
 }
 
 export function formatTimeRange({ departAt, arriveAt }, { formatClock }) {

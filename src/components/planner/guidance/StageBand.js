@@ -32,11 +32,11 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
         </Text>
       </View>
       {showsArrival && (
-        <View accessible style={styles.arrival}>
+        <View accessible style={[styles.arrival, { borderColor: `${foreground}4D` }]}>
           <Text variant="label" style={textStyle}>
             {t('planner.go.arrive')}
           </Text>
-          <Text variant="tabTitle" isTabular style={textStyle}>
+          <Text variant="sheetTitle" isTabular style={textStyle}>
             {formatClock(arriveAt)}
           </Text>
         </View>
@@ -65,5 +65,5 @@ const useStyles = createStyles((theme) => ({
     backgroundColor: `${theme.colours.white}2E`,
   },
   titles: { flex: 1 },
-  arrival: { alignItems: 'flex-end' },
+  arrival: { alignItems: 'flex-end', paddingLeft: spacing.md, borderLeftWidth: 1 },
 }));

@@ -9,6 +9,7 @@ import { describeGuidance } from '../../../utils/journey/describeGuidance';
 import { describeBoarding, describeRideDirection } from '../../../utils/journey/describeJourney';
 import { Countdown } from '../../stop/Countdown';
 import { DepartureDetails } from '../../stop/DepartureDetails';
+import { LiveMark } from '../../stop/LiveMark';
 import { IconTile } from '../../ui/IconTile';
 import { RouteBadge } from '../../ui/RouteBadge';
 import { Text } from '../../ui/Text';
@@ -18,7 +19,8 @@ import { StopProgress } from './StopProgress';
 
 const ICON_TONES = { walk: 'blue', wait: 'amber', alight: 'red', arrived: 'blue' };
 
-function NextRide({ ride, isFresh, nowMs }) {
+/** While waiting, the headline holds the countdown. On board, this is the ride after the change. */
+function NextRide({ ride, guidance, isFresh, nowMs }) {
   const format = useTextFormat();
   const styles = useStyles();
   const description = describeBoarding(ride, nowMs, format);
@@ -27,10 +29,20 @@ function NextRide({ ride, isFresh, nowMs }) {
     <View accessible role="group" aria-label={isLastKnown ? undefined : description.spoken} style={styles.nextRide}>
       <RouteBadge route={ride.route} />
       <View style={styles.rideTexts}>
+        {guidance.progress.isAboard && (
+          <Text variant="label" tone="secondary">
+            {format.t('planner.go.changeTo')}
+          </Text>
+        )}
         <Text variant="bodyStrong">{describeRideDirection(ride, format.t)}</Text>
         <DepartureDetails description={description} />
       </View>
-      {isLastKnown ? <Text variant="countdown">{description.label}</Text> : <Countdown description={description} />}
+      {!isLastKnown &&
+        (guidance.stage === 'wait' ? (
+          <LiveMark isLive={description.isLive} />
+        ) : (
+          <Countdown description={description} />
+        ))}
     </View>
   );
 }
@@ -72,7 +84,7 @@ export function StageDetails({ guidance, legs, isFresh, nowMs }) {
           colour={ride.route.colour}
         />
       )}
-      {nextRide && <NextRide ride={nextRide} isFresh={isFresh} nowMs={nowMs} />}
+      {nextRide && <NextRide ride={nextRide} guidance={guidance} isFresh={isFresh} nowMs={nowMs} />}
       {nextRide && progress.isAboard && <ChangeWarning ride={nextRide} />}
     </>
   );

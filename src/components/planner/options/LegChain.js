@@ -12,8 +12,10 @@ import { RouteBadge } from '../../ui/RouteBadge';
 import { Text } from '../../ui/Text';
 
 const LINK_HEIGHT = 26;
+// A longer chain omits the walks at its changes, so that it fits one line.
+const MAX_FULL_CHAIN_LENGTH = 5;
 
-/** A walk of up to a minute has no number, because several rounded-up minutes would exceed the option's total. */
+/** A walk of about a minute or less has no number, because several rounded-up minutes would exceed the option's total. */
 function WalkDisc({ leg }) {
   const styles = useStyles();
   const minutes = getLegMinutes(leg);
@@ -49,12 +51,15 @@ function RideBadge({ leg, alerts }) {
 /** The legs of a journey as walk discs and route badges. A ride shows the sign of its first alert among `alerts`. */
 export function LegChain({ legs, alerts = [] }) {
   const styles = useStyles();
+  const isEndLeg = (index) => index === 0 || index === legs.length - 1;
+  const shownLegs =
+    legs.length > MAX_FULL_CHAIN_LENGTH ? legs.filter((leg, index) => isRide(leg) || isEndLeg(index)) : legs;
   return (
     <View style={styles.chain}>
-      {legs.map((leg, index) => (
+      {shownLegs.map((leg, index) => (
         <View key={index} style={styles.link}>
           {isRide(leg) ? <RideBadge leg={leg} alerts={alerts} /> : <WalkDisc leg={leg} />}
-          {index < legs.length - 1 && <Icon name="chevronRight" size={14} tone="outline" />}
+          {index < shownLegs.length - 1 && <Icon name="chevronRight" size={14} tone="outline" />}
         </View>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
@@ -46,11 +47,12 @@ function describeTransfer({ kind, leg, waitMinutes }, t) {
 
 /**
  * One result of `listTimelineSteps`. `end` is 'from' on the first step and 'to' on the last; there, `endName` names
- * a place that is not a stop. `alerts` are those of the step's ride.
+ * a place that is not a stop. `alerts` are those of the step's ride. `onPress` receives the step's view.
  */
 export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, onPress, onPressAlert }) {
   const { t, formatClock } = useTextFormat();
   const styles = useStyles();
+  const viewRef = useRef(null);
   const { kind, place, leg, previousLeg } = step;
   const stopDetails = kind === 'ride' && describeStop(place, t);
   const nodeColour = (leg?.route ?? previousLeg?.route)?.colour;
@@ -66,13 +68,13 @@ export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, on
   );
 
   return (
-    <View style={isSelected && styles.selected}>
+    <View ref={viewRef} collapsable={false} style={isSelected && styles.selected}>
       {kind !== 'arrival' && <Rail step={step} />}
       <Touchable
         testID={`timeline-${kind}`}
         feedback="highlight"
         accessibilityHint={t('planner.itinerary.showOnMap')}
-        onPress={onPress}
+        onPress={() => onPress(viewRef.current)}
         style={styles.summary}
       >
         <TimelineRow time={time} node={node}>

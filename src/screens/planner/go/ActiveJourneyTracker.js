@@ -11,6 +11,8 @@ import { useActiveGuidance } from './useActiveGuidance';
 
 // Progress is stored in steps of this length, so that each position does not cause a write.
 const STORED_PROGRESS_STEP_METRES = 25;
+// Movement earlier than this before the departure is not part of the journey.
+const TRACKING_LEAD_MS = 60 * 60_000;
 const EXPIRY_AFTER_ARRIVAL_MS = 60 * 60_000;
 
 /** Keeps the journey under Go up to date on whichever screen is open, and signals when the rider's stop is next. */
@@ -20,14 +22,16 @@ export function ActiveJourneyTracker() {
   const { confirmed, alertedLegIndex } = useSelector((state) => state.activeJourney);
   const { option, result, guidance, nowMs, targetName } = useActiveGuidance();
   const { stage, source, progress } = guidance;
-  useRiderLocation({ isPrecise: stage !== 'arrived' });
 
   const liveOption = result.data?.realtime === 'fresh' ? result.data.option : null;
   useEffect(() => {
     if (liveOption) dispatch(updateJourneyOption(liveOption));
   }, [dispatch, liveOption]);
 
-  const hasAdvanced = source === 'rider' && isProgressAhead(progress, confirmed, STORED_PROGRESS_STEP_METRES);
+  const isUnderWay = Date.parse(option.departAt) - nowMs <= TRACKING_LEAD_MS;
+  useRiderLocation({ isPrecise: isUnderWay && stage !== 'arrived' });
+  const hasAdvanced =
+    isUnderWay && source === 'rider' && isProgressAhead(progress, confirmed, STORED_PROGRESS_STEP_METRES);
   useEffect(() => {
     if (hasAdvanced) dispatch(confirmProgress(progress));
   }, [dispatch, hasAdvanced, progress]);

@@ -57,6 +57,11 @@ test('progress from the position of the rider is stored', () => {
   expect(getJourney().confirmed).toMatchObject({ legIndex: 1, isAboard: true });
 });
 
+test('progress over an hour before the departure is not stored', () => {
+  const getJourney = startTracking(-120, { riderEastMetres: 300 });
+  expect(getJourney().confirmed.legIndex).toBe(0);
+});
+
 test('estimated progress is not stored', () => {
   const getJourney = startTracking(14);
   expect(getJourney().confirmed.legIndex).toBe(0);

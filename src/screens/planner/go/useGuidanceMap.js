@@ -9,20 +9,33 @@ import { buildJourneyScene } from '../../../utils/journey/journeyScene';
 // The camera is framed again each time the rider advances this far.
 const REFRAME_STEP_METRES = 50;
 
+/** Only the current leg and the one after it keep their colours. The origin's mark would cover the rider's. */
+function buildGuidanceScene(legs, legIndex) {
+  const scene = buildJourneyScene(legs, (_leg, index) => index !== legIndex && index !== legIndex + 1);
+  return { ...scene, waypoints: scene.waypoints.filter(({ kind }) => kind !== 'origin') };
+}
+
 /**
- * Draws the journey with its completed legs dimmed, and keeps the rest of the current leg in view until the rider
+ * Draws the journey, and keeps the rest of the current leg in view until the rider
  * moves the map. Returns `{ isFollowing, resumeFollowing }`.
  */
 export function useGuidanceMap({ legs, guidance, vehicles, nowMs }) {
   const camera = useMapCamera();
   const { position } = useRiderLocation();
   const [isFollowing, setIsFollowing] = useState(true);
-  const { stage, source, ride, progress } = guidance;
+  const { stage, source, ride, target, progress } = guidance;
   const { legIndex } = progress;
   const vehicle = ride ? findRideVehicle(vehicles, ride, nowMs) : null;
 
-  const scene = useMemo(() => buildJourneyScene(legs, (_leg, index) => index < legIndex), [legs, legIndex]);
-  useMapScene({ ...scene, vehicles, selectedVehicleId: vehicle?.id, onUserMove: () => setIsFollowing(false) });
+  const scene = useMemo(() => buildGuidanceScene(legs, legIndex), [legs, legIndex]);
+  const selectedStop = useMemo(() => (target?.stopId ? { ...target, id: target.stopId } : null), [target]);
+  useMapScene({
+    ...scene,
+    selectedStop,
+    vehicles,
+    selectedVehicleId: vehicle?.id,
+    onUserMove: () => setIsFollowing(false),
+  });
 
   const frameStage = useEffectEvent(() => {
     if (stage === 'arrived') camera.centreOn(legs[legs.length - 1].to);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -21,10 +22,12 @@ import { useReminder } from '../reminders/useReminder';
 import { useIsActiveJourney } from '../useActiveJourney';
 import { ItineraryTimeline } from './ItineraryTimeline';
 
-/** The sheet of a loaded itinerary. `result` is that of `useJourneyAnswer`. */
+/** The sheet of a loaded itinerary. `result` is that of `useJourneyAnswer`, and `onRevealMap` that of `useMapReveal`. */
 export function ItineraryContent({ link, result, onRevealMap, onPlanAgain }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
   const isLargeText = useIsLargeText();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { data, vehicles, isOffline, isFromTimetable, isFetching, refetch } = result;
@@ -47,42 +50,48 @@ export function ItineraryContent({ link, result, onRevealMap, onPlanAgain }) {
     navigation.replace('Itinerary', journey.link);
   }
 
+  function handlePressStep(stepView) {
+    stepView.measureLayout(contentRef.current, (_x, y) => onRevealMap(() => scrollRef.current?.scrollTo({ y })));
+  }
+
   const header = <ItineraryHeader option={option} isBroken={isBroken} nowMs={nowMs} />;
   return (
     <>
       {!isLargeText && header}
       {!isLargeText && <Divider />}
       {/* The key returns the list to its top, where the notice of a broken plan appears. */}
-      <SheetScrollView key={String(isBroken)} contentContainerStyle={styles.content}>
-        {isLargeText && header}
-        <LiveDataNotice
-          isOffline={isOffline}
-          realtime={data.realtime}
-          isRetrying={isFetching}
-          onRetry={refetch}
-          style={styles.inset}
-        />
-        {isBroken && (
-          <View style={styles.inset}>
-            <BrokenPlan link={link} option={option} guidance={guidance} nowMs={nowMs} onSwitch={handleSwitch} />
-          </View>
-        )}
-        {Boolean(link.last) && (
-          <View style={[styles.inset, styles.tag]}>
-            <OptionTag name="lastOfNight" />
-          </View>
-        )}
-        <View>
-          <ItineraryTimeline
-            link={link}
-            option={option}
-            alerts={data.alerts}
-            vehicles={vehicles}
-            nowMs={nowMs}
-            onRevealMap={onRevealMap}
+      <SheetScrollView key={String(isBroken)} ref={scrollRef}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {isLargeText && header}
+          <LiveDataNotice
+            isOffline={isOffline}
+            realtime={data.realtime}
+            isRetrying={isFetching}
+            onRetry={refetch}
+            style={styles.inset}
           />
+          {isBroken && (
+            <View style={styles.inset}>
+              <BrokenPlan link={link} option={option} guidance={guidance} nowMs={nowMs} onSwitch={handleSwitch} />
+            </View>
+          )}
+          {Boolean(link.last) && (
+            <View style={[styles.inset, styles.tag]}>
+              <OptionTag name="lastOfNight" />
+            </View>
+          )}
+          <View>
+            <ItineraryTimeline
+              link={link}
+              option={option}
+              alerts={data.alerts}
+              vehicles={vehicles}
+              nowMs={nowMs}
+              onPressStep={handlePressStep}
+            />
+          </View>
+          <DataAge answeredAt={data.now} isFromTimetable={isFromTimetable} isOffline={isOffline} />
         </View>
-        <DataAge answeredAt={data.now} isFromTimetable={isFromTimetable} isOffline={isOffline} />
       </SheetScrollView>
       {(!isBroken || isActive) && (
         <ItineraryFooter

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,13 +12,14 @@ import { JOURNEY_POLL_INTERVAL_MS } from '../refreshIntervals';
 import { useJourneyAnswer } from '../useJourneyAnswer';
 import { ItineraryContent } from './ItineraryContent';
 import { ShareButton } from './ShareButton';
+import { useMapReveal } from './useMapReveal';
 
 const SNAP_POINTS = [0.28, 0.55, 0.9];
 const MIDDLE_SNAP_INDEX = 1;
 
 export function ItineraryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const sheetRef = useRef(null);
+  const { sheetRef, handleSheetChange, revealMap } = useMapReveal(MIDDLE_SNAP_INDEX);
   // With these defaults, the API refuses a link that lacks a part.
   const link = {
     id: '',
@@ -55,6 +55,7 @@ export function ItineraryScreen({ navigation, route }) {
       </MapTopBar>
       <Sheet
         ref={sheetRef}
+        onChange={handleSheetChange}
         snapPoints={SNAP_POINTS}
         initialIndex={MIDDLE_SNAP_INDEX}
         accessibilityLabel={t('planner.itinerary.label')}
@@ -64,7 +65,7 @@ export function ItineraryScreen({ navigation, route }) {
             key={getItineraryKey(link)}
             link={link}
             result={result}
-            onRevealMap={() => sheetRef.current.snapToIndex(MIDDLE_SNAP_INDEX)}
+            onRevealMap={revealMap}
             onPlanAgain={handlePlanAgain}
           />
         ) : (

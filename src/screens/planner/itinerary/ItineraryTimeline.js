@@ -8,7 +8,7 @@ import { buildJourneyScene, listLegPoints } from '../../../utils/journey/journey
 import { listTimelineSteps } from '../../../utils/journey/timelineSteps';
 
 /** The steps of `option`, and its legs on the map. Pressing a step frames it; pressing it again frames the whole. */
-export function ItineraryTimeline({ link, option, alerts, vehicles, nowMs, onRevealMap }) {
+export function ItineraryTimeline({ link, option, alerts, vehicles, nowMs, onPressStep }) {
   const openScreen = useOpenScreen();
   const camera = useMapCamera();
   const [selectedKey, setSelectedKey] = useState(null);
@@ -30,9 +30,9 @@ export function ItineraryTimeline({ link, option, alerts, vehicles, nowMs, onRev
   });
   useEffect(() => frameSelection(), [selectedKey]);
 
-  function handlePressStep({ key }) {
+  function handlePressStep({ key }, stepView) {
     setSelectedKey(key === selectedKey ? null : key);
-    onRevealMap();
+    onPressStep(stepView);
   }
 
   function getEndProps(index) {
@@ -48,7 +48,7 @@ export function ItineraryTimeline({ link, option, alerts, vehicles, nowMs, onRev
       alerts={alerts.filter(({ id }) => step.leg?.alertIds?.includes(id))}
       isSelected={step === selectedStep}
       nowMs={nowMs}
-      onPress={() => handlePressStep(step)}
+      onPress={(stepView) => handlePressStep(step, stepView)}
       onPressAlert={openAlert}
     />
   ));

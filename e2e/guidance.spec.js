@@ -1,0 +1,95 @@
+import { expect, test } from './support/fixtures.js';
+import { findEnds, findOption, getButton, listRides, moveRider, openItinerary } from './support/journeys.js';
+import { setClockToTomorrow } from './support/stops.js';
+
+/** Opens a punctual journey of walk, ride, walk, ride, walk, with the rider at its start. Resolves to its option. */
+async function openJourneyWithChange({ page, context, operator }) {
+  await operator.setDisruptions({ isEnabled: false });
+  await setClockToTomorrow(operator, { hour: 10 });
+  const ends = await findEnds('Mosta', 'Marsaxlokk');
+  const option = await findOption(ends, { isSuitable: ({ legs, changes }) => changes === 1 && legs.length === 5 });
+  await operator.setClock({ nowMs: Date.parse(option.departAt) - 4 * 60_000 });
+  await moveRider(context, option.legs[0], 0);
+  await page.clock.install();
+  await openItinerary(page, ends, option);
+  return option;
+}
+
+/** Runs the browser's clock past the poll interval, and waits for the refreshed journey. */
+async function triggerRefresh(page) {
+  const refreshed = page.waitForResponse(/\/v1\/journeys\//);
+  await page.clock.fastForward(30_000);
+  await refreshed;
+}
+
+test('a delay that breaks a change is reported, and one tap switches to a new journey', async ({
+  page,
+  context,
+  operator,
+}) => {
+  const [firstRide, secondRide] = listRides(await openJourneyWithChange({ page, context, operator }));
+  await operator.delayTrip({ tripId: firstRide.tripId, delaySeconds: secondRide.change.spareSeconds + 120 });
+  await triggerRefresh(page);
+  await expect(page.getByRole('alert')).toContainText(`You would reach ${secondRide.from.name} too late`);
+
+  const brokenUrl = page.url();
+  await getButton(page, 'Switch to this journey').click();
+  await expect(page).not.toHaveURL(brokenUrl);
+  await expect(getButton(page, 'Go')).toBeVisible();
+});
+
+test('Go guides a whole journey, across a restart and a loss of position', async ({ page, context, operator }) => {
+  const option = await openJourneyWithChange({ page, context, operator });
+  const [firstRide, secondRide] = listRides(option);
+  const expectStage = (stage, place) => expect(page.getByTestId(`stage-${stage}`)).toContainText(place);
+  const expectText = (text) => expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+  async function advanceTo(time, offsetSeconds) {
+    await operator.setClock({ nowMs: Date.parse(time) + offsetSeconds * 1000, isHeld: true });
+    await triggerRefresh(page);
+  }
+
+  await test.step('walk to the stop', async () => {
+    await context.setGeolocation({ latitude: 0, longitude: 0 });
+    await getButton(page, 'Go').click();
+    await expectStage('walk', firstRide.from.name);
+    await expectText(/min in hand/);
+    await expect(page.getByRole('tablist')).toBeHidden();
+    await moveRider(context, firstRide, 0);
+    await expectStage('wait', firstRide.from.name);
+  });
+
+  await test.step('board', async () => {
+    await advanceTo(firstRide.departAt, 20);
+    await moveRider(context, firstRide, 100);
+    await expectText('Following your location');
+    await expectText(`${firstRide.stops.length + 1} stops left`);
+  });
+
+  await test.step('restart and resume', async () => {
+    await page.goto('/');
+    await page.getByRole('button', { name: /^Resume/ }).click();
+    await expectStage('ride', firstRide.to.name);
+  });
+
+  await test.step('alight and change', async () => {
+    await moveRider(context, firstRide, -80);
+    await expectText('Yours is next');
+    await getButton(page, 'I got off').click();
+    await moveRider(context, secondRide, 0);
+    await expectStage('wait', secondRide.from.name);
+  });
+
+  await test.step('follow the vehicle once the position is stale', async () => {
+    await advanceTo(secondRide.stops.at(-2).arriveAt, 20);
+    await expectText('Following the vehicle’s position');
+    await expectText('2 stops left');
+  });
+
+  await test.step('arrive', async () => {
+    await moveRider(context, option.legs.at(-1), -1);
+    await expectStage('arrived', 'Marsaxlokk');
+    await getButton(page, 'Done').click();
+    await expect(page.getByRole('tablist')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Resume/ })).toBeHidden();
+  });
+});

@@ -4,15 +4,19 @@ import { createPlanner } from '../planner/planner.js';
 import { createLocalityTownFinder } from '../search/placeNames.js';
 import { listSearchEntries } from '../search/searchEntries.js';
 import { buildSearchIndex } from '../search/searchIndex.js';
+import { getStopPoint } from '../timetable/stops.js';
 
 function memoiseResult(compute) {
   let result;
   return () => (result ??= compute());
 }
 
-function buildStopTree({ count, lats, lons }) {
+function buildPointTree(count, getPoint) {
   const tree = new KDBush(count);
-  for (let stopIndex = 0; stopIndex < count; stopIndex++) tree.add(lons[stopIndex], lats[stopIndex]);
+  for (let index = 0; index < count; index++) {
+    const { lat, lon } = getPoint(index);
+    tree.add(lon, lat);
+  }
   return tree.finish();
 }
 
@@ -26,8 +30,7 @@ export function createNetwork({ timetable, streets = null, places = null, premiu
 
   function getStopLocality(stopIndex) {
     if (localities[stopIndex] === undefined) {
-      localities[stopIndex] =
-        places && findLocality(places, { lat: stops.lats[stopIndex], lon: stops.lons[stopIndex] });
+      localities[stopIndex] = places && findLocality(places, getStopPoint(timetable, stopIndex));
     }
     return localities[stopIndex];
   }
@@ -40,7 +43,8 @@ export function createNetwork({ timetable, streets = null, places = null, premiu
     planner: createPlanner({ timetable, streets }),
     getStopLocality,
     findLocalityTown: createLocalityTownFinder(places),
-    getStopTree: memoiseResult(() => buildStopTree(stops)),
+    getStopTree: memoiseResult(() => buildPointTree(stops.count, (index) => getStopPoint(timetable, index))),
+    getPlaceTree: memoiseResult(() => buildPointTree(places.list.length, (index) => places.list[index])),
     getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries(network))),
   };
   return network;

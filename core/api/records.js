@@ -42,7 +42,8 @@ export function buildStopRecord(context, stopIndex) {
   const { network, timetable, language } = context;
   const stop = describeStop(timetable, stopIndex, language);
   const locality = translateLocality(context, network.getStopLocality(stopIndex), stop);
-  return { ...stop, locality, premiumZone: network.premiumStopIds.has(stop.id) };
+  // `stop` is a new object, and extending it is several times quicker than spreading it.
+  return Object.assign(stop, { locality, premiumZone: network.premiumStopIds.has(stop.id) });
 }
 
 export function listStopRecords(context, stopIds) {
@@ -56,10 +57,13 @@ export function listRouteSummaries({ timetable, language }, routeIds) {
     .map((routeIndex) => summariseRoute(timetable, routeIndex, language));
 }
 
-export function listStopRouteSummaries({ timetable, language }, stopIndex) {
-  return Array.from(getStopRouteIndexes(timetable, stopIndex), (routeIndex) =>
-    summariseRoute(timetable, routeIndex, language),
-  );
+/** A terminus has dozens of routes, so a summary here has `longName` only when it has no `shortName` for its badge. */
+export function listStopRouteBadges({ timetable, language }, stopIndex) {
+  return getStopRouteIndexes(timetable, stopIndex).map((routeIndex) => {
+    const route = summariseRoute(timetable, routeIndex, language);
+    const { id, shortName, colour, textColour, vehicleKind } = route;
+    return shortName ? { id, shortName, colour, textColour, vehicleKind } : route;
+  });
 }
 
 export function buildWalkRecord(metres, pace) {

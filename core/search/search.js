@@ -1,21 +1,27 @@
-import { getMaxWordScore, MAX_PROXIMITY_POINTS, scoreJoinedName, scoreProximity, scoreWords } from './scoring.js';
-import { getJoinedNameKey } from './searchIndex.js';
+import {
+  getMaxWordScore,
+  JOINED_NAME_POINTS,
+  MAX_PROXIMITY_POINTS,
+  scoreJoinedName,
+  scoreProximity,
+  scoreWords,
+} from './scoring.js';
+import { getJoinedKey } from './searchIndex.js';
 import { createShortlist } from './shortlist.js';
-import { matchTerm } from './vocabulary.js';
+import { matchTerm, MIN_FUZZY_TERM_LENGTH } from './vocabulary.js';
 import { isStopWord, splitIntoWords } from './words.js';
 
-const MIN_FUZZY_QUERY_LENGTH = 3;
 const MAX_TERM_COUNT = 10;
-const MIN_RELAXABLE_TERM_COUNT = 3;
+const LONG_QUERY_TERM_COUNT = 3;
 
-function buildTerms({ vocabulary, documentsByWordId }, words) {
-  const isFuzzyQuery = words.join('').length >= MIN_FUZZY_QUERY_LENGTH;
-  return words.map((word) => {
-    const qualityByWordId = matchTerm(vocabulary, word, { allowsTypo: isFuzzyQuery && word.length > 1 });
-    let documentCount = 0;
-    for (const wordId of qualityByWordId.keys()) documentCount += documentsByWordId[wordId].length;
-    return { word, qualityByWordId, documentCount };
-  });
+function buildTerm({ vocabulary, postings }, word) {
+  const { wordIds, qualities } = matchTerm(vocabulary, word);
+  const countDocuments = (field, wordId) => postings[field].get(wordId)?.length ?? 0;
+  const documentCount = wordIds.reduce(
+    (sum, id) => sum + countDocuments('name', id) + countDocuments('context', id),
+    0,
+  );
+  return { word, wordIds, qualities, documentCount };
 }
 
 /** The significant terms among the first `leadingCount`, or every term when there is none. */
@@ -24,50 +30,61 @@ function selectRequiredTerms(terms, leadingCount) {
   return significantTerms.length > 0 ? significantTerms : terms;
 }
 
-function addMatch({ shortlist, near }, document, textScore) {
-  if (textScore > 0) shortlist.addMatch(document, textScore + document.weight + scoreProximity(document.entry, near));
+/** Any term of a long query may be a house number or the like. A short term may hide a typo, as in "ra qali". */
+function listOmissibleTerms(terms) {
+  if (terms.length >= LONG_QUERY_TERM_COUNT) return terms;
+  return terms.length > 1 ? terms.filter(({ word }) => word.length < MIN_FUZZY_TERM_LENGTH) : [];
+}
+
+/** Adds those of `documents` that `scoreText` matches to the shortlist. `scoreText` never exceeds `maxTextScore`. */
+function collectMatches({ shortlist, near }, documents, maxTextScore, scoreText) {
+  for (const document of documents) {
+    const minTextScore = shortlist.getMinScore() - document.weight - MAX_PROXIMITY_POINTS;
+    // Documents are in descending weight, so the rest of the list cannot reach the shortlist either.
+    if (maxTextScore <= minTextScore) return;
+    const textScore = scoreText(document);
+    if (textScore > Math.max(0, minTextScore)) {
+      shortlist.addMatch(document, textScore + document.weight + scoreProximity(document.entry, near));
+    }
+  }
 }
 
 function collectWordMatches(search, requiredTerms) {
-  const { index, terms, shortlist } = search;
-  const query = { requiredTerms, optionalTerms: terms.filter((term) => !requiredTerms.includes(term)) };
+  const query = { requiredTerms, optionalTerms: search.terms.filter((term) => !requiredTerms.includes(term)) };
+  const scoreText = (document) => scoreWords(document, query);
   const [rarestTerm] = [...requiredTerms].sort((first, second) => first.documentCount - second.documentCount);
-  rarestTerm.qualityByWordId.forEach((quality, wordId) => {
-    const maxUnweightedScore = getMaxWordScore(quality, query) + MAX_PROXIMITY_POINTS;
-    for (const document of index.documentsByWordId[wordId]) {
-      // Documents are in descending weight, so the rest of the list cannot reach the shortlist either.
-      if (maxUnweightedScore + document.weight <= shortlist.getMinScore()) break;
-      addMatch(search, document, scoreWords(index.vocabulary, document, query));
+  for (const [field, documentsByWordId] of Object.entries(search.index.postings)) {
+    for (const wordId of rarestTerm.wordIds) {
+      const documents = documentsByWordId.get(wordId);
+      if (documents)
+        collectMatches(search, documents, getMaxWordScore(rarestTerm.qualities[wordId], field, query), scoreText);
     }
-  });
+  }
 }
 
 function collectJoinedMatches(search, joinedQuery) {
-  for (const document of search.index.documentsByJoinedNameKey.get(getJoinedNameKey(joinedQuery)) ?? []) {
-    addMatch(search, document, scoreJoinedName(document, joinedQuery));
-  }
+  const documents = search.index.documentsByJoinedKey.get(getJoinedKey(joinedQuery)) ?? [];
+  collectMatches(search, documents, JOINED_NAME_POINTS, ({ name }) => scoreJoinedName(name, joinedQuery));
 }
 
 /**
  * Returns the best `limit` matches of `text` as `[{ entry, matchedName }]`. `near`, an optional point, favours entries
- * close to it. Stop words and words after a comma ("Valletta, Malta") are optional. When a long query has no match,
- * so is any one of its words, such as a house number.
+ * close to it. Stop words and words after a comma ("Valletta, Malta") are optional. A query with no match is tried
+ * again with one more word optional.
  */
 export function findMatches(index, text, { near, limit }) {
   const words = splitIntoWords(text).slice(0, MAX_TERM_COUNT);
   if (words.length === 0) return [];
 
   const shortlist = createShortlist(limit);
-  const search = { index, near, shortlist, terms: buildTerms(index, words) };
+  const search = { index, near, shortlist, terms: words.map((word) => buildTerm(index, word)) };
   const requiredTerms = selectRequiredTerms(search.terms, splitIntoWords(text.split(',')[0]).length);
   collectWordMatches(search, requiredTerms);
   collectJoinedMatches(search, words.join(''));
 
-  if (shortlist.isEmpty() && requiredTerms.length >= MIN_RELAXABLE_TERM_COUNT) {
-    for (const omittedTerm of requiredTerms) {
-      const remainingTerms = requiredTerms.filter((term) => term !== omittedTerm);
-      collectWordMatches(search, remainingTerms);
-    }
+  for (const omittedTerm of shortlist.isEmpty() ? listOmissibleTerms(requiredTerms) : []) {
+    const remainingTerms = requiredTerms.filter((term) => term !== omittedTerm);
+    collectWordMatches(search, remainingTerms);
   }
-  return shortlist.listDocuments().map(({ entry, text: matchedName }) => ({ entry, matchedName }));
+  return shortlist.listDocuments().map(({ entry, name }) => ({ entry, matchedName: name.text }));
 }

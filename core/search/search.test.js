@@ -54,6 +54,7 @@ describe('matching', () => {
     ['matches a prefix', 'bella', 'Bellavista'],
     ['matches prefixes of several words in any order', 'gil sa', 'San Ġiljan'],
     ['matches a prefix with a typo', 'belkav', 'Bellavista'],
+    ['matches despite a typo in a two-letter word', 'ra qali', 'Ta’ Qali'],
     ['matches doubled consonants typed single', 'valeta', 'Valletta'],
     ['expands an abbreviation', 'saint julians', 'San Ġiljan'],
     ['matches a stop code', '0413', 'Għargħur'],

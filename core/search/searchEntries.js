@@ -32,7 +32,7 @@ const PLACE_PROFILES = {
   park: { weight: 12, keywords: 'park garden' },
   church: { weight: 8, keywords: 'church' },
   shop: { weight: 6, keywords: '' },
-  street: { weight: 0, keywords: 'street road' },
+  street: { weight: 6, keywords: 'street road triq' },
 };
 
 function buildNames(texts, weight, context) {
@@ -79,7 +79,12 @@ function listPlaceEntries(network) {
     const isMainOfKind = commonNames && place === getPlacesOfKind(network.places, place.kind)[0];
     const texts = isMainOfKind ? listPlaceNames(place).concat(commonNames) : listPlaceNames(place);
     const context = `${keywords} ${getLocalityContext(network, place.locality, place)}`;
-    return { kind: 'place', index, point: place, names: buildNames(texts, weight, context) };
+    return {
+      kind: 'place',
+      index,
+      point: { lat: place.lat, lon: place.lon },
+      names: buildNames(texts, weight, context),
+    };
   });
 }
 

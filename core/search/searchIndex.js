@@ -1,54 +1,58 @@
+// A document is one name of one entry: `{ entry, order, weight, name, context }`. The last two are analysed texts:
+// `{ text, wordIds, significantWordIds, joinedWords }`.
+import { appendToGroup } from './groups.js';
 import { createVocabulary, internWord } from './vocabulary.js';
-import { splitIntoWords } from './words.js';
+import { isStopWord, splitIntoWords } from './words.js';
 
-const JOINED_NAME_KEY_LENGTH = 2;
+// A query shorter than this matches a joined name only in full.
+const JOINED_KEY_LENGTH = 4;
 
-export function getJoinedNameKey(joinedName) {
-  return joinedName.slice(0, JOINED_NAME_KEY_LENGTH);
+export function getJoinedKey(joinedWords) {
+  return joinedWords.slice(0, JOINED_KEY_LENGTH);
 }
 
-/** One document per name of each entry, in descending weight. Grouping is much quicker than sorting on Hermes. */
+function createTextAnalyser(vocabulary) {
+  const analysisByText = new Map();
+  return function analyseText(text) {
+    let analysis = analysisByText.get(text);
+    if (analysis) return analysis;
+
+    const words = splitIntoWords(text);
+    analysis = { text, wordIds: [], significantWordIds: [], joinedWords: words.join('') };
+    for (const word of words) {
+      const wordId = internWord(vocabulary, word);
+      if (analysis.wordIds.includes(wordId)) continue;
+      analysis.wordIds.push(wordId);
+      if (!isStopWord(word)) analysis.significantWordIds.push(wordId);
+    }
+    analysisByText.set(text, analysis);
+    return analysis;
+  };
+}
+
+/** The documents in descending weight. There are few distinct weights, so grouping is much quicker than sorting. */
 function listDocuments(entries, analyseText) {
   const documentsByWeight = new Map();
   entries.forEach((entry, order) => {
     for (const { text, weight, context } of entry.names) {
-      const { wordIds, joinedName } = analyseText(text);
-      const contextWordIds = analyseText(context).wordIds;
-      if (!documentsByWeight.has(weight)) documentsByWeight.set(weight, []);
-      documentsByWeight.get(weight).push({ entry, order, text, weight, wordIds, contextWordIds, joinedName });
+      const document = { entry, order, weight, name: analyseText(text), context: analyseText(context) };
+      appendToGroup(documentsByWeight, weight, document);
     }
   });
   const weights = [...documentsByWeight.keys()].sort((first, second) => second - first);
   return weights.flatMap((weight) => documentsByWeight.get(weight));
 }
 
-/** Builds an inverted index over `entries` (see searchEntries.js). */
+/** Builds an inverted index over `entries` (see searchEntries.js). Every list of documents is in descending weight. */
 export function buildSearchIndex(entries) {
   const vocabulary = createVocabulary();
-  const analysisByText = new Map();
-
-  function analyseText(text) {
-    let analysis = analysisByText.get(text);
-    if (!analysis) {
-      const words = splitIntoWords(text);
-      analysis = { wordIds: words.map((word) => internWord(vocabulary, word)), joinedName: words.join('') };
-      analysisByText.set(text, analysis);
-    }
-    return analysis;
-  }
-
-  const documents = listDocuments(entries, analyseText);
-  const documentsByWordId = vocabulary.words.map(() => []);
-  const documentsByJoinedNameKey = new Map();
+  const documents = listDocuments(entries, createTextAnalyser(vocabulary));
+  const postings = { name: new Map(), context: new Map() };
+  const documentsByJoinedKey = new Map();
   for (const document of documents) {
-    for (const wordId of document.wordIds.concat(document.contextWordIds)) {
-      const wordDocuments = documentsByWordId[wordId];
-      if (wordDocuments.length === 0 || wordDocuments[wordDocuments.length - 1] !== document)
-        wordDocuments.push(document);
-    }
-    const key = getJoinedNameKey(document.joinedName);
-    if (!documentsByJoinedNameKey.has(key)) documentsByJoinedNameKey.set(key, []);
-    documentsByJoinedNameKey.get(key).push(document);
+    for (const wordId of document.name.wordIds) appendToGroup(postings.name, wordId, document);
+    for (const wordId of document.context.significantWordIds) appendToGroup(postings.context, wordId, document);
+    appendToGroup(documentsByJoinedKey, getJoinedKey(document.name.joinedWords), document);
   }
-  return { vocabulary, documentsByWordId, documentsByJoinedNameKey };
+  return { vocabulary, postings, documentsByJoinedKey };
 }

@@ -10,7 +10,7 @@ function compareMatches(first, second) {
 function penaliseDuplicates(sortedMatches) {
   const countByName = new Map();
   return sortedMatches.map(({ document, score }) => {
-    const key = `${document.entry.kind} ${document.joinedName}`;
+    const key = `${document.entry.kind} ${document.name.joinedWords}`;
     const duplicateCount = countByName.get(key) ?? 0;
     countByName.set(key, duplicateCount + 1);
     return { document, score: score - duplicateCount * DUPLICATE_PENALTY_POINTS };

@@ -1,4 +1,6 @@
 // The distinct words of all indexed names, and how well a query term matches each of them, from 0 to 1.
+import { appendToGroup } from './groups.js';
+
 const EXACT_QUALITY = 1;
 const SYNONYM_QUALITY = 0.92;
 const MIN_PREFIX_QUALITY = 0.72;
@@ -7,6 +9,7 @@ const UNDOUBLED_QUALITY = 0.8;
 const UNDOUBLED_PREFIX_QUALITY = 0.62;
 const TYPO_QUALITY = 0.45;
 const TYPO_PREFIX_QUALITY = 0.3;
+export const MIN_FUZZY_TERM_LENGTH = 3;
 const MIN_FUZZY_PREFIX_LENGTH = 4;
 
 const DIGIT_PATTERN = /\d/;
@@ -38,13 +41,19 @@ function undoubleLetters(word) {
   return word.replace(DOUBLED_LETTER_PATTERN, '$1');
 }
 
-export function createVocabulary() {
-  return { words: [], undoubledWords: [], idByWord: new Map(), idsByLeadingLetter: new Map() };
+/** The first three letters with each one deleted in turn. Two words that are one typo apart share one of these pairs. */
+function listLeadingPairs(word) {
+  return word.length < 3 ? [word] : [word.slice(0, 2), word[0] + word[2], word.slice(1, 3)];
 }
 
-function addToLetterBucket({ idsByLeadingLetter }, letter, wordId) {
-  if (idsByLeadingLetter.has(letter)) idsByLeadingLetter.get(letter).push(wordId);
-  else idsByLeadingLetter.set(letter, [wordId]);
+export function createVocabulary() {
+  return {
+    words: [],
+    undoubledWords: [],
+    idByWord: new Map(),
+    idsByFirstLetter: new Map(),
+    idsByLetterPair: new Map(),
+  };
 }
 
 /** Returns the id of `word`, adding the word if it is new. */
@@ -56,8 +65,8 @@ export function internWord(vocabulary, word) {
   vocabulary.words.push(word);
   vocabulary.undoubledWords.push(undoubleLetters(word));
   vocabulary.idByWord.set(word, wordId);
-  addToLetterBucket(vocabulary, word[0], wordId);
-  if (word.length > 1 && word[1] !== word[0]) addToLetterBucket(vocabulary, word[1], wordId);
+  appendToGroup(vocabulary.idsByFirstLetter, word[0], wordId);
+  for (const pair of listLeadingPairs(word)) appendToGroup(vocabulary.idsByLetterPair, pair, wordId);
   return wordId;
 }
 
@@ -100,28 +109,39 @@ function rateMisspelling(term, undoubledTerm, word, undoubledWord) {
   return term.length >= MIN_FUZZY_PREFIX_LENGTH && matchedLength > 0 ? TYPO_PREFIX_QUALITY : 0;
 }
 
-/**
- * Returns a Map from the id of each word that `term` matches to the quality of the match. A term with a digit is a
- * route number or a stop code, in which a different character names a different thing, so it allows no typo.
- */
-export function matchTerm(vocabulary, term, { allowsTypo }) {
-  const { words, undoubledWords, idByWord, idsByLeadingLetter } = vocabulary;
-  const isFuzzy = allowsTypo && !DIGIT_PATTERN.test(term);
-  const undoubledTerm = undoubleLetters(term);
-  const qualityByWordId = new Map();
+function listCandidateGroups({ idsByFirstLetter, idsByLetterPair }, term, isFuzzy) {
+  if (term.length === 1) return [idsByFirstLetter.get(term) ?? []];
+  return (isFuzzy ? listLeadingPairs(term) : [term.slice(0, 2)]).map((pair) => idsByLetterPair.get(pair) ?? []);
+}
 
-  // After one typo, one of the term's first two letters is still among the word's first two.
-  for (const letter of new Set(isFuzzy ? [term[0], term[1]] : [term[0]])) {
-    for (const wordId of idsByLeadingLetter.get(letter) ?? []) {
+/**
+ * Returns `{ wordIds, qualities }`: the words that `term` matches, and the quality by word id, which is 0 for the others.
+ * A term with a digit allows no typo, because in a route number or a stop code another character names another thing.
+ */
+export function matchTerm(vocabulary, term) {
+  const { words, undoubledWords, idByWord } = vocabulary;
+  const isFuzzy = term.length >= MIN_FUZZY_TERM_LENGTH && !DIGIT_PATTERN.test(term);
+  const undoubledTerm = undoubleLetters(term);
+  const wordIds = [];
+  const qualities = new Float32Array(words.length);
+
+  function recordMatch(wordId, quality) {
+    if (qualities[wordId] === 0) wordIds.push(wordId);
+    qualities[wordId] = Math.max(qualities[wordId], quality);
+  }
+
+  for (const candidateIds of listCandidateGroups(vocabulary, term, isFuzzy)) {
+    for (const wordId of candidateIds) {
       const word = words[wordId];
+      if (word.length < undoubledTerm.length - 1) continue;
       const quality =
         ratePrefix(term, word) || (isFuzzy ? rateMisspelling(term, undoubledTerm, word, undoubledWords[wordId]) : 0);
-      if (quality > 0) qualityByWordId.set(wordId, quality);
+      if (quality > 0) recordMatch(wordId, quality);
     }
   }
 
   for (const synonym of SYNONYM_GROUPS.filter((group) => group.includes(term)).flat()) {
-    if (synonym !== term && idByWord.has(synonym)) qualityByWordId.set(idByWord.get(synonym), SYNONYM_QUALITY);
+    if (idByWord.has(synonym)) recordMatch(idByWord.get(synonym), SYNONYM_QUALITY);
   }
-  return qualityByWordId;
+  return { wordIds, qualities };
 }

@@ -7,9 +7,9 @@ const POSSESSIVE_PATTERN = /['`´‘’ʼ]s\b/g;
 // Runs of letters and digits of any script. The ranges stand in for \p{L}, which older Hermes versions lack.
 const WORD_PATTERN = /[a-z\d\u00df-\u02af\u0370-\u1fff\u3040-\ud7ff]+/g;
 
-// Articles, particles and "triq" (street), in Maltese and English.
+// Articles and particles in Maltese and English.
 const STOP_WORDS = new Set(
-  `the of and l il ic id in ir is it ix iz ta tal tac tad tan tar tas tat tax taz hal had haz triq`.split(' '),
+  `the of and l il ic id in ir is it ix iz ta tal tac tad tan tar tas tat tax taz hal had haz`.split(' '),
 );
 
 function removeDiacritics(text) {

@@ -11,15 +11,11 @@ import { readSourceBytes } from '../../dev/flags.js';
 
 const REALTIME_INTERVAL_MS = 5000;
 
-async function createRegionSource(osmPath) {
-  if (osmPath) return (await import('../region/extractSource.js')).createExtractSource(osmPath);
-  return (await import('../../dev/sampleRegion/sampleSource.js')).createSampleSource();
-}
-
 async function loadRegion({ osmPath, feedSource }) {
   if (feedSource && !osmPath) return {};
+  const { getRegionSource } = await import('../../dev/regionSource.js');
   const { buildRegionData } = await import('../region/buildRegion.js');
-  const paths = await buildRegionData(await createRegionSource(osmPath), { onProgress: console.error });
+  const paths = await buildRegionData(await getRegionSource(osmPath), { onProgress: console.error });
   return {
     streets: loadStreetGraph(await readFile(paths.streetsPath)),
     places: loadPlaces(await readFile(paths.placesPath)),

@@ -4,6 +4,9 @@ import { build } from 'esbuild';
 import { resolveProjectPath } from '../region/paths.js';
 
 const REGION_FILE_NAMES = ['streets.pbf', 'places.pbf'];
+// Inlined CommonJS packages call require() for Node's built-in modules, and an ES module has no require.
+const REQUIRE_DEFINITION =
+  "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);";
 
 /**
  * Bundles the release entry into `outputDirectory` with the streets and places of `regionDirectory`. Only the
@@ -26,6 +29,7 @@ export async function buildFunctions({ regionDirectory, outputDirectory }) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    banner: { js: REQUIRE_DEFINITION },
     metafile: true,
   });
 

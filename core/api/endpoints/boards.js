@@ -9,6 +9,8 @@ const DEFAULT_BOARD_COUNT = 12;
 const MAX_BOARD_COUNT = 50;
 const DEPARTURES_PER_BOARD = 3;
 const MAX_WALK_METRES = 2500;
+// The cost of a street search grows with the square of its radius, so a shorter one is tried first.
+const INITIAL_WALK_METRES = 900;
 
 function buildBoard(context, stopIndex, walk) {
   const departures = listDepartures(context, stopIndex, { limit: DEPARTURES_PER_BOARD, runningOnly: true });
@@ -16,18 +18,25 @@ function buildBoard(context, stopIndex, walk) {
   return { stop: buildStopRecord(context, stopIndex), walk, departures, nextDeparture };
 }
 
-function listNearbyBoards(context, { near, limit, pace, stepFree }) {
-  const metresByStopIndex = getWalkMetresToStops(context.network.planner, near, MAX_WALK_METRES, { stepFree });
-  const getSortMetres = ({ stopIndex, distanceMetres }) =>
-    metresByStopIndex.get(stopIndex) ?? MAX_WALK_METRES + distanceMetres;
-  const stops = findNearbyStops(context.network, near).sort(
-    (first, second) => getSortMetres(first) - getSortMetres(second),
-  );
+/** Yields `{ stopIndex, metres }` for the nearby stops, shortest walk first; then, with null metres, those with no walk. */
+function* generateStopWalks({ network }, point, stepFree) {
+  let remainingIndexes = findNearbyStops(network, point).map(({ stopIndex }) => stopIndex);
+  for (const maxMetres of [INITIAL_WALK_METRES, MAX_WALK_METRES]) {
+    if (remainingIndexes.length === 0) return;
+    const metresByStopIndex = getWalkMetresToStops(network.planner, point, maxMetres, { stepFree });
+    yield* remainingIndexes
+      .filter((stopIndex) => metresByStopIndex.has(stopIndex))
+      .map((stopIndex) => ({ stopIndex, metres: metresByStopIndex.get(stopIndex) }))
+      .sort((first, second) => first.metres - second.metres);
+    remainingIndexes = remainingIndexes.filter((stopIndex) => !metresByStopIndex.has(stopIndex));
+  }
+  yield* remainingIndexes.map((stopIndex) => ({ stopIndex, metres: null }));
+}
 
+function listNearbyBoards(context, { near, limit, pace, stepFree }) {
   const boards = [];
-  for (const { stopIndex } of stops) {
-    const metres = metresByStopIndex.get(stopIndex);
-    const board = buildBoard(context, stopIndex, metres === undefined ? null : buildWalkRecord(metres, pace));
+  for (const { stopIndex, metres } of generateStopWalks(context, near, stepFree)) {
+    const board = buildBoard(context, stopIndex, metres === null ? null : buildWalkRecord(metres, pace));
     if (board.departures.length > 0 || board.nextDeparture) boards.push(board);
     if (boards.length === limit) break;
   }

@@ -4,7 +4,7 @@ import { findNextDeparture, listDayDepartures, listDepartures } from '../../depa
 import { formatIsoDate, getLocalDay } from '../../time/serviceDay.js';
 import { listSiblingStops } from '../../timetable/siblings.js';
 import { createCountSchema, createLimitSchema, DAY, ID } from '../parameters.js';
-import { buildStopRecord, getValidDates, listStopRouteSummaries, resolveFilter } from '../records.js';
+import { buildStopRecord, getValidDates, listStopRouteBadges, resolveFilter } from '../records.js';
 
 const DEFAULT_DEPARTURE_COUNT = 20;
 const MAX_DEPARTURE_COUNT = 100;
@@ -45,7 +45,7 @@ export const departuresEndpoint = {
       departures: departures.slice(0, limit),
       hasMore: departures.length > limit,
       nextDeparture: departures.length === 0 ? findNextDeparture(context, stopIndex, { routeIndex }) : null,
-      routes: listStopRouteSummaries(context, stopIndex),
+      routes: listStopRouteBadges(context, stopIndex),
       alerts: listAlerts(context, { stopIndex }),
       siblings: listSiblings(context, stopIndex),
     };
@@ -63,7 +63,7 @@ export const stopTimetableEndpoint = {
       stop: buildStopRecord(context, stopIndex),
       date: formatIsoDate(day),
       departures: listDayDepartures(context, stopIndex, { day, routeIndex }),
-      routes: listStopRouteSummaries(context, stopIndex),
+      routes: listStopRouteBadges(context, stopIndex),
       ...getValidDates(timetable),
     };
   },

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { getBoundsAround, isInsideBounds } from '../../geo/bounds.js';
+import { getBoundsAround } from '../../geo/bounds.js';
 import { getDistanceMetres } from '../../geo/distance.js';
 import { findLocality } from '../../places/locality.js';
 import { getWalkMetresToStops } from '../../planner/planner.js';
@@ -15,17 +15,18 @@ const WALK_LIMITS_METRES = [600, 1000, 2500];
 const NAMING_RADIUS_METRES = 80;
 const AREA_KINDS = ['town', 'neighbourhood'];
 
-function findNearestPlace(places, point) {
-  const bounds = getBoundsAround(point, NAMING_RADIUS_METRES);
-  return places.list
-    .filter((place) => isInsideBounds(bounds, place) && !AREA_KINDS.includes(place.kind))
+function findNearestPlace({ places, getPlaceTree }, point) {
+  return getPlaceTree()
+    .range(...getBoundsAround(point, NAMING_RADIUS_METRES))
+    .map((placeIndex) => places.list[placeIndex])
+    .filter(({ kind }) => !AREA_KINDS.includes(kind))
     .sort((first, second) => getDistanceMetres(point, first) - getDistanceMetres(point, second))[0];
 }
 
 function describePoint(context, point) {
   const { places } = context.network;
   if (!places) return { name: null, locality: null, ...point };
-  const place = findNearestPlace(places, point);
+  const place = findNearestPlace(context.network, point);
   const name = place ? (findPlaceTranslation(place, context.language) ?? place.name) : null;
   return { name, locality: translateLocality(context, findLocality(places, point), point), ...point };
 }

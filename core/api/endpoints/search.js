@@ -5,7 +5,7 @@ import { findMatches } from '../../search/search.js';
 import { listSignificantWords } from '../../search/words.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { createLimitSchema, POINT } from '../parameters.js';
-import { buildStopRecord, listStopRouteSummaries, translateLocality } from '../records.js';
+import { buildStopRecord, listStopRouteBadges, translateLocality } from '../records.js';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -26,7 +26,7 @@ const RESULT_BUILDERS = {
       locality,
       towards,
       platform,
-      routes: listStopRouteSummaries(context, stopIndex),
+      routes: listStopRouteBadges(context, stopIndex),
     };
   },
   route({ timetable, language }, routeIndex) {

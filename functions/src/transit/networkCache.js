@@ -45,7 +45,7 @@ export function createNetworkCache({ database, regionDirectory, clock, logger })
     return pendingLoad;
   }
 
-  const refreshIfDue = createRefresher({ refresh: shareLoad, intervalMs: POINTER_INTERVAL_MS, clock });
+  const { refreshIfDue } = createRefresher({ refresh: shareLoad, intervalMs: POINTER_INTERVAL_MS, clock });
 
   return {
     /** Resolves to `{ network, gzippedBytes }`, or to null while no timetable can be loaded. */

@@ -43,7 +43,7 @@ function createFeedCache({ url, kind }, { clock, logger }) {
 
   return {
     fetchMessage,
-    refreshIfDue: createRefresher({ refresh: fetchMessage, intervalMs: FETCH_INTERVAL_MS, clock }),
+    ...createRefresher({ refresh: fetchMessage, intervalMs: FETCH_INTERVAL_MS, clock }),
     getMessage: () => (getMessageAgeMs() <= RETENTION_MS ? message : null),
   };
 }
@@ -61,13 +61,22 @@ export function createRealtimeCache({ feeds, clock, logger }) {
     );
   }
 
+  /** The feeds' replies arrive one by one. A recent snapshot serves until the last has, so that they cost one merge. */
+  function canDeferMerge(timetable) {
+    return (
+      merge?.timetable === timetable &&
+      clock.getUptimeMs() - merge.uptimeMs < 2 * FETCH_INTERVAL_MS &&
+      feedCaches.some((feedCache) => feedCache.isRefreshImminent())
+    );
+  }
+
   function mergeMessages(timetable, messages, nowMs) {
     const snapshot = mergeRealtime(timetable, messages.filter(Boolean), nowMs);
     const { unknownTripCount } = snapshot.report;
     if (unknownTripCount > 0 && unknownTripCount !== merge?.snapshot.report.unknownTripCount) {
       logger.warn('Realtime updates refer to trips that are not in the timetable.', snapshot.report);
     }
-    return { timetable, messages, nowMs, snapshot };
+    return { timetable, messages, nowMs, uptimeMs: clock.getUptimeMs(), snapshot };
   }
 
   function getMergedSnapshot(timetable) {
@@ -80,7 +89,7 @@ export function createRealtimeCache({ feeds, clock, logger }) {
   return {
     async getSnapshot(timetable) {
       await Promise.all(feedCaches.map((feedCache) => feedCache.refreshIfDue()));
-      return getMergedSnapshot(timetable);
+      return canDeferMerge(timetable) ? merge.snapshot : getMergedSnapshot(timetable);
     },
 
     /** As getSnapshot, but it always fetches and waits for the operator. For scheduled functions. */

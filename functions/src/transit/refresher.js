@@ -18,7 +18,8 @@ export async function waitWithTimeout(promise, timeoutMs) {
 
 /**
  * Schedules `refresh`, an async function that never rejects, from incoming requests: at most once per `intervalMs` and
- * never concurrently. Returns `refreshIfDue()`, which every request awaits.
+ * never concurrently. Every request awaits `refreshIfDue()`. `isRefreshImminent()` is true while a refresh is in
+ * flight and has not yet exceeded MAX_WAIT_MS.
  *
  * A busy instance never waits. An idle one waits for new data for at most MAX_WAIT_MS, and not at all when the previous
  * refresh exceeded that, so a source that hangs delays requests only once.
@@ -37,7 +38,7 @@ export function createRefresher({ refresh, intervalMs, clock }) {
     isSourceSlow = !(await waitWithTimeout(completion, MAX_WAIT_MS));
   }
 
-  return function refreshIfDue() {
+  function refreshIfDue() {
     const uptimeMs = clock.getUptimeMs();
     const ageMs = uptimeMs - startedAtMs;
     if (!isInFlight && ageMs >= intervalMs) {
@@ -47,5 +48,7 @@ export function createRefresher({ refresh, intervalMs, clock }) {
       pendingWait = ageMs > waitThresholdMs ? boundedCompletion : null;
     }
     return pendingWait;
-  };
+  }
+
+  return { refreshIfDue, isRefreshImminent: () => isInFlight && clock.getUptimeMs() - startedAtMs < MAX_WAIT_MS };
 }

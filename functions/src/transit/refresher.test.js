@@ -10,7 +10,7 @@ function createFixture(t) {
   const clock = createManualClock(0);
   const resolvers = [];
   const refresh = () => new Promise((resolve) => resolvers.push(resolve));
-  const refreshIfDue = createRefresher({ refresh, intervalMs: 5000, clock });
+  const { refreshIfDue } = createRefresher({ refresh, intervalMs: 5000, clock });
   return {
     clock,
     getRefreshCount: () => resolvers.length,

@@ -52,8 +52,9 @@ const TILES_STEP = {
 function runStep(step, source, { onProgress, cacheDirectory }) {
   const inputPaths = [...source.inputPaths, ...[...COMMON_CODE, ...step.codePaths].map(resolveProjectPath)];
   return getCachedFile({ fileName: step.fileName, inputPaths, variant: source.credit, cacheDirectory }, async () => {
+    const osm = await source.loadOsm();
     onProgress?.(step.progressText);
-    return step.createContent(await source.loadOsm(), source);
+    return step.createContent(osm, source);
   });
 }
 

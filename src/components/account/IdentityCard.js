@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+
+const AVATAR_SIZE = 56;
+
+export function IdentityCard({ displayName, email, onEditName }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [initial] = displayName || email;
+  return (
+    <Card style={styles.row}>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="tabTitle" tone="white">
+          {initial.toUpperCase()}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="sheetTitle">{displayName || t('account.unnamed')}</Text>
+        <Text variant="detail" tone="secondary">
+          {email}
+        </Text>
+      </View>
+      <IconButton icon="pencil" label={t('account.editName')} variant="tinted" onPress={onEditName} />
+    </Card>
+  );
+}
+
+export function GuestCard({ onSignIn }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card style={styles.column}>
+      <View style={styles.row}>
+        <IconTile icon="user" size={AVATAR_SIZE} />
+        <Text style={styles.texts}>{t('account.guestMessage')}</Text>
+      </View>
+      <Button label={t('account.signIn')} onPress={onSignIn} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.lg },
+  texts: { flex: 1 },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: theme.colours.navy,
+  },
+}));

@@ -1,0 +1,12 @@
+import { FavouritesScreen } from './FavouritesScreen';
+
+export const routes = [
+  {
+    name: 'Favourites',
+    path: 'favourites',
+    component: FavouritesScreen,
+    presentation: 'tab',
+    titleKey: 'common.tabs.favourites',
+    icon: 'heart',
+  },
+];

@@ -1,0 +1,61 @@
+import { getFavouriteKey, MAX_FAVOURITE_COUNT } from '@waslet/core/favourites/favourite.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useToast } from '../../components/ui/Toast';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useClock } from '../../hooks/useNowMs';
+import { createUuid } from '../../services/createUuid';
+import { selectFavourites, writeFavourite } from '../../store/favouritesSlice';
+import { updateProfile } from '../../store/profileThunks';
+import { selectProfile, selectUser } from '../../store/sessionSlice';
+import { usePushPermission } from '../account/usePushPermission';
+
+/** Changes to the signed-in rider's favourites. Each shows at once; a failed one is undone and explained. */
+export function useFavouriteActions() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const clock = useClock();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const uid = useSelector(selectUser)?.uid;
+  const isPushEnabled = useSelector(selectProfile)?.pushEnabled;
+  const favouriteCount = useSelector(selectFavourites).length;
+  const { blocker, requestPermission } = usePushPermission();
+
+  const writeEntry = (key, favourite) => dispatch(writeFavourite({ uid, key, favourite })).unwrap();
+  const saveFavourite = (favourite) => writeEntry(getFavouriteKey(favourite), favourite);
+
+  /** Asks for permission and switches the account's pushes on. Resolves to whether permission is granted. */
+  async function enablePushes() {
+    const isGranted = await requestPermission();
+    if (isGranted && !isPushEnabled) dispatch(updateProfile({ pushEnabled: true })).catch(showError);
+    return isGranted;
+  }
+
+  async function setNotify(favourite, notify) {
+    if (notify && !(await enablePushes())) return;
+    await saveFavourite({ ...favourite, notify }).catch(showError);
+  }
+
+  /** `subjectFields` come from `describeSubject`. */
+  async function addFavourite(subjectFields) {
+    if (favouriteCount >= MAX_FAVOURITE_COUNT) return showError({ code: 'too_many_favourites' });
+    const createdAt = new Date(clock.getTimeMs()).toISOString();
+    const favourite = { ...subjectFields, id: createUuid(), notify: false, createdAt };
+    const notifyAction = { actionLabel: t('favourites.notifyMe'), onAction: () => setNotify(favourite, true) };
+    const confirmSave = () => showToast({ message: t('favourites.saved'), ...(blocker ? {} : notifyAction) });
+    return saveFavourite(favourite).then(confirmSave, showError);
+  }
+
+  function removeFavourite(favourite) {
+    const offerUndo = () =>
+      showToast({
+        message: t('favourites.removed'),
+        actionLabel: t('favourites.undo'),
+        onAction: () => saveFavourite(favourite).catch(showError),
+      });
+    return writeEntry(getFavouriteKey(favourite), null).then(offerUndo, showError);
+  }
+
+  return { addFavourite, removeFavourite, setNotify, enablePushes };
+}

@@ -1,0 +1,25 @@
+import { getFavouriteKey } from '@waslet/core/favourites/favourite.js';
+import { resolveRefId } from '@waslet/core/favourites/resolveFavourite.js';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useSavedNetwork } from '../../hooks/useSavedNetwork';
+import { selectFavourites } from '../../store/favouritesSlice';
+
+/**
+ * The rider's favourites as `[{ key, favourite, currentId }]`. `currentId` is the id of a stop or route in the saved
+ * timetable; it is null for one that is no longer served, and for a place.
+ */
+export function useFavourites() {
+  const favourites = useSelector(selectFavourites);
+  const network = useSavedNetwork();
+
+  return useMemo(
+    () =>
+      favourites.map((favourite) => ({
+        key: getFavouriteKey(favourite),
+        favourite,
+        currentId: network && favourite.kind !== 'place' ? resolveRefId(network, favourite) : favourite.refId,
+      })),
+    [favourites, network],
+  );
+}

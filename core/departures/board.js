@@ -5,10 +5,12 @@ import { getLocalDay, MS_PER_DAY } from '../time/serviceDay.js';
 import { getRunHeadsign, getTripHeadsign } from '../timetable/datedRun.js';
 import { getActiveServices, getServiceDay, listServiceDays } from '../timetable/services.js';
 import { describeDepartures } from './describeDepartures.js';
-import { collectEvents, compareEvents, listBoardingCalls } from './events.js';
+import { collectEvents, listBoardingCalls } from './events.js';
 import { DEPARTURE_EXPIRY_MS } from './rules.js';
 
 const BOARD_WINDOW_MS = MS_PER_DAY;
+// Most boards are full within a few hours, so the window widens only as far as it has to.
+const SEARCH_WINDOWS_MS = [BOARD_WINDOW_MS / 12, BOARD_WINDOW_MS / 3, BOARD_WINDOW_MS];
 const DEFAULT_ROW_COUNT = 20;
 const MAX_LOOKAHEAD_DAYS = 366;
 
@@ -24,6 +26,11 @@ function limitPerRoute(timetable, sortedEvents, maxCount) {
   });
 }
 
+function selectRows(timetable, events, { runningOnly, perRoute }) {
+  const rows = runningOnly ? events.filter((event) => event.isRunning) : events;
+  return perRoute === undefined ? rows : limitPerRoute(timetable, rows, perRoute);
+}
+
 /**
  * The departures of the next 24 hours by live time. Options, all applied before `limit`:
  *   fromMs       start of the window, inclusive; by default now, plus the rows that have not yet expired
@@ -33,34 +40,33 @@ function limitPerRoute(timetable, sortedEvents, maxCount) {
  */
 export function listDepartures(context, stopIndex, options = {}) {
   const { timetable, realtime, nowMs } = context;
-  const {
-    limit = DEFAULT_ROW_COUNT,
-    fromMs = nowMs - DEPARTURE_EXPIRY_MS,
-    routeIndex,
-    runningOnly,
-    perRoute,
-  } = options;
-  const toMs = (options.fromMs ?? nowMs) + BOARD_WINDOW_MS;
-  const liveRuns = getLiveRuns(realtime, nowMs);
-  const serviceDays = listServiceDays(timetable, fromMs, toMs);
-  const events = collectEvents({ timetable, liveRuns, stopIndex, routeIndex, serviceDays, fromMs });
+  const { limit = DEFAULT_ROW_COUNT, fromMs = nowMs - DEPARTURE_EXPIRY_MS, routeIndex } = options;
+  const windowStartMs = options.fromMs ?? nowMs;
+  const serviceDays = listServiceDays(timetable, fromMs, windowStartMs + BOARD_WINDOW_MS);
+  const source = { timetable, liveRuns: getLiveRuns(realtime, nowMs), serviceDays, stopIndex };
 
-  const rows = events.filter((event) => event.timeMs <= toMs && (event.isRunning || !runningOnly)).sort(compareEvents);
-  const selectedRows = perRoute === undefined ? rows : limitPerRoute(timetable, rows, perRoute);
-  return describeDepartures(context, selectedRows.slice(0, limit), events);
+  let events;
+  let rows;
+  for (const windowMs of SEARCH_WINDOWS_MS) {
+    events = collectEvents(source, { routeIndex, fromMs, toMs: windowStartMs + windowMs });
+    rows = selectRows(timetable, events, options);
+    if (rows.length >= limit) break;
+  }
+  return describeDepartures(context, source, rows.slice(0, limit), events);
 }
 
-/** The timetabled events from `fromMs` on, of `day` and of the day after. */
-function collectTimetabledEvents(timetable, { stopIndex, routeIndex, day, fromMs }) {
+/** The source of the timetabled events of `day`, and of the day after, which may overlap it. */
+function createDaySource(timetable, stopIndex, day) {
   const serviceDays = [getServiceDay(timetable, day), getServiceDay(timetable, day + 1)];
-  return collectEvents({ timetable, liveRuns: getLiveRuns(null), stopIndex, routeIndex, serviceDays, fromMs });
+  return { timetable, liveRuns: getLiveRuns(null), serviceDays, stopIndex };
 }
 
 /** Every timetabled departure of one service day, with nothing live. */
 export function listDayDepartures(context, stopIndex, { day, routeIndex }) {
-  const events = collectTimetabledEvents(context.timetable, { stopIndex, routeIndex, day, fromMs: -Infinity });
-  const rows = events.filter((event) => event.day === day).sort(compareEvents);
-  return describeDepartures({ ...context, realtime: null }, rows, events);
+  const source = createDaySource(context.timetable, stopIndex, day);
+  const events = collectEvents(source, { routeIndex, fromMs: -Infinity, toMs: Infinity });
+  const rows = events.filter((event) => event.day === day);
+  return describeDepartures({ ...context, realtime: null }, source, rows, events);
 }
 
 function listBoardingServices(timetable, stopIndex, routeIndex) {
@@ -91,8 +97,9 @@ export function findNextDeparture(context, stopIndex, { routeIndex } = {}) {
   for (let day = firstDay; day <= lastDay; day++) {
     const activeServices = getActiveServices(timetable, day);
     if (!serviceIndexes.some((serviceIndex) => activeServices[serviceIndex])) continue;
-    const events = collectTimetabledEvents(timetable, { stopIndex, routeIndex, day, fromMs }).sort(compareEvents);
-    if (events.length > 0) return describeDepartures(context, events.slice(0, 1), events)[0];
+    const source = createDaySource(timetable, stopIndex, day);
+    const events = collectEvents(source, { routeIndex, fromMs, toMs: Infinity });
+    if (events.length > 0) return describeDepartures(context, source, events.slice(0, 1), events)[0];
   }
   return null;
 }

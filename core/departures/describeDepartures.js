@@ -1,30 +1,41 @@
 import { getRealtimeState } from '../realtime/freshness.js';
 import { IS_LIVE } from '../timetable/callFlags.js';
 import { createDatedRun, getRunHeadsign, identifyRun } from '../timetable/datedRun.js';
+import { getServiceDay } from '../timetable/services.js';
 import { findRunVehicle } from '../vehicles/vehicles.js';
 import { describeCall } from './callTimes.js';
+import { collectEvents } from './events.js';
 
 // A route whose next service day begins within this time runs through the night, and has no last departure.
 const MIN_NIGHT_BREAK_MS = 90 * 60_000;
 // The time that a driver has to sign on after the timetabled start.
 const TRACKING_GRACE_MS = 2 * 60_000;
 
-function groupRunningEventsByRoute(events) {
-  const eventsByRoute = new Map();
-  for (const event of events) {
-    if (!eventsByRoute.has(event.routeIndex)) eventsByRoute.set(event.routeIndex, []);
-    if (event.isRunning) eventsByRoute.get(event.routeIndex).push(event);
-  }
-  return eventsByRoute;
-}
-
-/** An extra trip whose direction is unknown (-1) counts for every direction. */
-function isLastOfDay(event, routeEvents) {
-  const isSuccessor = (other) =>
+/** Whether `other` is a later departure of the same line and day. An unknown direction (-1) equals any direction. */
+function isSuccessor(event, other) {
+  return (
+    other.routeIndex === event.routeIndex &&
+    other.isRunning &&
     other.timeMs > event.timeMs &&
     (other.directionIndex === event.directionIndex || other.directionIndex < 0 || event.directionIndex < 0) &&
-    (other.day <= event.day || other.timeMs - event.timeMs < MIN_NIGHT_BREAK_MS);
-  return event.isRunning && !routeEvents.some(isSuccessor);
+    (other.day <= event.day || other.timeMs - event.timeMs < MIN_NIGHT_BREAK_MS)
+  );
+}
+
+/** `sortedEvents` may contain `event` itself, in which case the search starts after it. */
+function containsSuccessor(sortedEvents, event) {
+  for (let index = sortedEvents.indexOf(event) + 1; index < sortedEvents.length; index++) {
+    if (isSuccessor(event, sortedEvents[index])) return true;
+  }
+  return false;
+}
+
+/** A successor is usually among `windowEvents`, so the rest of the day is seldom collected. */
+function isLastOfDay(source, event, windowEvents) {
+  if (!event.isRunning || containsSuccessor(windowEvents, event)) return false;
+  const dayEndMs = getServiceDay(source.timetable, event.day).startMs + source.timetable.maxTimeSeconds * 1000;
+  const toMs = Math.max(dayEndMs, event.timeMs) + MIN_NIGHT_BREAK_MS;
+  return !containsSuccessor(collectEvents(source, { routeIndex: event.routeIndex, fromMs: event.timeMs, toMs }), event);
 }
 
 /** Whether a run should have started, and fresh realtime data has neither a prediction nor a position for it. */
@@ -39,28 +50,40 @@ function isRunUntracked({ timetable, realtime, nowMs }, run, vehicle) {
   );
 }
 
-function describeDeparture(context, event, routeEvents) {
+// The record names each field, because spreading objects into it costs more than the rest of a board.
+function describeDeparture(context, source, event, windowEvents) {
   const { timetable, language } = context;
   const { position } = event;
   const run = event.liveRun ?? createDatedRun(timetable, event.runIndex, event.day);
   const stopIndex = run.stopIndexes[position];
+  const runFields = identifyRun(timetable, run);
+  const call = describeCall(run, position);
   const vehicle = findRunVehicle(context, run);
   return {
     stopId: timetable.stops.ids[stopIndex],
     platform: timetable.stops.platforms[stopIndex],
-    ...identifyRun(timetable, run),
-    ...describeCall(run, position),
+    tripId: runFields.tripId,
+    routeId: runFields.routeId,
+    serviceDate: runFields.serviceDate,
+    startTime: runFields.startTime,
+    directionId: runFields.directionId,
+    directionIndex: runFields.directionIndex,
+    patternKey: runFields.patternKey,
+    stopSequence: call.stopSequence,
+    scheduledAt: call.scheduledAt,
+    expectedAt: call.expectedAt,
+    live: call.live,
+    status: call.status,
     position,
     headsign: getRunHeadsign(timetable, run, position, language),
     vehicleId: vehicle?.id ?? run.vehicleId,
     occupancy: run.occupancies?.[position] ?? vehicle?.occupancy ?? null,
-    isLastOfDay: isLastOfDay(event, routeEvents),
+    isLastOfDay: isLastOfDay(source, event, windowEvents),
     isUntracked: event.isRunning && isRunUntracked(context, run, vehicle),
   };
 }
 
-/** Turns `selectedEvents` into API records. `allEvents` must reach to the end of the following service day. */
-export function describeDepartures(context, selectedEvents, allEvents) {
-  const eventsByRoute = groupRunningEventsByRoute(allEvents);
-  return selectedEvents.map((event) => describeDeparture(context, event, eventsByRoute.get(event.routeIndex)));
+/** Turns `selectedEvents`, a subset of the `windowEvents` that were collected from `source`, into API records. */
+export function describeDepartures(context, source, selectedEvents, windowEvents) {
+  return selectedEvents.map((event) => describeDeparture(context, source, event, windowEvents));
 }

@@ -1,4 +1,4 @@
-// An event is a departure before it is described, cheap enough to create for every run at a stop:
+// An event is a departure before it is described:
 // `{ timeMs, isRunning, routeIndex, directionIndex, day, runIndex, position, liveRun }`.
 // `timeMs` is the live time where there is one, and `liveRun` is null for a run with no trip update.
 import { CAN_BOARD, IS_PASSED } from '../timetable/callFlags.js';
@@ -11,67 +11,73 @@ export function listBoardingCalls(timetable, stopIndex, routeIndex) {
   const { calls, patterns } = timetable;
   const isOnRoute = (call) =>
     routeIndex === undefined || patterns.routeIndexes[calls.patternIndexes[call]] === routeIndex;
-  return getBayIndexes(timetable, stopIndex)
-    .flatMap((bayIndex) => Array.from(getStopCallIndexes(timetable, bayIndex)))
-    .filter((callIndex) => calls.flags[callIndex] & CAN_BOARD && isOnRoute(callIndex));
+  const callIndexes = [];
+  for (const bayIndex of getBayIndexes(timetable, stopIndex)) {
+    for (const callIndex of getStopCallIndexes(timetable, bayIndex)) {
+      if (calls.flags[callIndex] & CAN_BOARD && isOnRoute(callIndex)) callIndexes.push(callIndex);
+    }
+  }
+  return callIndexes;
 }
 
-/** Returns null when the call is not on a board. */
-function createLiveEvent({ patterns }, liveRun, position) {
+function appendLiveEvent(events, { timetable, fromMs, toMs }, liveRun, position) {
   const flags = liveRun.flags[position];
-  if (liveRun.status === 'deleted' || !(flags & CAN_BOARD) || flags & IS_PASSED) return null;
+  if (liveRun.status === 'deleted' || !(flags & CAN_BOARD) || flags & IS_PASSED) return;
   const { scheduledMs, expectedMs } = getCallTimes(liveRun, position);
-  return {
-    timeMs: expectedMs ?? scheduledMs,
-    isRunning: getCallStatus(liveRun, position) === 'running',
-    routeIndex: liveRun.routeIndex,
-    directionIndex: liveRun.patternIndex >= 0 ? patterns.directionIndexes[liveRun.patternIndex] : -1,
-    day: liveRun.day,
-    runIndex: liveRun.runIndex,
-    position,
-    liveRun,
-  };
+  const timeMs = expectedMs ?? scheduledMs;
+  if (timeMs < fromMs || timeMs > toMs) return;
+  const { routeIndex, patternIndex, day, runIndex } = liveRun;
+  const isRunning = getCallStatus(liveRun, position) === 'running';
+  const directionIndex = patternIndex >= 0 ? timetable.patterns.directionIndexes[patternIndex] : -1;
+  events.push({ timeMs, isRunning, routeIndex, directionIndex, day, runIndex, position, liveRun });
 }
 
-function appendCallEvents(events, { timetable, liveRuns, fromMs }, callIndex, { day, startMs, activeServices }) {
-  const { calls, patterns, runs, times } = timetable;
-  const patternIndex = calls.patternIndexes[callIndex];
-  const position = callIndex - patterns.callOffsets[patternIndex];
+/** Appends the events of the runs that have no trip update. */
+function appendScheduledEvents(events, { timetable, liveRuns, serviceDays, fromMs, toMs }, patternIndex, position) {
+  const { patterns, runs, times, maxTimeSeconds } = timetable;
   const routeIndex = patterns.routeIndexes[patternIndex];
   const directionIndex = patterns.directionIndexes[patternIndex];
-  for (let runIndex = patterns.runOffsets[patternIndex]; runIndex < patterns.runOffsets[patternIndex + 1]; runIndex++) {
-    if (!activeServices[runs.serviceIndexes[runIndex]]) continue;
-    const liveRun = liveRuns.byKey.get(getRunKey(timetable, runIndex, day)) ?? null;
-    const seconds = runs.startSeconds[runIndex] + times.departureSeconds[runs.timeOffsets[runIndex] + position];
-    const timeMs = startMs + seconds * 1000;
-    const event = liveRun
-      ? createLiveEvent(timetable, liveRun, position)
-      : { timeMs, isRunning: true, routeIndex, directionIndex, day, runIndex, position, liveRun };
-    if (event && event.timeMs >= fromMs) events.push(event);
+  const endRunIndex = patterns.runOffsets[patternIndex + 1];
+  for (const { day, startMs, activeServices } of serviceDays) {
+    if (startMs + maxTimeSeconds * 1000 < fromMs) continue;
+    for (let runIndex = patterns.runOffsets[patternIndex]; runIndex < endRunIndex; runIndex++) {
+      const runStartMs = startMs + runs.startSeconds[runIndex] * 1000;
+      if (runStartMs > toMs) break;
+      if (!activeServices[runs.serviceIndexes[runIndex]]) continue;
+      const timeMs = runStartMs + times.departureSeconds[runs.timeOffsets[runIndex] + position] * 1000;
+      if (timeMs < fromMs || timeMs > toMs || liveRuns.byKey.has(getRunKey(timetable, runIndex, day))) continue;
+      events.push({ timeMs, isRunning: true, routeIndex, directionIndex, day, runIndex, position, liveRun: null });
+    }
   }
 }
 
-function appendExtraEvents(events, { timetable, liveRuns, stopIndex, routeIndex, fromMs }) {
-  const bayIndexes = getBayIndexes(timetable, stopIndex);
-  for (const run of liveRuns.extras) {
-    if (routeIndex !== undefined && run.routeIndex !== routeIndex) continue;
-    run.stopIndexes.forEach((callStopIndex, position) => {
-      const event = bayIndexes.includes(callStopIndex) && createLiveEvent(timetable, run, position);
-      if (event && event.timeMs >= fromMs) events.push(event);
+function appendExtraEvents(events, query) {
+  const bayIndexes = getBayIndexes(query.timetable, query.stopIndex);
+  for (const run of query.liveRuns.extras) {
+    if (query.routeIndex !== undefined && run.routeIndex !== query.routeIndex) continue;
+    run.stopIndexes.forEach((stopIndex, position) => {
+      if (bayIndexes.includes(stopIndex)) appendLiveEvent(events, query, run, position);
     });
   }
 }
 
-/** The unsorted events of `query`, which is `{ timetable, liveRuns, stopIndex, routeIndex, serviceDays, fromMs }`. */
-export function collectEvents(query) {
-  const events = [];
-  for (const callIndex of listBoardingCalls(query.timetable, query.stopIndex, query.routeIndex)) {
-    for (const serviceDay of query.serviceDays) appendCallEvents(events, query, callIndex, serviceDay);
-  }
-  appendExtraEvents(events, query);
-  return events;
+function compareEvents(first, second) {
+  return first.timeMs - second.timeMs || first.routeIndex - second.routeIndex || first.runIndex - second.runIndex;
 }
 
-export function compareEvents(first, second) {
-  return first.timeMs - second.timeMs || first.routeIndex - second.routeIndex || first.runIndex - second.runIndex;
+/**
+ * The events from `fromMs` to `toMs`, both inclusive, by time; only those of `routeIndex` if it is given.
+ * `source` is `{ timetable, liveRuns, serviceDays, stopIndex }`.
+ */
+export function collectEvents({ timetable, liveRuns, serviceDays, stopIndex }, { routeIndex, fromMs, toMs }) {
+  const query = { timetable, liveRuns, serviceDays, stopIndex, routeIndex, fromMs, toMs };
+  const events = [];
+  for (const callIndex of listBoardingCalls(timetable, stopIndex, routeIndex)) {
+    const patternIndex = timetable.calls.patternIndexes[callIndex];
+    const position = callIndex - timetable.patterns.callOffsets[patternIndex];
+    appendScheduledEvents(events, query, patternIndex, position);
+    for (const run of liveRuns.byPattern.get(patternIndex) ?? []) appendLiveEvent(events, query, run, position);
+  }
+  appendExtraEvents(events, query);
+  return events.sort(compareEvents);
 }

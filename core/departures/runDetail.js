@@ -11,6 +11,7 @@ import {
   getTripRunIndexes,
   identifyRun,
 } from '../timetable/datedRun.js';
+import { getPatternPolyline } from '../timetable/patterns.js';
 import { getActiveServices } from '../timetable/services.js';
 import { findRunVehicle } from '../vehicles/vehicles.js';
 import { describeCall } from './callTimes.js';
@@ -52,6 +53,11 @@ function countPassedCalls(run, vehicle, nowMs) {
   return count;
 }
 
+function getRunPolyline(timetable, run) {
+  if (run.patternIndex >= 0) return getPatternPolyline(timetable, run.patternIndex);
+  return encodePolyline(getRunPoints(timetable, run, 0, run.stopIndexes.length - 1));
+}
+
 /** One run with all its calls and their live times. Returns null for a run that is unknown or deleted. */
 export function describeRun(context, { tripId, serviceDate, startTime = null }) {
   const { timetable, nowMs, language } = context;
@@ -67,7 +73,7 @@ export function describeRun(context, { tripId, serviceDate, startTime = null }) 
     headsign: getRunHeadsign(timetable, run, Math.min(passedCount, lastPosition - 1), language),
     status: run.status,
     vehicleId: vehicle?.id ?? run.vehicleId,
-    polyline: encodePolyline(getRunPoints(timetable, run, 0, lastPosition)),
+    polyline: getRunPolyline(timetable, run),
     calls: Array.from(run.stopIndexes, (stopIndex, position) => ({
       stopId: timetable.stops.ids[stopIndex],
       position,

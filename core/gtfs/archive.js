@@ -54,7 +54,9 @@ function* inflateChunks(zipEntry) {
   if (encrypted) throw new Error('it is encrypted');
   if (method !== METHOD_STORED && method !== METHOD_DEFLATE)
     throw new Error(`compression method ${method} is not supported`);
-  const compressedBytes = zipEntry.getCompressedData();
+  // fflate's inner loops are slower when they see both Buffers and its own Uint8Arrays.
+  const { buffer, byteOffset, length } = zipEntry.getCompressedData();
+  const compressedBytes = new Uint8Array(buffer, byteOffset, length);
   const chunks = [];
   const inflater = new Inflate((chunk) => chunks.push(chunk));
   for (let start = 0; start < compressedBytes.length; start += COMPRESSED_SLICE_BYTES) {

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../gtfs/collections.js';
 import { getRunIdentity, getRunKey } from '../timetable/datedRun.js';
 import { applyTripUpdate } from './applyTripUpdate.js';
 import { createDuplicatedRun, createListedRun } from './extraRuns.js';
@@ -41,7 +42,9 @@ function indexRuns(timetable, timetabledRuns, extraRuns) {
     if (byKey.has(runKey)) extras.push({ ...run, runIndex: -1 });
     else byKey.set(runKey, run);
   }
-  return { byKey, extras };
+  const byPattern = new Map();
+  for (const run of byKey.values()) getOrCreate(byPattern, run.patternIndex, () => []).push(run);
+  return { byKey, byPattern, extras };
 }
 
 /** Returns `{ liveRuns, report }`. Of two `entities` for one run, the later one wins. */

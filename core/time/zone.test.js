@@ -59,7 +59,9 @@ test('parses GTFS times with one-digit hours, hours past 24 and no seconds', () 
 });
 
 test('refuses malformed GTFS times', () => {
-  assert.deepEqual(['8h15', '08:60:00', '-1:00:00', '', null].map(parseGtfsTime), [null, null, null, null, null]);
+  for (const text of ['8h15', '08:60:00', '-1:00:00', '08:1', '08:15:', '08:15.30', '08:15:300', '1000:00', '', null]) {
+    assert.equal(parseGtfsTime(text), null, `text: ${text}`);
+  }
 });
 
 test('formats a GTFS time past midnight', () => {

@@ -3,10 +3,10 @@
 // `departureSeconds` are live where a call has IS_LIVE, and never decrease. The arrays may be views of the timetable,
 // so they are replaced and never written to.
 import { formatGtfsTime } from '../time/gtfsTime.js';
-import { formatIsoDate, getServiceDayStartMs } from '../time/serviceDay.js';
 import { getGroup, groupIndexesByKey } from './groups.js';
 import { memoizePerTimetable } from './memoize.js';
 import { getPatternKey, getPatternPoints, slicePatternColumn } from './patterns.js';
+import { getServiceDay } from './services.js';
 import { getStopPoint } from './stops.js';
 import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
 
@@ -50,7 +50,7 @@ export function createDatedRun(timetable, runIndex, day, startSeconds = timetabl
     tripId: trips.ids[tripIndex],
     startTime: trips.isHeadway[tripIndex] ? formatGtfsTime(startSeconds) : null,
     day,
-    dayStartMs: getServiceDayStartMs(timetable.timeZone, day),
+    dayStartMs: getServiceDay(timetable, day).startMs,
     wheelchair: trips.wheelchair[tripIndex],
     status: 'running',
     vehicleId: null,
@@ -100,7 +100,7 @@ export function identifyRun(timetable, { tripId, routeIndex, day, startTime, dir
   return {
     tripId,
     routeId: timetable.routes.ids[routeIndex],
-    serviceDate: formatIsoDate(day),
+    serviceDate: getServiceDay(timetable, day).isoDate,
     startTime,
     directionId: directionId >= 0 ? directionId : null,
     directionIndex: patternIndex >= 0 ? timetable.patterns.directionIndexes[patternIndex] : null,

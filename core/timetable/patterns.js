@@ -1,8 +1,9 @@
+import { getDistanceMetres } from '../geo/distance.js';
 import { measureLine, sliceLine } from '../geo/line.js';
+import { encodePolyline } from '../geo/polyline.js';
 import { SHAPE_COORDINATE_SCALE } from './format.js';
 import { memoizePerTimetable } from './memoize.js';
 import { getStopPoint } from './stops.js';
-import { getDistanceMetres } from '../geo/distance.js';
 
 const CACHED_LINE_COUNT = 1000;
 // A cut of the shape that ends farther than this from its stop is extended to the stop.
@@ -48,6 +49,12 @@ export function getPatternPoints(timetable, patternIndex, fromPosition, toPositi
   if (getDistanceMetres(lastStop, points[points.length - 1]) > MAX_END_GAP_METRES) points.push(lastStop);
   return points;
 }
+
+/** `(timetable, patternIndex)` gives the encoded polyline from its first stop to its last. */
+export const getPatternPolyline = memoizePerTimetable(CACHED_LINE_COUNT, (timetable, patternIndex) => {
+  const lastPosition = getPatternStopIndexes(timetable, patternIndex).length - 1;
+  return encodePolyline(getPatternPoints(timetable, patternIndex, 0, lastPosition));
+});
 
 /** Identifies a pattern between server and phone. A key never denotes another pattern in a later timetable. */
 export function getPatternKey({ version }, patternIndex) {

@@ -1,7 +1,6 @@
-import { encodePolyline } from '../geo/polyline.js';
 import { getGroup, groupIndexesByKey } from './groups.js';
 import { memoizePerTimetable } from './memoize.js';
-import { getPatternKey, getPatternPoints, getPatternStopIndexes } from './patterns.js';
+import { getPatternKey, getPatternPolyline, getPatternStopIndexes } from './patterns.js';
 import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
 
 const CACHED_DIRECTION_COUNT = 1000;
@@ -9,11 +8,6 @@ const CACHED_DIRECTION_COUNT = 1000;
 const getPatternsByRoute = memoizePerTimetable(1, ({ patterns, routes }) =>
   groupIndexesByKey(patterns.routeIndexes, routes.count),
 );
-
-const getPatternPolyline = memoizePerTimetable(CACHED_DIRECTION_COUNT, (timetable, patternIndex) => {
-  const lastPosition = getPatternStopIndexes(timetable, patternIndex).length - 1;
-  return encodePolyline(getPatternPoints(timetable, patternIndex, 0, lastPosition));
-});
 
 /** A trip of the pattern with its most frequent headsign. */
 const findTypicalTripIndex = memoizePerTimetable(CACHED_DIRECTION_COUNT, ({ patterns, runs, trips }, patternIndex) => {
@@ -32,7 +26,7 @@ export function getRoutePatternIndexes(timetable, routeIndex) {
 }
 
 /** Every stop of a route, once: in the order of its directions, then those that only a variant serves. */
-export function getRouteStopIndexes(timetable, routeIndex) {
+function getRouteStopIndexes(timetable, routeIndex) {
   const mainPatternIndexes = timetable.routes.mainPatternIndexes[routeIndex];
   const patternIndexes = [...mainPatternIndexes, ...getRoutePatternIndexes(timetable, routeIndex)];
   return [...new Set(patternIndexes.flatMap((patternIndex) => getPatternStopIndexes(timetable, patternIndex)))];

@@ -1,4 +1,4 @@
-import { getLocalDay, getServiceDayStartMs } from '../time/serviceDay.js';
+import { formatIsoDate, getLocalDay, getServiceDayStartMs } from '../time/serviceDay.js';
 import { memoizePerTimetable } from './memoize.js';
 
 const CACHED_DAY_COUNT = 512;
@@ -10,8 +10,7 @@ export function isInWeeklyCalendar(startDay, endDay, weekdayMask, day) {
   return day >= startDay && day <= endDay && (weekdayMask & (1 << weekday)) !== 0;
 }
 
-/** `(timetable, day)` gives a Uint8Array by service index, with 1 for each service that runs on `day`. */
-export const getActiveServices = memoizePerTimetable(CACHED_DAY_COUNT, ({ services, serviceExceptions }, day) => {
+function computeActiveServices({ services, serviceExceptions }, day) {
   const { startDays, endDays, weekdayMasks } = services;
   const activeServices = new Uint8Array(weekdayMasks.length);
   for (let index = 0; index < activeServices.length; index++) {
@@ -22,14 +21,19 @@ export const getActiveServices = memoizePerTimetable(CACHED_DAY_COUNT, ({ servic
     activeServices[serviceIndexes[index]] = isAdded[index];
   }
   return activeServices;
-});
+}
 
-export function getServiceDay(timetable, day) {
-  return {
-    day,
-    startMs: getServiceDayStartMs(timetable.timeZone, day),
-    activeServices: getActiveServices(timetable, day),
-  };
+/** `(timetable, day)` gives `{ day, isoDate, startMs, activeServices }`. */
+export const getServiceDay = memoizePerTimetable(CACHED_DAY_COUNT, (timetable, day) => ({
+  day,
+  isoDate: formatIsoDate(day),
+  startMs: getServiceDayStartMs(timetable.timeZone, day),
+  activeServices: computeActiveServices(timetable, day),
+}));
+
+/** A Uint8Array by service index, with 1 for each service that runs on `day`. */
+export function getActiveServices(timetable, day) {
+  return getServiceDay(timetable, day).activeServices;
 }
 
 /**

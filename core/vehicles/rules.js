@@ -1,5 +1,5 @@
 /** A vehicle is hidden once its position is older than this. */
-export const VEHICLE_EXPIRY_MS = 120_000;
+const VEHICLE_EXPIRY_MS = 120_000;
 
 export function isVehicleExpired({ updatedAt }, nowMs) {
   return nowMs - Date.parse(updatedAt) > VEHICLE_EXPIRY_MS;

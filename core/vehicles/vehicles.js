@@ -2,23 +2,9 @@ import { describeCall } from '../departures/callTimes.js';
 import { getRealtimeState } from '../realtime/freshness.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_SKIPPED } from '../timetable/callFlags.js';
 import { getRunHeadsign, getRunIdentity, identifyRun } from '../timetable/datedRun.js';
-import { getBayIndexes } from '../timetable/stops.js';
+import { getBayIndexes, getStopPatternIndexes } from '../timetable/stops.js';
 import { translateStopName } from '../timetable/translations.js';
 import { isVehicleExpired } from './rules.js';
-
-const UNKNOWN_RUN_FIELDS = {
-  serviceDate: null,
-  startTime: null,
-  directionId: null,
-  directionIndex: null,
-  patternKey: null,
-  headsign: null,
-  nextStopId: null,
-  nextStopName: null,
-  nextStopSequence: null,
-  nextStopPosition: null,
-  offsetMetres: null,
-};
 
 /** Trip updates can go stale while positions are still fresh. The vehicle's run then reverts to its timetable. */
 function dropStalePredictions({ realtime, nowMs }, vehicle) {
@@ -49,7 +35,6 @@ function describeProgress({ timetable, language }, { run, location }) {
   const position = findNextServedPosition(run, location.nextPosition);
   const stopIndex = run.stopIndexes[position];
   return {
-    ...identifyRun(timetable, run),
     headsign: getRunHeadsign(timetable, run, position, language),
     nextStopId: timetable.stops.ids[stopIndex],
     nextStopName: translateStopName(timetable, stopIndex, language),
@@ -63,38 +48,61 @@ function describeProgress({ timetable, language }, { run, location }) {
 function describeApproach({ run, location }, bayIndexes) {
   let stopsAway = 0;
   for (let position = location.nextPosition; position < run.stopIndexes.length; position++) {
-    if (bayIndexes.includes(run.stopIndexes[position])) return { stopsAway, ...describeCall(run, position) };
+    if (bayIndexes.includes(run.stopIndexes[position]))
+      return Object.assign(describeCall(run, position), { stopsAway });
     if (!(run.flags[position] & IS_SKIPPED)) stopsAway++;
   }
   return null;
 }
 
+// The record names each field, because spreading objects into it costs more than the rest of the answer.
 function describeVehicle(context, vehicle, bayIndexes) {
-  const { id, label, tripId, lat, lon, bearing, updatedAt, occupancy } = vehicle;
+  const runFields = vehicle.run ? identifyRun(context.timetable, vehicle.run) : {};
+  const progress = vehicle.run ? describeProgress(context, vehicle) : {};
   return {
-    id,
-    label,
+    id: vehicle.id,
+    label: vehicle.label,
     routeId: context.timetable.routes.ids[vehicle.routeIndex],
-    tripId,
-    lat,
-    lon,
-    bearing,
-    updatedAt,
-    occupancy,
-    ...(vehicle.run ? describeProgress(context, vehicle) : UNKNOWN_RUN_FIELDS),
+    tripId: vehicle.tripId,
+    lat: vehicle.lat,
+    lon: vehicle.lon,
+    bearing: vehicle.bearing,
+    updatedAt: vehicle.updatedAt,
+    occupancy: vehicle.occupancy,
+    serviceDate: runFields.serviceDate ?? null,
+    startTime: runFields.startTime ?? null,
+    directionId: runFields.directionId ?? null,
+    directionIndex: runFields.directionIndex ?? null,
+    patternKey: runFields.patternKey ?? null,
+    headsign: progress.headsign ?? null,
+    nextStopId: progress.nextStopId ?? null,
+    nextStopName: progress.nextStopName ?? null,
+    nextStopSequence: progress.nextStopSequence ?? null,
+    nextStopPosition: progress.nextStopPosition ?? null,
+    offsetMetres: progress.offsetMetres ?? null,
     approach: bayIndexes && describeApproach(vehicle, bayIndexes),
   };
+}
+
+/** A timetabled run has the stops of its pattern, so only the stops of an extra run have to be searched. */
+function selectStopVehicles(timetable, vehicles, stopIndex, bayIndexes) {
+  const patternIndexes = new Set(getStopPatternIndexes(timetable, stopIndex));
+  return vehicles.filter(({ run }) => {
+    if (!run) return false;
+    if (run.runIndex >= 0) return patternIndexes.has(run.patternIndex);
+    return bayIndexes.some((bayIndex) => run.stopIndexes.includes(bayIndex));
+  });
 }
 
 /** The vehicles with a recent position, on the runs that call at `stopIndex` or else on `routeIndex`. */
 export function listVehicles(context, { stopIndex, routeIndex }) {
   const { timetable, realtime, nowMs } = context;
+  const allVehicles = realtime?.vehicles ?? [];
   const bayIndexes = stopIndex === undefined ? null : getBayIndexes(timetable, stopIndex);
-  const isSelected = (vehicle) =>
-    bayIndexes
-      ? bayIndexes.some((bayIndex) => vehicle.run?.stopIndexes.includes(bayIndex))
-      : vehicle.routeIndex === routeIndex;
-  return (realtime?.vehicles ?? [])
-    .filter((vehicle) => isSelected(vehicle) && !isVehicleExpired(vehicle, nowMs))
+  const vehicles = bayIndexes
+    ? selectStopVehicles(timetable, allVehicles, stopIndex, bayIndexes)
+    : allVehicles.filter((vehicle) => vehicle.routeIndex === routeIndex);
+  return vehicles
+    .filter((vehicle) => !isVehicleExpired(vehicle, nowMs))
     .map((vehicle) => describeVehicle(context, dropStalePredictions(context, vehicle), bayIndexes));
 }

@@ -7,9 +7,7 @@ import { createStateLoader } from './ask/stateLoader.js';
 
 async function answerInputLines(loadState) {
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    const path = line.trim();
-    if (path === '') continue;
-    const response = answerRequest(await loadState(), path);
+    const response = answerRequest(await loadState(), line.trim());
     if (!process.stdout.write(`${JSON.stringify(response)}\n`)) await once(process.stdout, 'drain');
   }
 }

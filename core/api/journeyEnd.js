@@ -4,26 +4,16 @@ const DECIMAL_PATTERN = /^ *-?(\d+(\.\d*)?|\.\d+)(e-?\d+)? *$/;
 // Six decimal places are about 0.1 m.
 const COORDINATE_DECIMALS = 6;
 
-/** Parses comma-separated decimal numbers. Returns null unless there are exactly `count`. */
-export function parseCoordinates(text, count) {
-  const fields = text.split(',');
-  return fields.length === count && fields.every((field) => DECIMAL_PATTERN.test(field)) ? fields.map(Number) : null;
-}
-
-export function formatCoordinates(coordinates) {
-  return coordinates.map((degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS))).join(',');
-}
-
 /** Parses `LAT,LON`. Returns null when the text is malformed or a coordinate is out of range. */
 export function parsePoint(text) {
-  const coordinates = parseCoordinates(text, 2);
-  if (!coordinates) return null;
-  const [lat, lon] = coordinates;
+  const fields = text.split(',');
+  if (fields.length !== 2 || !fields.every((field) => DECIMAL_PATTERN.test(field))) return null;
+  const [lat, lon] = fields.map(Number);
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
 export function formatPoint({ lat, lon }) {
-  return formatCoordinates([lat, lon]);
+  return [lat, lon].map((degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS))).join(',');
 }
 
 /** Parses `LAT,LON` to `{ lat, lon }` and `stop:ID` to `{ stopId }`. Returns null for any other text. */

@@ -1,21 +1,18 @@
 import { getBoundsAround } from '../geo/bounds.js';
 import { getDistanceMetres } from '../geo/distance.js';
-import { getStopPoint } from '../timetable/stops.js';
+import { getBayIndexes, getStopPoint } from '../timetable/stops.js';
 
 const NEARBY_RADIUS_METRES = 1000;
 
-/** Returns `[{ stopIndex, distanceMetres }]`, nearest to `centre` first. A station is represented by its bays. */
-export function findStopsInBounds({ timetable, getStopTree }, bounds, centre) {
+/**
+ * Returns `[{ stopIndex, distanceMetres }]` for the stops within 1 km of `centre` in a straight line, nearest first.
+ * A station is represented by its bays, unless trips call at the station itself.
+ */
+export function findNearbyStops({ timetable, getStopTree }, centre) {
   return getStopTree()
-    .range(...bounds)
-    .filter((stopIndex) => !timetable.stops.isStation[stopIndex])
+    .range(...getBoundsAround(centre, NEARBY_RADIUS_METRES))
+    .filter((stopIndex) => getBayIndexes(timetable, stopIndex).includes(stopIndex))
     .map((stopIndex) => ({ stopIndex, distanceMetres: getDistanceMetres(centre, getStopPoint(timetable, stopIndex)) }))
+    .filter(({ distanceMetres }) => distanceMetres <= NEARBY_RADIUS_METRES)
     .sort((first, second) => first.distanceMetres - second.distanceMetres || first.stopIndex - second.stopIndex);
-}
-
-/** The stops within 1 km of `centre` in a straight line, in the form and order of findStopsInBounds. */
-export function findNearbyStops(network, centre) {
-  return findStopsInBounds(network, getBoundsAround(centre, NEARBY_RADIUS_METRES), centre).filter(
-    ({ distanceMetres }) => distanceMetres <= NEARBY_RADIUS_METRES,
-  );
 }

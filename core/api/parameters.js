@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 import { WALKING_PACES } from '../planner/rules.js';
 import { parseIsoDate } from '../time/serviceDay.js';
-import { parseCoordinates, parseJourneyEnd, parsePoint } from './journeyEnd.js';
+import { parseJourneyEnd, parsePoint } from './journeyEnd.js';
 
 const INSTANT_PATTERN =
   /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
@@ -18,16 +18,8 @@ function parseInstantMs(text) {
   return match && parseIsoDate(match[1]) !== null ? Date.parse(match[0]) : null;
 }
 
-function parseBounds(text) {
-  const bounds = parseCoordinates(text, 4);
-  if (!bounds) return null;
-  const [west, south, east, north] = bounds;
-  return west >= -180 && west <= east && east <= 180 && south >= -90 && south <= north && north <= 90 ? bounds : null;
-}
-
 export const ID = createParserSchema((text) => text || null, 'must be one id');
 export const POINT = createParserSchema(parsePoint, 'must be LAT,LON in degrees');
-export const BOUNDS = createParserSchema(parseBounds, 'must be WEST,SOUTH,EAST,NORTH in degrees');
 export const JOURNEY_END = createParserSchema(parseJourneyEnd, 'must be LAT,LON in degrees or stop:ID');
 export const INSTANT_MS = createParserSchema(parseInstantMs, 'must be an ISO 8601 instant with Z or a UTC offset');
 export const DAY = createParserSchema(parseIsoDate, 'must be a date as YYYY-MM-DD');

@@ -1,5 +1,5 @@
 // Builders of the public API's paths. A time is an ISO string or epoch milliseconds.
-import { formatCoordinates, formatJourneyEnd, formatPoint } from './journeyEnd.js';
+import { formatJourneyEnd, formatPoint } from './journeyEnd.js';
 
 export { formatJourneyEnd };
 
@@ -28,10 +28,6 @@ export function getNearbyStopsPath(point, { lang } = {}) {
 
 export function getStopsPath(stopIds, { lang } = {}) {
   return buildPath(['stops'], { id: stopIds, lang });
-}
-
-export function getStopsInBoundsPath(bounds) {
-  return buildPath(['stops'], { bounds: formatCoordinates(bounds) });
 }
 
 export function getNearbyBoardsPath(point, { limit, pace, stepFree, lang } = {}) {

@@ -75,7 +75,7 @@ export function getValidDates({ firstDay, lastDay }) {
   return { validFrom: formatIsoDate(firstDay), validUntil: formatIsoDate(lastDay) };
 }
 
-export function findRunVehicle(context, { routeId, tripId, serviceDate, startTime }) {
+export function findVehicleRecord(context, { routeId, tripId, serviceDate, startTime }) {
   const vehicles = listVehicles(context, resolveFilter(context, { routeId }));
   const isOnRun = (vehicle) =>
     vehicle.tripId === tripId && vehicle.serviceDate === serviceDate && vehicle.startTime === startTime;

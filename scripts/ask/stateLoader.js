@@ -1,9 +1,9 @@
-// Loads what ask.js answers from. The region build and the local operator are imported only when the flags need them.
+// Loads what ask.js answers from. The region build, the local operator and the realtime decoder are slow to import,
+// so each is imported only when the flags need it.
 import { readFile } from 'node:fs/promises';
 import { createNetwork } from '@waslet/core/api/network.js';
 import { importFeed } from '@waslet/core/gtfs/importFeed.js';
 import { loadPlaces } from '@waslet/core/places/loadPlaces.js';
-import { decodeRealtime } from '@waslet/core/realtime/decodeRealtime.js';
 import { mergeRealtime } from '@waslet/core/realtime/mergeRealtime.js';
 import { loadStreetGraph } from '@waslet/core/streets/loadStreetGraph.js';
 import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
@@ -22,21 +22,22 @@ async function loadRegion({ osmPath, feedSource }) {
   };
 }
 
-async function readRealtimeSource(source, nowMs) {
-  const bytes = await readSourceBytes(source);
+async function decodeFile({ name, bytes, kind }, nowMs) {
+  const { decodeRealtime } = await import('@waslet/core/realtime/decodeRealtime.js');
   try {
-    return decodeRealtime(bytes, { receivedAtMs: nowMs });
+    return decodeRealtime(bytes, { receivedAtMs: nowMs, kind });
   } catch (cause) {
-    throw new Error(`${source}: ${cause.message}`, { cause });
+    throw new Error(`${name}: ${cause.message}`, { cause });
   }
 }
 
-/** Returns `{ zipBytes, readRealtimeMessages(nowMs) }`. */
+/** Returns `{ zipBytes, readRealtimeFiles(nowMs) }`. A file is `{ name, bytes, kind }`. */
 async function openOperator({ osmPath, feedSource, realtimeSources }) {
   if (feedSource) {
     return {
       zipBytes: await readSourceBytes(feedSource),
-      readRealtimeMessages: (nowMs) => Promise.all(realtimeSources.map((source) => readRealtimeSource(source, nowMs))),
+      readRealtimeFiles: () =>
+        Promise.all(realtimeSources.map(async (name) => ({ name, bytes: await readSourceBytes(name) }))),
     };
   }
   const { loadOperatorFeed } = await import('../../dev/operator/loadOperatorFeed.js');
@@ -44,10 +45,8 @@ async function openOperator({ osmPath, feedSource, realtimeSources }) {
   const { network, zipBytes } = await loadOperatorFeed(osmPath);
   return {
     zipBytes,
-    readRealtimeMessages: (nowMs) =>
-      Object.entries(buildRealtimeFeeds(network, nowMs)).map(([kind, bytes]) =>
-        decodeRealtime(bytes, { receivedAtMs: nowMs, kind }),
-      ),
+    readRealtimeFiles: (nowMs) =>
+      Object.entries(buildRealtimeFeeds(network, nowMs)).map(([kind, bytes]) => ({ name: kind, bytes, kind })),
   };
 }
 
@@ -63,7 +62,8 @@ export async function createStateLoader(flags) {
   const getNowMs = () => flags.nowMs ?? Date.now();
 
   async function readRealtime(nowMs) {
-    return mergeRealtime(timetable, await operator.readRealtimeMessages(nowMs), nowMs);
+    const files = await operator.readRealtimeFiles(nowMs);
+    return mergeRealtime(timetable, await Promise.all(files.map((file) => decodeFile(file, nowMs))), nowMs);
   }
 
   let readAtMs = getNowMs();

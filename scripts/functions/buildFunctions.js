@@ -6,7 +6,8 @@ import { resolveProjectPath } from '../region/paths.js';
 const REGION_FILE_NAMES = ['streets.pbf', 'places.pbf'];
 // Inlined CommonJS packages call require() for Node's built-in modules, and an ES module has no require.
 const REQUIRE_DEFINITION =
-  "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);";
+  "import { createRequire as createBundleRequire } from 'node:module';" +
+  'const require = createBundleRequire(import.meta.url);';
 
 /**
  * Bundles the release entry into `outputDirectory` with the streets and places of `regionDirectory`. Only the

@@ -5,7 +5,7 @@ import { refreshJourney } from '../../planner/refreshJourney.js';
 import { validateJourneyEnds, validateJourneyTime } from '../../planner/validation.js';
 import { getStopPoint } from '../../timetable/stops.js';
 import { allowAtMostOne, INSTANT_MS, JOURNEY_END, WALKING_PREFERENCES } from '../parameters.js';
-import { findRunVehicle, requireStopIndex } from '../records.js';
+import { findVehicleRecord, requireStopIndex } from '../records.js';
 import { createNotFoundError, RequestError } from '../RequestError.js';
 
 const JOURNEY_PARAMETERS = { from: JOURNEY_END, to: JOURNEY_END, ...WALKING_PREFERENCES };
@@ -54,7 +54,7 @@ export const journeyEndpoint = {
     const option = refreshJourney(context.network.planner, { ...buildRequest(context, query), id }, context);
     if (!option) throw createNotFoundError('journey', id);
     const rides = option.legs.filter(({ mode }) => mode === 'bus');
-    const vehicles = rides.flatMap((ride) => findRunVehicle(context, ride) ?? []);
+    const vehicles = rides.flatMap((ride) => findVehicleRecord(context, ride) ?? []);
     return { option, vehicles, alerts: listOptionAlerts(context, [option]) };
   },
 };

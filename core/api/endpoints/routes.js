@@ -4,7 +4,7 @@ import { describeRun } from '../../departures/runDetail.js';
 import { formatIsoDate } from '../../time/serviceDay.js';
 import { describeRoute } from '../../timetable/routes.js';
 import { DAY } from '../parameters.js';
-import { findRunVehicle, listRouteSummaries, listStopRecords, requireRouteIndex } from '../records.js';
+import { findVehicleRecord, listRouteSummaries, listStopRecords, requireRouteIndex } from '../records.js';
 import { createNotFoundError } from '../RequestError.js';
 
 const START_TIME = z.stringFormat('gtfsTime', /^\d{1,3}:[0-5]\d:[0-5]\d$/, 'must be a time as HH:MM:SS');
@@ -36,6 +36,6 @@ export const runEndpoint = {
     if (!run) throw createNotFoundError('run', tripId);
     const [route] = listRouteSummaries(context, [run.routeId]);
     const stopIds = run.calls.map(({ stopId }) => stopId);
-    return { run, route, stops: listStopRecords(context, stopIds), vehicle: findRunVehicle(context, run) };
+    return { run, route, stops: listStopRecords(context, stopIds), vehicle: findVehicleRecord(context, run) };
   },
 };

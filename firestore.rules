@@ -31,6 +31,11 @@ service cloud.firestore {
       allow update: if isOwner(userId) && changesOnlyOwnFields(resource.data) && isValidProfile(request.resource.data);
     }
 
+    // A booking is paid for, so only the server writes it.
+    match /bookings/{bookingId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
     match /favourites/{userId} {
       function hasPosition(entry) {
         return entry.lat is number && entry.lat >= -90 && entry.lat <= 90

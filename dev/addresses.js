@@ -8,5 +8,8 @@ export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJE
 export const TRANSIT_URL = `${FUNCTIONS_URL}/transit`;
 export const OPERATOR_URL = `http://${LOOPBACK_HOST}:${PORTS.operator}`;
 
+export const CARD_SERVICE_PATH = '/card-service';
+export const CARD_SERVICE_KEY = 'local-operator';
+
 /** Responds with status 200 once every part of the stack is ready, and with 503 until then. */
 export const READY_URL = `${OPERATOR_URL}/control/ready`;

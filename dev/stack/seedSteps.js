@@ -1,4 +1,5 @@
 import { TRANSIT_URL } from '../addresses.js';
+import { seedOperatorData, seedTestCards } from '../seeds/seedBookings.js';
 import { seedTestLogin } from '../testLogin.js';
 import { fetchText } from './http.js';
 import { runScheduledFunction } from './scheduledFunctions.js';
@@ -19,4 +20,4 @@ async function seedAlertProgress() {
  * The steps that fill the empty emulators, in order. Each takes `{ flags, regionDirectory, network }`, where `network`
  * is the local operator's, or null with --feed. Each returns the rows, `{ label: text }`, to print when all is ready.
  */
-export const SEED_STEPS = [seedTimetable, seedTestLogin, seedAlertProgress];
+export const SEED_STEPS = [seedTimetable, seedOperatorData, seedTestLogin, seedTestCards, seedAlertProgress];

@@ -12,11 +12,13 @@ const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memo
  * Defines the Cloud Functions. An entry hands in:
  * - `clock`: `getTimeMs()` gives epoch milliseconds; `getUptimeMs()` is monotonic and measures cache lifetimes;
  *   `getAuthTimeMs()` is the time by which Firebase Auth dates its tokens.
- * - `getSettings()`: `{ feedUrl, realtimeFeeds: [{ url, kind }], regionDirectory }`. It is called at run time only,
- *   because Firebase parameters have no value while functions are being discovered.
+ * - `getSettings()`: `{ feedUrl, realtimeFeeds: [{ url, kind }], regionDirectory, cardService }`, where `cardService`
+ *   is `{ url, apiKey }` or null. It is called at run time only, because Firebase parameters have no value while
+ *   functions are being discovered.
  * - `createPushSender({ database, logger })`: optional; resolves to a PushSender (pushes/sendDeliveries.js).
+ * - `createPaymentService({ database, logger })`: optional; resolves to a PaymentService (payments/paymentService.js).
  */
-export function createFunctions({ clock, getSettings, createPushSender }) {
+export function createFunctions({ clock, getSettings, createPushSender, createPaymentService }) {
   /** `importFactory` resolves to a function that takes the services and returns the handler. */
   function defineHandler(importFactory, loadExtraServices) {
     return createLazyHandler(async (firebaseServices) => {
@@ -28,9 +30,15 @@ export function createFunctions({ clock, getSettings, createPushSender }) {
     });
   }
 
-  async function loadAccountServices() {
+  async function loadAccountServices(firebaseServices) {
     const { getAuth } = await import('firebase-admin/auth');
-    return { auth: getAuth() };
+    const { createCardServiceClient } = await import('./cards/cardServiceClient.js');
+    const { cardService: cardServiceSettings } = getSettings();
+    return {
+      auth: getAuth(),
+      cardService: cardServiceSettings && createCardServiceClient(cardServiceSettings),
+      paymentService: await createPaymentService?.(firebaseServices),
+    };
   }
 
   async function loadPushServices(firebaseServices) {

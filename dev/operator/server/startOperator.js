@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import express from 'express';
 import { LOOPBACK_HOST } from '../../addresses.js';
+import { createCardRouter } from '../cards/cardRouter.js';
 import { createControlRouter } from './controlRouter.js';
 import { createFeedRouter } from './feedRouter.js';
 import { createState } from './state.js';
 
 /** One factory for each service of the operator. Each takes `{ state, clock, feeds, ... }` and returns a router. */
-const ROUTER_FACTORIES = [createFeedRouter, createControlRouter];
+const ROUTER_FACTORIES = [createFeedRouter, createControlRouter, createCardRouter];
 
 /**
  * Starts the local operator on loopback and returns `{ url, stop() }`.

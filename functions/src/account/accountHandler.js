@@ -1,6 +1,10 @@
 import { buildErrorResponse } from '@waslet/core/api/answerRequest.js';
 import { createInvalidRequestError, RequestError } from '@waslet/core/api/RequestError.js';
 import express from 'express';
+import { createBookingEndpoints } from '../bookings/bookingEndpoints.js';
+import { createQuoteEndpoints } from '../bookings/quoteEndpoints.js';
+import { createTravelCardEndpoints } from '../cards/travelCardEndpoints.js';
+import { createWalletEndpoints } from '../cards/walletEndpoints.js';
 import { createPushTokenEndpoints } from '../pushes/pushTokens.js';
 import { sendJson } from '../transit/responses.js';
 import { authenticateRequest } from './authenticate.js';
@@ -13,7 +17,14 @@ const INTERNAL_ERROR = { status: 500, code: 'internal', message: 'The request fa
  * Each factory takes the services and returns endpoints: `{ method, path, bodySchema, isPublic, handle }`.
  * `handle({ userId, signedInAtMs, params, query, body })` resolves to the response body or throws a RequestError.
  */
-const ENDPOINT_FACTORIES = [createPushTokenEndpoints, createDeletionEndpoints];
+const ENDPOINT_FACTORIES = [
+  createPushTokenEndpoints,
+  createDeletionEndpoints,
+  createWalletEndpoints,
+  createTravelCardEndpoints,
+  createQuoteEndpoints,
+  createBookingEndpoints,
+];
 
 /** The refusal names fields but never repeats their values, which may be card details. */
 function parseBody(bodySchema, body) {

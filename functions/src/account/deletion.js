@@ -1,5 +1,8 @@
 // A deletion starts with the tombstone `deletions/{uid}`, which the rules and the functions honour at once.
 import { RequestError } from '@waslet/core/api/RequestError.js';
+import { anonymiseBookings, refundOpenBookings } from '../bookings/deleteBookings.js';
+import { anonymiseLinkAttempts } from '../cards/linkAttempts.js';
+import { deleteWallet } from '../cards/walletStore.js';
 import { deleteQueryResults } from '../queryPages.js';
 import { getTombstoneReference } from './authenticate.js';
 
@@ -28,7 +31,15 @@ async function deleteAuthUser({ auth }, userId) {
 }
 
 /** In order. Each takes `(services, userId)` and is idempotent, because a broken run starts again from the first. */
-const DELETION_STEPS = [deleteProfileAndFavourites, deletePushRecords, deleteAuthUser];
+const DELETION_STEPS = [
+  refundOpenBookings,
+  anonymiseBookings,
+  deleteWallet,
+  anonymiseLinkAttempts,
+  deleteProfileAndFavourites,
+  deletePushRecords,
+  deleteAuthUser,
+];
 
 /** Never rejects: the tombstone stays incomplete after a failure, and the sweep resumes it. */
 async function runDeletion(services, userId) {
@@ -54,7 +65,8 @@ export function createDeletionEndpoints(services) {
     if (services.clock.getAuthTimeMs() - signedInAtMs > MAX_SIGN_IN_AGE_MS) {
       throw new RequestError(403, 'sign_in_too_old', 'Deleting an account needs a sign-in within the last 5 minutes.');
     }
-    await getTombstoneReference(services.database, userId).set({ completedAtMs: null });
+    const tombstone = { requestedAtMs: services.clock.getTimeMs(), completedAtMs: null };
+    await getTombstoneReference(services.database, userId).set(tombstone);
     await runDeletion(services, userId);
     return {};
   }

@@ -1,7 +1,17 @@
+import { completeBookings, deleteExpiredQuotes, failStalledBookings } from '../bookings/sweepTasks.js';
+import { deleteExpiredLinkAttempts } from '../cards/linkAttempts.js';
+import { retryReversals } from '../payments/reversals.js';
 import { resumeDeletions } from './deletion.js';
 
 /** Each task takes the services, and finishes work that a crash or an outage left behind. */
-const SWEEP_TASKS = [resumeDeletions];
+const SWEEP_TASKS = [
+  resumeDeletions,
+  failStalledBookings,
+  completeBookings,
+  deleteExpiredQuotes,
+  deleteExpiredLinkAttempts,
+  retryReversals,
+];
 
 export function createSweepHandler(services) {
   return async function runSweep() {

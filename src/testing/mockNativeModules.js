@@ -9,11 +9,16 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...require('@gorhom/bottom-sheet/mock'),
-  __esModule: true,
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView } = require('react-native');
+  // FlashList calls this as a function, and React Native's ScrollView mock is a class.
+  const renderScrollView = (props) => <ScrollView {...props} />;
+  return {
+    ...require('@gorhom/bottom-sheet/mock'),
+    __esModule: true,
+    useBottomSheetScrollableCreator: () => renderScrollView,
+  };
+});
 
 // MapLibre ships no mock. With its native modules replaced, its own components run unchanged.
 require('./mockMapLibreModules');

@@ -1,8 +1,9 @@
 const SEPARATOR = ' · ';
 
 /** "Bay A3 · Sliema · towards Valletta": the parts that `stop` has, without its code. */
-export function describeStopLocation({ platform, locality, towards }, t) {
-  return [platform && t('stop.bay', { platform }), locality, towards && t('stop.towards', { towards })]
+export function describeStopLocation({ name, platform, locality, towards }, t) {
+  const hasUnnamedBay = platform && !name.endsWith(` ${platform}`);
+  return [hasUnnamedBay && t('stop.bay', { platform }), locality, towards && t('stop.towards', { towards })]
     .filter(Boolean)
     .join(SEPARATOR);
 }

@@ -4,59 +4,69 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { getRouteTextColour } from '../../utils/routeColours';
 import { Icon } from '../ui/Icon';
 
-/** One row's stretch of the rail: a stop's disc on the line, or the bus whose next stop it is. */
-export function Rail({ route, isFirst, isLast, isPassed, isRunFront, isRiderStop, hasVehicle }) {
-  const theme = useTheme();
-  const styles = useStyles();
-  const passedColour = theme.tones.neutral.bright;
-  const colour = isPassed ? passedColour : route.colour;
+const BUS_SIZE = 30;
+
+function RailBus({ route, style }) {
   return (
-    <View style={styles.rail}>
-      <View style={[styles.line, !isFirst && { backgroundColor: isRunFront ? passedColour : colour }]} />
-      {hasVehicle ? (
-        <View testID="rail-bus" style={[styles.bus, { backgroundColor: route.colour }]}>
-          <Icon name={route.vehicleKind === 'ferry' ? 'ferry' : 'bus'} size={17} colour={getRouteTextColour(route)} />
-        </View>
-      ) : (
-        <View
-          style={[
-            styles.stop,
-            (isFirst || isLast) && styles.endStop,
-            { borderColor: colour },
-            isRiderStop && styles.riderStop,
-          ]}
-        />
-      )}
-      <View style={[styles.line, !isLast && { backgroundColor: colour }]} />
+    <View style={[useStyles().bus, { backgroundColor: route.colour }, style]}>
+      <Icon name={route.vehicleKind === 'ferry' ? 'ferry' : 'bus'} size={17} colour={getRouteTextColour(route)} />
     </View>
   );
 }
 
-const useStyles = createStyles((theme) => {
-  // The negative margin closes the gap between the round mark and the square ends of the line.
-  const mark = { zIndex: 1, marginVertical: -1, borderRadius: radii.full };
-  return {
-    rail: { width: 32, alignSelf: 'stretch', alignItems: 'center' },
-    line: { flex: 1, width: 5 },
-    stop: { ...mark, width: 13, height: 13, borderWidth: 3, backgroundColor: theme.colours.surface },
-    endStop: { width: 19, height: 19, borderWidth: 5 },
-    riderStop: {
-      width: 21,
-      height: 21,
-      borderWidth: 3,
-      borderColor: theme.colours.white,
-      backgroundColor: theme.tones.blue.bright,
-      ...theme.shadows.card,
-    },
-    bus: {
-      ...mark,
-      width: 32,
-      height: 32,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: theme.colours.white,
-      ...theme.shadows.floating,
-    },
-  };
-});
+/**
+ * One row's stretch of the rail. A bus lies on the edge between its last stop and its next, and both rows draw it,
+ * because a recycling list does not guarantee which of them is painted on top.
+ */
+export function Rail({ route, item, nextItem, isFirst }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const passedColour = theme.tones.neutral.bright;
+  const colour = item.isPassed ? passedColour : route.colour;
+  const isEnd = isFirst || !nextItem;
+  return (
+    <View style={styles.rail}>
+      <View style={[styles.line, !isFirst && { backgroundColor: item.stopsAway === 0 ? passedColour : colour }]} />
+      <View style={[styles.line, nextItem && { backgroundColor: colour }]} />
+      <View
+        style={[styles.stop, isEnd && styles.endStop, { borderColor: colour }, item.isRiderStop && styles.riderStop]}
+      />
+      {item.vehicles.length > 0 && <RailBus route={route} style={!isFirst && styles.arrivingBus} />}
+      {nextItem?.vehicles.length > 0 && <RailBus route={route} style={styles.departedBus} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
+  rail: { width: 32, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  line: { flex: 1, width: 5 },
+  stop: {
+    position: 'absolute',
+    width: 13,
+    height: 13,
+    borderWidth: 3,
+    borderRadius: radii.full,
+    backgroundColor: theme.colours.surface,
+  },
+  endStop: { width: 19, height: 19, borderWidth: 5 },
+  riderStop: {
+    width: 19,
+    height: 19,
+    borderWidth: 3,
+    borderColor: theme.colours.white,
+    backgroundColor: theme.tones.blue.bright,
+    ...theme.shadows.card,
+  },
+  bus: {
+    position: 'absolute',
+    width: BUS_SIZE,
+    height: BUS_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radii.full,
+    borderColor: theme.colours.white,
+  },
+  arrivingBus: { top: -BUS_SIZE / 2 },
+  departedBus: { bottom: -BUS_SIZE / 2 },
+}));

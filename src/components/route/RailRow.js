@@ -11,12 +11,15 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Rail } from './Rail';
 
-function listNotes({ stop, vehicles, isRiderStop, isPassed, stopsAway, call }, description, t) {
+function listNotes({ stop, vehicles, isRiderStop, isPassed, stopsAway, call }, description, isFirst, t) {
   const notes = [
     isRiderStop && { label: t('route.yourStop'), tone: 'blue' },
     isRiderStop && isPassed && { label: t('route.passed') },
     isRiderStop && stopsAway > 0 && { label: t('stop.buses.stopsAway', { count: stopsAway }), tone: 'ink' },
-    vehicles.length > 0 && { label: t('route.approaching', { count: vehicles.length }), tone: 'ink' },
+    vehicles.length > 0 && {
+      label: isFirst ? t('route.waiting') : t('route.approaching', { count: vehicles.length }),
+      tone: 'ink',
+    },
     isRiderStop && description?.isLive && { label: description.statusLabel, tone: description.tone },
     vehicles.length === 1 && describeCrowding(vehicles[0].occupancy, t),
     !isRiderStop && description && call.status === 'skipped' && { label: description.statusLabel, tone: 'red' },
@@ -25,15 +28,15 @@ function listNotes({ stop, vehicles, isRiderStop, isPassed, stopsAway, call }, d
 }
 
 /** One stop on Route Detail's rail. `item` is a rail item; on a run, a stop that is still ahead shows its time. */
-export function RailRow({ item, route, isFirst, isLast, nowMs, onPress }) {
-  const { stop, call, vehicles, isPassed, isRiderStop } = item;
+export function RailRow({ item, nextItem, route, isFirst, nowMs, onPress }) {
+  const { stop, call, isPassed, isRiderStop } = item;
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const describeDeparture = useDescribeDeparture();
 
   const description = call && !isPassed ? describeDeparture({ departure: call, nowMs }) : null;
-  const notes = listNotes(item, description, t);
+  const notes = listNotes(item, description, isFirst, t);
   const spokenNotes = notes.map(({ label }) => label).filter((label) => label !== description?.statusLabel);
   const spokenParts = [stop.name, ...spokenNotes, description?.spoken, isPassed && !isRiderStop && t('route.passed')];
 
@@ -45,15 +48,7 @@ export function RailRow({ item, route, isFirst, isLast, nowMs, onPress }) {
       onPress={() => onPress(stop.id)}
       style={[styles.row, isRiderStop && styles.riderRow]}
     >
-      <Rail
-        route={route}
-        isFirst={isFirst}
-        isLast={isLast}
-        isPassed={isPassed}
-        isRunFront={item.stopsAway === 0}
-        isRiderStop={isRiderStop}
-        hasVehicle={vehicles.length > 0}
-      />
+      <Rail route={route} item={item} nextItem={nextItem} isFirst={isFirst} />
       <View style={[styles.content, isLargeText ? styles.stacked : styles.inline]}>
         <View style={isLargeText ? styles.stackedTexts : styles.inlineTexts}>
           <Text variant={isRiderStop ? 'rowTitle' : 'bodyStrong'} tone={isPassed ? 'secondary' : 'ink'}>

@@ -14,7 +14,13 @@ export function BoardControls({ showsBuses, onShowBusesChange, grouping, onGroup
     <View style={[styles.controls, !isLargeText && styles.line]}>
       <View style={[styles.line, styles.toggle]}>
         <Toggle label={t('stop.buses.toggle')} value={showsBuses} onValueChange={onShowBusesChange} />
-        <Text variant="bodyStrong" aria-hidden style={styles.toggleLabel}>
+        <Text
+          variant="bodyStrong"
+          aria-hidden
+          suppressHighlighting
+          onPress={() => onShowBusesChange(!showsBuses)}
+          style={styles.toggleLabel}
+        >
           {t('stop.buses.toggle')}
         </Text>
       </View>

@@ -35,7 +35,7 @@ function Approach({ approach, isStale, nowMs }) {
   const { label, statusLabel, tone, isLive, isStruck } = describeDeparture({ departure, nowMs });
   const { stopsAway } = approach;
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, styles.baseline]}>
       <Text variant="countdown" tone={tone} style={styles.shrinkable}>
         {isStruck ? statusLabel : label}
       </Text>
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  baseline: { alignItems: 'baseline' },
   shrinkable: { flexShrink: 1 },
 });

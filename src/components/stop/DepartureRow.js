@@ -1,8 +1,12 @@
+import { getMinutesUntil } from '@waslet/core/departures/rules.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { radii, spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createStyles } from '../../hooks/useTheme';
 import { RouteBadge } from '../ui/RouteBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -12,6 +16,7 @@ import { LiveDot } from './LiveMark';
 
 function FollowingTimes({ descriptions }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.following}>
       <Text variant="detail" tone="secondary">
@@ -29,12 +34,32 @@ function FollowingTimes({ descriptions }) {
   );
 }
 
+/** A tick of `nowMs` renders a row only when it changes one of the row's countdowns. */
+function areRowPropsEqual(previous, next) {
+  const hasSameMinutes = (departure) =>
+    getMinutesUntil(departure, previous.nowMs) === getMinutesUntil(departure, next.nowMs);
+  return (
+    shallowEqual(previous, { ...next, nowMs: previous.nowMs, following: previous.following }) &&
+    shallowEqual(previous.following, next.following) &&
+    [next.departure, ...(next.following ?? [])].every(hasSameMinutes)
+  );
+}
+
 /**
  * One departure, spoken as one sentence. `following` lists later departures of the same route and destination.
  * `platform` names the bay on a station's board. `isUnreachable` means that it leaves before the rider can get there.
  */
-export function DepartureRow({ departure, route, following = [], platform, isUnreachable = false, nowMs, onPress }) {
+export const DepartureRow = memo(function DepartureRow({
+  departure,
+  route,
+  following = [],
+  platform,
+  isUnreachable = false,
+  nowMs,
+  onPress,
+}) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const describeDeparture = useDescribeDeparture();
   const isLargeText = useIsLargeText();
 
@@ -71,21 +96,30 @@ export function DepartureRow({ departure, route, following = [], platform, isUnr
       style={styles.row}
     >
       <View style={styles.line}>
-        <RouteBadge route={route} />
+        <RouteBadge route={route} style={styles.badge} />
         {!isLargeText && destination}
         <Countdown description={description} />
       </View>
       {isLargeText && destination}
     </Touchable>
   );
-}
+}, areRowPropsEqual);
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((theme) => ({
   row: { minHeight: 60, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  badge: { minWidth: 48 },
   destination: { flex: 1, minWidth: 96 },
   stackedDestination: { paddingTop: spacing.xs },
   struck: { textDecorationLine: 'line-through' },
-  following: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: 2 },
-  followingTime: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+  following: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, paddingTop: spacing.xs },
+  followingTime: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: radii.badge,
+    backgroundColor: theme.colours.page,
+  },
+}));

@@ -27,13 +27,13 @@ export function DetailHeader({ leading, title, favouriteButton, onClose, childre
 const styles = StyleSheet.create({
   // The minimum fits a title and two lines of detail, so that a walk time that arrives later moves nothing.
   header: {
-    minHeight: 64,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', marginLeft: -spacing.md },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-function RouteChip({ route, isSelected, onPress }) {
+function RouteChip({ route, isSelected, onPress, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const foreground = isSelected ? getRouteTextColour(route) : null;
@@ -20,6 +20,7 @@ function RouteChip({ route, isSelected, onPress }) {
       aria-checked={isSelected}
       aria-label={describeService(route, null, t)}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { backgroundColor: route.colour, borderColor: route.colour }]}>
@@ -36,9 +37,21 @@ function RouteChip({ route, isSelected, onPress }) {
 export const RouteChips = memo(function RouteChips({ routes, selectedRouteId, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const [initialRouteId] = useState(selectedRouteId);
+
+  function scrollToChip({ nativeEvent }) {
+    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH_TARGET), animated: false });
+  }
+
   return (
     <View role="group" aria-label={t('stop.filter.label')}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {routes.length > 1 && (
           <Chip
             label={t('stop.filter.all')}
@@ -53,6 +66,7 @@ export const RouteChips = memo(function RouteChips({ routes, selectedRouteId, on
             route={route}
             isSelected={route.id === selectedRouteId}
             onPress={() => onSelect(route.id === selectedRouteId ? null : route.id)}
+            onLayout={route.id === initialRouteId ? scrollToChip : undefined}
           />
         ))}
       </ScrollView>

@@ -1,59 +1,92 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
-import { describeService } from '../../utils/describeDeparture';
-import { describeStop } from '../../utils/describeStop';
+import { View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { RouteBadge } from '../ui/RouteBadge';
 import { SectionLabel } from '../ui/Section';
+import { Text } from '../ui/Text';
 
-const SECTIONS = [
-  { relation: 'opposite', labelKey: 'stop.siblings.opposite', icon: 'swap' },
-  { relation: 'bay', labelKey: 'stop.siblings.bays', icon: 'pin' },
-];
+function SignTile({ platform, icon }) {
+  return (
+    <View style={useStyles().sign}>
+      {platform ? (
+        <Text variant="bodyStrong" tone="blue" isCentred>
+          {platform}
+        </Text>
+      ) : (
+        <Icon name={icon} size={20} tone="blue" />
+      )}
+    </View>
+  );
+}
 
-function SiblingRow({ sibling, icon, routes, onPress }) {
+function SiblingRow({ sibling, routes, onPress }) {
   const { t } = useTranslation();
-  const distance = t('stop.siblings.distance', { metres: Math.round(sibling.distanceMetres) });
-  const subtitle = [describeStop({ ...sibling, locality: null }, t), distance].filter(Boolean).join(' · ');
-  const siblingRoutes = routes.filter(({ id }) => sibling.routeIds.includes(id));
-  const spokenRoutes = siblingRoutes.map((route) => describeService(route, null, t));
+  const { id, name, code, platform, towards, relation, routeIds, distanceMetres } = sibling;
+  const title = towards ? t('stop.siblings.towards', { towards }) : name;
+  const distance = t('stop.siblings.distance', { metres: Math.round(distanceMetres) });
+  const subtitle = [code && t('stop.code', { code }), distance].filter(Boolean).join(' · ');
+  const siblingRoutes = routes.filter((route) => routeIds.includes(route.id));
+  const spokenParts = [platform && t('stop.bay', { platform }), title, subtitle, describeRouteList(siblingRoutes, t)];
   return (
     <ListRow
-      icon={icon}
-      title={sibling.name}
+      leading={<SignTile platform={platform} icon={relation === 'opposite' ? 'swap' : 'pin'} />}
+      title={title}
       subtitle={subtitle}
-      testID="sibling-stop"
-      aria-label={[sibling.name, subtitle, ...spokenRoutes].join(', ')}
-      onPress={() => onPress(sibling.id)}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(id)}
     >
-      <View style={styles.badges}>
-        {siblingRoutes.map((route) => (
-          <RouteBadge key={route.id} route={route} size="small" />
-        ))}
-      </View>
+      <RouteBadgeList routes={siblingRoutes} />
     </ListRow>
   );
 }
 
-/** The stop across the road and a terminus's other bays, each with its badges from `routes`. */
-export function SiblingStops({ siblings, routes, onPressStop }) {
-  const { t } = useTranslation();
-  return SECTIONS.map(({ relation, labelKey, icon }) => {
-    const stops = siblings.filter((sibling) => sibling.relation === relation);
-    if (stops.length === 0) return null;
-    return (
-      <View key={relation}>
-        <SectionLabel style={styles.label}>{t(labelKey)}</SectionLabel>
-        {stops.map((sibling) => (
-          <SiblingRow key={sibling.id} sibling={sibling} icon={icon} routes={routes} onPress={onPressStop} />
-        ))}
-      </View>
-    );
-  });
+function comparePlatforms(first, second) {
+  return (first.platform ?? '').localeCompare(second.platform ?? '', 'en', { numeric: true });
 }
 
-const styles = StyleSheet.create({
+/**
+ * The stop across the road and a terminus's other bays, each with its badges from `routes`. `stationId`, or null, adds
+ * a row for the combined board of all the bays.
+ */
+export function SiblingStops({ siblings, stationId, routes, onPressStop }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const oppositeStops = siblings.filter(({ relation }) => relation === 'opposite');
+  const bays = siblings.filter(({ relation }) => relation === 'bay').sort(comparePlatforms);
+  const renderRow = (sibling) => (
+    <SiblingRow key={sibling.id} sibling={sibling} routes={routes} onPress={onPressStop} />
+  );
+  return (
+    <>
+      {oppositeStops.length > 0 && <SectionLabel style={styles.label}>{t('stop.siblings.opposite')}</SectionLabel>}
+      {oppositeStops.map(renderRow)}
+      {bays.length > 0 && <SectionLabel style={styles.label}>{t('stop.siblings.bays')}</SectionLabel>}
+      {Boolean(stationId) && (
+        <ListRow
+          leading={<SignTile icon="list" />}
+          title={t('stop.siblings.allBays')}
+          subtitle={t('stop.siblings.allBaysDetail')}
+          onPress={() => onPressStop(stationId)}
+        />
+      )}
+      {bays.map(renderRow)}
+    </>
+  );
+}
+
+const useStyles = createStyles((theme) => ({
   label: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
-});
+  sign: {
+    minWidth: 44,
+    maxWidth: '30%',
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: theme.tones.blue.tint,
+  },
+}));

@@ -34,5 +34,10 @@ export function StopSubtitle({ stop, children }) {
 const useStyles = createStyles((theme) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 1 },
   shrinkable: { flexShrink: 1 },
-  codeTag: { paddingHorizontal: 5, borderRadius: spacing.xs, backgroundColor: theme.tones.neutral.tint },
+  codeTag: {
+    paddingHorizontal: 5,
+    borderRadius: spacing.xs,
+    backgroundColor: theme.tones.neutral.tint,
+    boxShadow: `inset 0 0 0 1px ${theme.colours.border}`,
+  },
 }));

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AlertLine } from '../../components/alerts/AlertLine';
 import { RailRow } from '../../components/route/RailRow';
 import { RouteHeader } from '../../components/route/RouteHeader';
@@ -91,7 +91,7 @@ function RouteDetail({ params, navigation }) {
             item={item}
             route={route}
             isFirst={index === 0}
-            isLast={index === items.length - 1}
+            nextItem={items[index + 1]}
             nowMs={view.nowMs}
             onPress={openStop}
           />
@@ -99,11 +99,7 @@ function RouteDetail({ params, navigation }) {
         ListHeaderComponent={
           <>
             {isLargeText && controls}
-            {alerts?.length > 0 && (
-              <View style={styles.alerts}>
-                <AlertLine alerts={alerts} onPressAlert={openAlert} />
-              </View>
-            )}
+            {alerts && <AlertLine alerts={alerts} onPressAlert={openAlert} style={styles.alerts} />}
           </>
         }
         ListEmptyComponent={<RailPlaceholder view={view} />}

@@ -1,5 +1,5 @@
 import { getRoutesPath } from '@waslet/core/api/paths.js';
-import { useDeferredValue } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertLine } from '../../components/alerts/AlertLine';
 import { BoardControls } from '../../components/stop/BoardControls';
@@ -17,11 +17,11 @@ import { getRunParams } from '../route/runParams';
 import { BoardFooter } from './BoardFooter';
 import { DepartureList } from './DepartureList';
 
-function Siblings({ siblings, onOpenStop, onLayout }) {
+function Siblings({ siblings, stationId, onOpenStop, onLayout }) {
   const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });
   return (
     <View onLayout={onLayout}>
-      <SiblingStops siblings={siblings} routes={data?.routes ?? []} onPressStop={onOpenStop} />
+      <SiblingStops siblings={siblings} stationId={stationId} routes={data?.routes ?? []} onPressStop={onOpenStop} />
     </View>
   );
 }
@@ -32,6 +32,7 @@ export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenSt
   const isLargeText = useIsLargeText();
   // What lies below the rows is off screen at first, so it mounts after they are drawn.
   const hasDrawnRows = useDeferredValue(true, false);
+  const openRun = useCallback((departure) => openScreen('RouteDetail', getRunParams(departure)), [openScreen]);
 
   if (board.error) return <ErrorState isCompact error={board.error} onRetry={board.refetch} />;
   if (!board.answer) return <SkeletonRows rowCount={6} />;
@@ -58,11 +59,11 @@ export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenSt
         onRetry={board.refetch}
         style={styles.inset}
       />
-      {alerts.length > 0 && (
-        <View style={styles.inset}>
-          <AlertLine alerts={alerts} onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })} />
-        </View>
-      )}
+      <AlertLine
+        alerts={alerts}
+        onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
+        style={styles.inset}
+      />
       <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
       <BoardControls
         showsBuses={showsBuses}
@@ -70,15 +71,10 @@ export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenSt
         grouping={board.grouping}
         onGroupingChange={board.selectGrouping}
       />
-      <DepartureList
-        board={board}
-        walk={walk}
-        onPressDeparture={(departure) => openScreen('RouteDetail', getRunParams(departure))}
-        onOpenTimetable={openTimetable}
-      />
+      <DepartureList board={board} walk={walk} onPressDeparture={openRun} onOpenTimetable={openTimetable} />
       {hasDrawnRows && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
       {hasDrawnRows && siblings.length > 0 && (
-        <Siblings siblings={siblings} onOpenStop={onOpenStop} onLayout={onSiblingsLayout} />
+        <Siblings siblings={siblings} stationId={stop.stationId} onOpenStop={onOpenStop} onLayout={onSiblingsLayout} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StopHeader } from '../../components/stop/StopHeader';
+import { Divider } from '../../components/ui/Divider';
 import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
 import { spacing } from '../../config/theme';
 import { FavouriteButton } from '../favourites/FavouriteButton';
@@ -17,6 +18,7 @@ function StopDetail({ stopId, navigation }) {
   const walk = useStopWalk(stopId);
   const snapPoints = useSnapPoints();
   const [showsBuses, setShowsBuses] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const sheetRef = useRef(null);
   const scrollRef = useRef(null);
   const siblingsOffsetRef = useRef(0);
@@ -42,12 +44,15 @@ function StopDetail({ stopId, navigation }) {
       initialIndex={SNAP_INDEXES.middle}
       accessibilityLabel={t('stop.sheetLabel')}
       header={
-        <StopHeader
-          stop={stop}
-          walk={walk}
-          favouriteButton={stop && <FavouriteButton kind="stop" subject={stop} />}
-          onClose={() => navigation.goBack()}
-        />
+        <>
+          <StopHeader
+            stop={stop}
+            walk={walk}
+            favouriteButton={stop && <FavouriteButton kind="stop" subject={stop} />}
+            onClose={() => navigation.goBack()}
+          />
+          {isScrolled && <Divider style={styles.headerEdge} />}
+        </>
       }
       floatingControls={
         stop && (
@@ -63,7 +68,12 @@ function StopDetail({ stopId, navigation }) {
         )
       }
     >
-      <SheetScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <SheetScrollView
+        ref={scrollRef}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.content}
+      >
         <StopBoard
           board={board}
           walk={walk}
@@ -84,4 +94,4 @@ export function StopDetailScreen({ route, navigation }) {
   return <StopDetail key={route.params.stopId} stopId={route.params.stopId} navigation={navigation} />;
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });
+const styles = StyleSheet.create({ headerEdge: { marginTop: -1 }, content: { paddingBottom: spacing.xl } });

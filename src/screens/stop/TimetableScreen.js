@@ -97,6 +97,7 @@ export function TimetableScreen({ route, navigation }) {
     <Page isScrollable={false}>
       {!isLargeText && pickers}
       <FlashList
+        key={routeId}
         data={data ? listTimetableItems(data, { timeZone, nowMs }) : []}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}

@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RouteDetailScreen } from '../route/RouteDetailScreen';
+import { StopDetailScreen } from './StopDetailScreen';
+import { advanceTimers, renderTransitScreen } from './testing/renderTransitScreen';
+import { TimetableScreen } from './TimetableScreen';
+
+async function showBuses() {
+  fireEvent.press(screen.getByLabelText('Show buses live'));
+  await advanceTimers(100);
+}
+
+describe('Stop Detail', () => {
+  test('speaks each departure as one sentence', async () => {
+    await renderTransitScreen(StopDetailScreen, { stopId: 'B' });
+    expect(screen.getByLabelText('Route 1 to Stop D, 7 minutes, live, 2 minutes late')).toBeOnTheScreen();
+  });
+
+  test('says when the next bus is on an empty board', async () => {
+    await renderTransitScreen(StopDetailScreen, { stopId: 'E' });
+    expect(screen.getByText(/Fri 13 Mar at 07:00/)).toBeOnTheScreen();
+  });
+
+  test("counts a bus's stops to the rider's stop", async () => {
+    await renderTransitScreen(StopDetailScreen, { stopId: 'C' });
+    await showBuses();
+    fireEvent.press(screen.getByText('Next bus'));
+    expect(screen.getByText('1 stop away')).toBeOnTheScreen();
+  });
+
+  test('keeps a bus through failed fetches until its position is 2 minutes old', async () => {
+    const { scope, disconnect } = await renderTransitScreen(StopDetailScreen, { stopId: 'C' });
+    await showBuses();
+    disconnect();
+    await advanceTimers(110_000);
+    expect(scope.scene.get().vehicles).toHaveLength(1);
+    await advanceTimers(16_000);
+    expect(scope.scene.get().vehicles).toHaveLength(0);
+  });
+});
+
+describe('Route Detail', () => {
+  const runParams = { routeId: 'r1', tripId: 't1', serviceDate: '2026-03-10', stopId: 'C', stopSequence: 3 };
+
+  test("shows the run's countdown at the rider's stop", async () => {
+    await renderTransitScreen(RouteDetailScreen, runParams);
+    expect(screen.getByLabelText(/Your stop, 1 stop away, 12 minutes, live/)).toBeOnTheScreen();
+  });
+
+  test('falls back on the whole route when the run is unknown', async () => {
+    await renderTransitScreen(RouteDetailScreen, { ...runParams, tripId: 'unknown' });
+    expect(screen.getByText(/no longer in the timetable/)).toBeOnTheScreen();
+  });
+});
+
+test('the timetable moves on from a day with no buses', async () => {
+  await renderTransitScreen(TimetableScreen, { stopId: 'E', date: '2026-03-12' });
+  fireEvent.press(screen.getByText('Try the next day'));
+  await advanceTimers(100);
+  expect(screen.getByText('Only at 07:00')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ const MATCH_POINTS = 100;
 const COVERAGE_POINTS = 24;
 const FIRST_WORD_POINTS = 6;
 const OPTIONAL_TERM_POINTS = 6;
-export const JOINED_NAME_POINTS = 126;
+export const JOINED_NAME_POINTS = 134;
 const JOINED_PREFIX_POINTS = 80;
 export const MAX_PROXIMITY_POINTS = 10;
 
@@ -26,17 +26,15 @@ function rateTerm(term, { name, context }) {
   return Math.max(getBestQuality(term, name.wordIds), getBestQuality(term, context.wordIds) * CONTEXT_QUALITY_FACTOR);
 }
 
-/** Points for the share of the name's significant words that `terms` account for, and for matching the first of them. */
+/** Points for the share of the name's significant words that `terms` account for, and for beginning as the name does. */
 function scoreCoverage({ significantWordIds }, terms) {
   if (significantWordIds.length === 0) return 0;
   let totalQuality = 0;
-  let firstWordQuality = 0;
   for (let index = 0; index < terms.length; index++) {
     totalQuality += getBestQuality(terms[index], significantWordIds);
-    firstWordQuality = Math.max(firstWordQuality, terms[index].qualities[significantWordIds[0]]);
   }
   const coverage = totalQuality / Math.max(significantWordIds.length, terms.length);
-  return COVERAGE_POINTS * coverage + FIRST_WORD_POINTS * firstWordQuality;
+  return COVERAGE_POINTS * coverage + FIRST_WORD_POINTS * terms[0].qualities[significantWordIds[0]];
 }
 
 /** Returns 0 unless every required term matches a word of the document's name or context. */

@@ -124,6 +124,14 @@ describe('ranking', () => {
     assert.equal(listNames('marfa')[0], 'Marfa');
   });
 
+  test('puts the name with the typed word order first', () => {
+    const requestJunctionPath = createTestApi({
+      stops: { A: { name: 'Bakery / Mint' }, B: { name: 'Mint / Bakery' } },
+      trips: { t1: 'A 09:00 > B 09:05', t2: { route: 'r2', calls: 'A 09:00 > C 09:05' } },
+    });
+    assert.deepEqual(listIds(requestJunctionPath(getSearchPath('mint bakery')).body.results), ['B', 'A']);
+  });
+
   test('puts a served stop before an unserved one of the same name', () => {
     assert.equal(searchFor('marfa', { near: getTestPoint(15_000) })[0].id, 'H');
   });

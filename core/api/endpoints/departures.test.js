@@ -92,6 +92,11 @@ describe('boards', () => {
     assert.deepEqual(walk, { metres: 129, seconds: 103, minutes: 2 });
   });
 
+  test('a stop within 1 km is listed when the walk to it is longer', () => {
+    const [{ walk }] = requestPath(getNearbyBoardsPath(getTestPoint(6900))).body.boards;
+    assert.equal(walk.metres, 1170);
+  });
+
   test('a board omits cancelled departures', () => {
     assert.deepEqual(listTripIds(requestPath(getStopBoardsPath(['A'])).body.boards[0]), ['second', 'third', 'express']);
   });

@@ -4,7 +4,7 @@ import { listAlerts } from '@waslet/core/alerts/alerts.js';
 import { listDepartures } from '@waslet/core/departures/board.js';
 import { buildTimetable, getTestTimeMs } from '@waslet/core/testing/feedBuilder.js';
 import { createAlert, createDelay, createTripUpdate, encodeRealtime } from '@waslet/core/testing/realtimeBuilder.js';
-import { respondWithError, startFeedServer } from '../testing/feedServer.js';
+import { neverRespond, respondWithError, startFeedServer } from '../testing/feedServer.js';
 import { createManualClock, createRecordingLogger } from '../testing/services.js';
 import { createRealtimeCache } from './realtimeCache.js';
 
@@ -52,6 +52,26 @@ describe('fetching', () => {
   test('the snapshot is reused until a message changes', async (t) => {
     const { cache } = await createFixture(t);
     assert.equal(await cache.getSnapshot(timetable), await cache.getSnapshot(timetable));
+  });
+
+  test('a background refresh is merged once all feeds have replied or one second has passed', async (t) => {
+    const { clock, tripUpdates, alerts, getDelaySeconds } = await createFixture(t);
+    tripUpdates.setReply(encodeDelay(120, START_MS));
+    alerts.setReply(neverRespond);
+    clock.advanceSeconds(5);
+    await getDelaySeconds();
+    // The cache reads the time when a reply has arrived, and accepts the reply in the same tick.
+    const nowMs = clock.getTimeMs();
+    await new Promise((resolve) => {
+      t.mock.method(clock, 'getTimeMs', () => {
+        resolve();
+        return nowMs;
+      });
+    });
+
+    assert.equal(await getDelaySeconds(), 60);
+    clock.advanceSeconds(1);
+    assert.equal(await getDelaySeconds(), 120);
   });
 
   test('a new timetable is merged again without a fetch', async (t) => {

@@ -9,11 +9,13 @@ import { readDevSettings } from '../settings.js';
 import { getDevUptimeMs } from './cacheExpiry.js';
 
 const cardService = { url: OPERATOR_URL + CARD_SERVICE_PATH, apiKey: CARD_SERVICE_KEY };
+// An emulator worker shares its CPU with Metro, the browser and the local operator, so it needs longer than production.
+const waitLimits = { refreshMs: 3000, firstLoadMs: 25_000 };
 const importPushQueue = () => import('../push/localPushQueue.js');
 
 export const { transit, account, importTimetable, indexFavourites, fanOutAlerts, runSweep } = createFunctions({
   clock: { getTimeMs: devClock.getTimeMs, getUptimeMs: getDevUptimeMs, getAuthTimeMs: () => Date.now() },
-  getSettings: () => ({ ...readDevSettings(), cardService }),
+  getSettings: () => ({ ...readDevSettings(), waitLimits, cardService }),
   createPaymentService: createLocalPaymentService,
   createPushSender: async (services) => (await importPushQueue()).createLocalPushSender(services),
 });

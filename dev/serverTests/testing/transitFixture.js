@@ -47,8 +47,12 @@ export async function createTransitFixture(t) {
   }
 
   /** Starts an instance of `transit` with empty caches and no region. */
-  async function startInstance({ realtimeFeeds = [], ...overrides } = {}) {
-    const settings = { realtimeFeeds, regionDirectory: import.meta.dirname };
+  async function startInstance({
+    realtimeFeeds = [],
+    waitLimits = { firstLoadMs: POLL_TIMEOUT_MS },
+    ...overrides
+  } = {}) {
+    const settings = { realtimeFeeds, waitLimits, regionDirectory: import.meta.dirname };
     const handler = createTransitHandler({ ...services, settings, ...overrides });
     const origin = await listenDuringTest(t, createFunctionServer(handler));
     const fetchPath = (path, options) => fetch(origin + path, options);

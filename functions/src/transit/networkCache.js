@@ -6,7 +6,7 @@ import { readRegion } from './readRegion.js';
 import { createRefresher, waitWithTimeout } from './refresher.js';
 
 const POINTER_INTERVAL_MS = 60_000;
-const FIRST_LOAD_TIMEOUT_MS = 5000;
+const DEFAULT_FIRST_LOAD_WAIT_MS = 5000;
 
 const PREMIUM_STOP_IDS_SCHEMA = z.catch(z.array(z.string()), []);
 
@@ -14,7 +14,8 @@ const PREMIUM_STOP_IDS_SCHEMA = z.catch(z.array(z.string()), []);
  * Keeps the active timetable in memory and follows its pointer and `settings/onDemand` in Firestore. Once a timetable
  * is loaded, no failure of Firestore removes it.
  */
-export function createNetworkCache({ database, regionDirectory, clock, logger }) {
+export function createNetworkCache({ database, regionDirectory, clock, logger, waitLimits = {} }) {
+  const { refreshMs, firstLoadMs = DEFAULT_FIRST_LOAD_WAIT_MS } = waitLimits;
   const store = createTimetableStore(database);
   const region = readRegion(regionDirectory);
   let loaded = null;
@@ -45,14 +46,19 @@ export function createNetworkCache({ database, regionDirectory, clock, logger })
     return pendingLoad;
   }
 
-  const { refreshIfDue } = createRefresher({ refresh: shareLoad, intervalMs: POINTER_INTERVAL_MS, clock });
+  const { refreshIfDue } = createRefresher({
+    refresh: shareLoad,
+    intervalMs: POINTER_INTERVAL_MS,
+    clock,
+    maxWaitMs: refreshMs,
+  });
 
   return {
     /** Resolves to `{ network, gzippedBytes }`, or to null while no timetable can be loaded. */
     async getLatest() {
       const boundedRefresh = refreshIfDue();
       // With nothing to answer from, every request retries and waits longer than a refresh would.
-      await (loaded ? boundedRefresh : waitWithTimeout(shareLoad(), FIRST_LOAD_TIMEOUT_MS));
+      await (loaded ? boundedRefresh : waitWithTimeout(shareLoad(), firstLoadMs));
       return loaded;
     },
 

@@ -13,7 +13,7 @@ const RETENTION_MS = 60 * 60_000;
 // The merge assigns undated updates to the run nearest its time, so it is repeated when the clock moves this far.
 const MAX_MERGE_DRIFT_MS = 60_000;
 
-function createFeedCache({ url, kind }, { clock, logger }) {
+function createFeedCache({ url, kind }, { clock, logger, maxWaitMs }) {
   let message = null;
   let acceptedAtMs = -Infinity;
   let lastErrorMessage = null;
@@ -43,14 +43,14 @@ function createFeedCache({ url, kind }, { clock, logger }) {
 
   return {
     fetchMessage,
-    ...createRefresher({ refresh: fetchMessage, intervalMs: FETCH_INTERVAL_MS, clock }),
+    ...createRefresher({ refresh: fetchMessage, intervalMs: FETCH_INTERVAL_MS, clock, maxWaitMs }),
     getMessage: () => (getMessageAgeMs() <= RETENTION_MS ? message : null),
   };
 }
 
 /** Keeps the last good message of each of `feeds` (`[{ url, kind }]`) in memory, and the snapshot merged from them. */
-export function createRealtimeCache({ feeds, clock, logger }) {
-  const feedCaches = feeds.map((feed) => createFeedCache(feed, { clock, logger }));
+export function createRealtimeCache({ feeds, clock, logger, waitLimits = {} }) {
+  const feedCaches = feeds.map((feed) => createFeedCache(feed, { clock, logger, maxWaitMs: waitLimits.refreshMs }));
   let merge = null;
 
   function isMergeCurrent(timetable, messages, nowMs) {

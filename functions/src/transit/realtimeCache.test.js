@@ -9,6 +9,7 @@ import { createManualClock, createRecordingLogger } from '../testing/services.js
 import { createRealtimeCache } from './realtimeCache.js';
 
 const START_MS = getTestTimeMs('08:00');
+const MAX_WAIT_SECONDS = 4;
 const timetable = buildTimetable({ trips: { t1: 'A 12:00 > B 12:10' } });
 
 function encodeDelay(delaySeconds, timeMs) {
@@ -25,7 +26,7 @@ async function createFixture(t) {
     { url: tripUpdates.url, kind: 'tripUpdates' },
     { url: alerts.url, kind: 'alerts' },
   ];
-  const cache = createRealtimeCache({ feeds, clock, logger });
+  const cache = createRealtimeCache({ feeds, clock, logger, waitLimits: { refreshMs: MAX_WAIT_SECONDS * 1000 } });
   await cache.getSnapshot(timetable);
 
   const loadContext = async () => ({
@@ -54,7 +55,7 @@ describe('fetching', () => {
     assert.equal(await cache.getSnapshot(timetable), await cache.getSnapshot(timetable));
   });
 
-  test('a background refresh is merged once all feeds have replied or one second has passed', async (t) => {
+  test('a background refresh is merged once all feeds have replied or the wait limit has passed', async (t) => {
     const { clock, tripUpdates, alerts, getDelaySeconds } = await createFixture(t);
     tripUpdates.setReply(encodeDelay(120, START_MS));
     alerts.setReply(neverRespond);
@@ -70,7 +71,7 @@ describe('fetching', () => {
     });
 
     assert.equal(await getDelaySeconds(), 60);
-    clock.advanceSeconds(1);
+    clock.advanceSeconds(MAX_WAIT_SECONDS);
     assert.equal(await getDelaySeconds(), 120);
   });
 

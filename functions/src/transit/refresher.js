@@ -1,7 +1,7 @@
-const MAX_WAIT_MS = 1000;
+const DEFAULT_MAX_WAIT_MS = 1000;
 // Data is refreshed in the background until it is this many intervals old. Older data is worth a short wait.
 const BACKGROUND_INTERVAL_COUNT = 3;
-const SLOW_SOURCE_MEMORY_MS = 10 * 60_000;
+const SLOW_SOURCE_PROBE_INTERVAL_MS = 60_000;
 
 /** Resolves to whether `promise` fulfils within `timeoutMs`. */
 export async function waitWithTimeout(promise, timeoutMs) {
@@ -17,38 +17,47 @@ export async function waitWithTimeout(promise, timeoutMs) {
 }
 
 /**
- * Schedules `refresh`, an async function that never rejects, from incoming requests: at most once per `intervalMs` and
- * never concurrently. Every request awaits `refreshIfDue()`. `isRefreshImminent()` is true while a refresh is in
- * flight and has not yet exceeded MAX_WAIT_MS.
+ * Schedules `refresh`, an async function that never rejects, from incoming requests, at most once per `intervalMs`.
+ * Every request awaits `refreshIfDue()`.
  *
- * A busy instance never waits. An idle one waits for new data for at most MAX_WAIT_MS, and not at all when the previous
- * refresh exceeded that, so a source that hangs delays requests only once.
+ * On a busy instance no request waits. On an idle one, requests wait for new data for at most `maxWaitMs`. Once a refresh
+ * has exceeded that, the source is slow and only one request a minute waits for it. That probe is needed because Cloud
+ * Run throttles the CPU between requests, which makes a background refresh slow even when the source is not.
  */
-export function createRefresher({ refresh, intervalMs, clock }) {
-  let startedAtMs = -Infinity;
-  let isInFlight = false;
+export function createRefresher({ refresh, intervalMs, clock, maxWaitMs = DEFAULT_MAX_WAIT_MS }) {
+  let latestAttempt = { startedAtMs: -Infinity, isInFlight: false, sharedWait: null };
+  let waitedAtMs = -Infinity;
   let isSourceSlow = false;
-  let pendingWait = null;
 
-  async function runRefresh() {
-    isInFlight = true;
+  async function runAttempt(attempt) {
     const completion = refresh().finally(() => {
-      isInFlight = false;
+      attempt.isInFlight = false;
     });
-    isSourceSlow = !(await waitWithTimeout(completion, MAX_WAIT_MS));
+    isSourceSlow = !(await waitWithTimeout(completion, maxWaitMs));
   }
 
   function refreshIfDue() {
     const uptimeMs = clock.getUptimeMs();
-    const ageMs = uptimeMs - startedAtMs;
-    if (!isInFlight && ageMs >= intervalMs) {
-      const waitThresholdMs = isSourceSlow ? SLOW_SOURCE_MEMORY_MS : intervalMs * BACKGROUND_INTERVAL_COUNT;
-      startedAtMs = uptimeMs;
-      const boundedCompletion = runRefresh();
-      pendingWait = ageMs > waitThresholdMs ? boundedCompletion : null;
-    }
-    return pendingWait;
+    const ageMs = uptimeMs - latestAttempt.startedAtMs;
+    const isIdle = ageMs > intervalMs * BACKGROUND_INTERVAL_COUNT;
+    // An attempt that is still in flight after an idle period has stalled, and is not shared.
+    const isDue = latestAttempt.isInFlight ? isIdle : ageMs >= intervalMs;
+    if (!isDue) return latestAttempt.sharedWait;
+
+    const shouldWait = isSourceSlow ? uptimeMs - waitedAtMs >= SLOW_SOURCE_PROBE_INTERVAL_MS : isIdle;
+    latestAttempt = { startedAtMs: uptimeMs, isInFlight: true, sharedWait: null };
+    const boundedCompletion = runAttempt(latestAttempt);
+    if (!shouldWait) return null;
+
+    waitedAtMs = uptimeMs;
+    if (!isSourceSlow) latestAttempt.sharedWait = boundedCompletion;
+    return boundedCompletion;
   }
 
-  return { refreshIfDue, isRefreshImminent: () => isInFlight && clock.getUptimeMs() - startedAtMs < MAX_WAIT_MS };
+  /** Whether a refresh is in flight and has not yet exceeded `maxWaitMs`. */
+  function isRefreshImminent() {
+    return latestAttempt.isInFlight && clock.getUptimeMs() - latestAttempt.startedAtMs < maxWaitMs;
+  }
+
+  return { refreshIfDue, isRefreshImminent };
 }

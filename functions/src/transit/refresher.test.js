@@ -37,9 +37,17 @@ test('requests within the interval cause one refresh', async (t) => {
 test('a refresh in flight is shared beyond the interval', async (t) => {
   const { clock, getRefreshCount, isRequestBlocked } = createFixture(t);
   await isRequestBlocked();
-  clock.advanceSeconds(60);
+  clock.advanceSeconds(10);
   await isRequestBlocked();
   assert.equal(getRefreshCount(), 1);
+});
+
+test('a refresh that stalled over an idle period is replaced', async (t) => {
+  const { clock, getRefreshCount, isRequestBlocked } = createFixture(t);
+  await isRequestBlocked();
+  clock.advanceSeconds(16);
+  await isRequestBlocked();
+  assert.equal(getRefreshCount(), 2);
 });
 
 test('a busy instance refreshes in the background', async (t) => {
@@ -63,11 +71,18 @@ test('the wait for a source that hangs ends after one second', async (t) => {
   assert.equal(await isRequestBlocked(), false);
 });
 
-test('a source that hung is not waited for again', async (t) => {
+test('a source that hung is not waited for within a minute', async (t) => {
   const { clock, completeRefresh, isRequestBlocked } = createFixture(t);
   await completeRefresh({ durationMs: 5000 });
   clock.advanceSeconds(30);
   assert.equal(await isRequestBlocked(), false);
+});
+
+test('after a minute, only one request waits for a source that hung', async (t) => {
+  const { clock, completeRefresh, isRequestBlocked } = createFixture(t);
+  await completeRefresh({ durationMs: 5000 });
+  clock.advanceSeconds(60);
+  assert.deepEqual([await isRequestBlocked(), await isRequestBlocked()], [true, false]);
 });
 
 test('a source that has recovered is waited for again', async (t) => {

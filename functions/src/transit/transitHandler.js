@@ -8,10 +8,14 @@ const METHOD_NOT_ALLOWED = { status: 405, code: 'method_not_allowed', message: '
 const TIMETABLE_UNAVAILABLE = { status: 503, code: 'timetable_unavailable', message: 'No timetable is loaded.' };
 const INTERNAL_ERROR = { status: 500, code: 'internal', message: 'The request failed on the server.' };
 
-/** Returns the HTTP handler of the public API. Its caches live as long as the instance. */
+/**
+ * Returns the HTTP handler of the public API. Its caches live as long as the instance. The optional
+ * `settings.waitLimits` overrides how long a request waits for data: `{ refreshMs, firstLoadMs }`.
+ */
 export function createTransitHandler({ clock, database, logger, settings }) {
-  const networkCache = createNetworkCache({ database, regionDirectory: settings.regionDirectory, clock, logger });
-  const realtimeCache = createRealtimeCache({ feeds: settings.realtimeFeeds, clock, logger });
+  const { regionDirectory, realtimeFeeds, waitLimits } = settings;
+  const networkCache = createNetworkCache({ database, regionDirectory, clock, logger, waitLimits });
+  const realtimeCache = createRealtimeCache({ feeds: realtimeFeeds, clock, logger, waitLimits });
 
   function sendError(request, response, error) {
     sendJson(request, response, buildErrorResponse(error, clock.getTimeMs()));

@@ -6,8 +6,10 @@ import { setClockToTomorrow } from './support/stops.js';
 async function openJourneyWithChange({ page, context, operator }) {
   await operator.setDisruptions({ isEnabled: false });
   await setClockToTomorrow(operator, { hour: 10 });
-  const ends = await findEnds('Mosta', 'Marsaxlokk');
-  const option = await findOption(ends, { isSuitable: ({ legs, changes }) => changes === 1 && legs.length === 5 });
+  const ends = await findEnds('Mosta Rotunda', 'Marsaxlokk');
+  const option = await findOption(ends, {
+    isSuitable: ({ legs, changes }) => changes === 1 && legs.length === 5 && legs[0].metres > 50,
+  });
   await operator.setClock({ nowMs: Date.parse(option.departAt) - 4 * 60_000 });
   await moveRider(context, option.legs[0], 0);
   await page.clock.install();
@@ -49,7 +51,6 @@ test('Go guides a whole journey, across a restart and a loss of position', async
   }
 
   await test.step('walk to the stop', async () => {
-    await context.setGeolocation({ latitude: 0, longitude: 0 });
     await getButton(page, 'Go').click();
     await expectStage('walk', firstRide.from.name);
     await expectText(/min in hand/);

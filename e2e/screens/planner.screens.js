@@ -15,7 +15,7 @@ import { waitForMap } from '../support/map.js';
 import { waitForSavedTimetable } from '../support/savedTimetable.js';
 import { defineScreen } from '../support/screens.js';
 
-const DIRECT = ['Mosta', 'Valletta'];
+const DIRECT = ['Mosta Rotunda', 'Valletta'];
 const WITH_CHANGE = ['Sliema', 'Marsaxlokk'];
 const WITH_FERRY = ['Valletta', 'Victoria'];
 const OPEN_SEA = '35.6,14.1';

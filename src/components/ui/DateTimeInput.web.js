@@ -3,43 +3,56 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TOUCH_TARGET, typography } from '../../config/theme';
+import { radii, spacing, typography } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useDateTimeInputStyles } from './dateTimeInputStyles';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 // Without a maximum, a browser accepts six-digit years.
 const LATEST_DATE = '9999-12-31';
 
-function BrowserInput({ value, isInvalid, onChange, ...props }) {
+/** A browser formats its input by its own locale, so `valueText` stands in for it until it has the focus. */
+function BrowserInput({ icon, value, valueText, isInvalid, onChange, ...props }) {
   const theme = useTheme();
   const styles = useDateTimeInputStyles();
-  // A partly typed value is reported as ''. The draft stops React from overwriting it until the input loses focus.
+  // Set while the input has the focus. A partly typed value is reported as '', which React must not overwrite.
   const [draft, setDraft] = useState(null);
 
   function handleChange({ target }) {
-    setDraft(target.value);
+    if (draft !== null) setDraft(target.value);
     if (target.value) onChange(target.value);
   }
 
   const inputStyle = {
     ...typography.input,
-    flexGrow: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    padding: 0,
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    boxSizing: 'border-box',
+    padding: `0 ${spacing.sm}px`,
     border: 0,
-    outline: 0,
-    background: 'none',
+    borderRadius: radii.field,
+    outline: `2px solid ${theme.tones.blue.text}`,
+    background: theme.colours.surface,
     color: theme.colours.ink,
     colorScheme: theme.isDark ? 'dark' : 'light',
+    opacity: draft === null ? 0 : 1,
+    cursor: 'pointer',
   };
   return (
     <View style={[styles.box, isInvalid && styles.invalid]}>
+      <Icon name={icon} size={20} tone="secondary" />
+      <Text aria-hidden isTabular>
+        {valueText}
+      </Text>
       <input
         {...props}
         value={draft ?? value}
         aria-invalid={isInvalid}
+        onClick={({ target }) => target.showPicker()}
+        onFocus={() => setDraft(value)}
         onChange={handleChange}
         onBlur={() => setDraft(null)}
         style={inputStyle}
@@ -52,7 +65,7 @@ function BrowserInput({ value, isInvalid, onChange, ...props }) {
 export function DateTimeInput({ label, valueMs, minimumMs, maximumMs, isInvalid, onChange }) {
   const { t } = useTranslation();
   const styles = useDateTimeInputStyles();
-  const { timeZone, formatClock, formatWithPattern } = useTimeFormat();
+  const { timeZone, formatClock, formatDay, formatWithPattern } = useTimeFormat();
   const formatDate = (epochMs) => (epochMs === undefined ? undefined : formatWithPattern(epochMs, 'yyyy-MM-dd'));
   const changeFields = (fields) => onChange(getEpochMs(timeZone, { ...getWallClock(timeZone, valueMs), ...fields }));
 
@@ -70,6 +83,8 @@ export function DateTimeInput({ label, valueMs, minimumMs, maximumMs, isInvalid,
     <View style={styles.row}>
       <BrowserInput
         type="date"
+        icon="calendar"
+        valueText={formatDay(valueMs)}
         aria-label={t('planner.dateInput', { label })}
         value={formatDate(valueMs)}
         min={formatDate(minimumMs)}
@@ -79,6 +94,8 @@ export function DateTimeInput({ label, valueMs, minimumMs, maximumMs, isInvalid,
       />
       <BrowserInput
         type="time"
+        icon="clock"
+        valueText={formatClock(valueMs)}
         aria-label={t('planner.timeInput', { label })}
         value={formatClock(valueMs)}
         isInvalid={isInvalid}

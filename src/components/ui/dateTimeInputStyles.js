@@ -5,6 +5,7 @@ export const useDateTimeInputStyles = createStyles((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   box: {
     flexGrow: 1,
+    minWidth: '45%',
     maxWidth: '100%',
     minHeight: 48,
     flexDirection: 'row',

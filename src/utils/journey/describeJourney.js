@@ -6,6 +6,7 @@ import { describeDeparture, describeService } from '../describeDeparture';
 
 export const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
@@ -59,11 +60,11 @@ function describeChanges({ changes }, t) {
   return changes === 0 ? t('planner.option.noChanges') : t('planner.option.changes', { count: changes });
 }
 
-/** "Leave in 6 min". The minutes round down, because the first walk ends exactly when the bus leaves. */
-export function describeLeaveTime(option, nowMs, { t, formatClock }) {
+/** "Leave in 6 min", or a day. The minutes round down, because the first walk ends exactly when the bus leaves. */
+export function describeLeaveTime(option, nowMs, { t, formatDay }) {
   const waitMs = Date.parse(option.departAt) - nowMs;
   const minutes = Math.floor(waitMs / MS_PER_MINUTE);
-  if (minutes >= MINUTES_PER_HOUR) return t('planner.option.leaveAt', { time: formatClock(option.departAt) });
+  if (minutes >= MINUTES_PER_DAY) return formatDay(option.departAt);
   if (minutes >= 1) return t('planner.option.leaveIn', { duration: formatDuration(minutes, t) });
   if (waitMs >= -DEPARTURE_EXPIRY_MS) return t('planner.option.leaveNow');
   return t(nowMs < Date.parse(option.arriveAt) ? 'planner.option.underWay' : 'planner.option.ended');

@@ -20,7 +20,7 @@ test.each([
 });
 
 test.each([
-  [-60, 'Leave at 12:06'],
+  [-60, 'Leave in 1 h 6 min'],
   [0.5, 'Leave in 5 min'],
   [5.5, 'Leave now'],
   [8, 'Under way'],

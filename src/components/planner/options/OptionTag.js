@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../ui/Pill';
 
 const PILL_PROPS = {
-  tomorrow: { tone: 'amber', icon: 'calendar' },
+  tomorrow: { tone: 'neutral', icon: 'calendar' },
   lastOfNight: { tone: 'amber', icon: 'moon' },
   tightChange: { tone: 'amber', icon: 'clock' },
   fastest: { tone: 'blue' },

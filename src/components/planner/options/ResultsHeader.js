@@ -5,9 +5,9 @@ import { useTextFormat } from '../../../hooks/useTextFormat';
 import { joinDetails } from '../../../utils/journey/describeJourney';
 import { Text } from '../../ui/Text';
 
-function describeResults({ direction, optionCount, isLoading }, t) {
+function describeResults({ page, optionCount, isLoading }, t) {
   if (isLoading) return t('planner.results.searching');
-  if (direction) return t(`planner.results.page.${direction}`);
+  if (page) return t(`planner.results.page.${page.direction}`);
   return optionCount > 0 ? t('planner.results.count', { count: optionCount }) : t('planner.results.label');
 }
 
@@ -16,9 +16,10 @@ function describeSearchTime({ timeMode, timeMs }, { t, formatClock, formatDay })
   return t(`planner.time.summary.${timeMode}`, { time: formatClock(timeMs), day: formatDay(timeMs) });
 }
 
-/** The title of the results and the time of `search`, beside `children`. */
+/** The title of the results and the time of `search`, or the day of a turned `page`, beside `children`. */
 export function ResultsHeader({ search, children, ...results }) {
   const format = useTextFormat();
+  const time = results.page ? format.formatDay(results.page.timeMs) : describeSearchTime(search, format);
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -26,7 +27,7 @@ export function ResultsHeader({ search, children, ...results }) {
           {describeResults(results, format.t)}
         </Text>
         <Text variant="detail" tone="secondary">
-          {joinDetails([describeSearchTime(search, format), format.zoneNote])}
+          {joinDetails([time, format.zoneNote])}
         </Text>
       </View>
       {children}

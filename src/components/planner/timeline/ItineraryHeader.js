@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 export function ItineraryHeader({ option, isBroken, nowMs }) {
   const format = useTextFormat();
   const { t, getDayOffset, formatDay } = format;
+  const leaveLabel = describeLeaveTime(option, nowMs, format);
   const day = getDayOffset(option.departAt) !== 0 && formatDay(option.departAt);
   const titleProps = {
     variant: 'tabTitle',
@@ -33,7 +34,7 @@ export function ItineraryHeader({ option, isBroken, nowMs }) {
         <Text variant="detail" tone="secondary">
           {joinDetails([day, describeEffort(option, t)])}
         </Text>
-        {!isBroken && <Text variant="detailStrong">{describeLeaveTime(option, nowMs, format)}</Text>}
+        {!isBroken && leaveLabel !== day && <Text variant="detailStrong">{leaveLabel}</Text>}
       </View>
     </View>
   );

@@ -49,12 +49,7 @@ export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
   }
 
   const header = (
-    <ResultsHeader
-      search={search}
-      direction={page?.direction}
-      optionCount={options.length}
-      isLoading={result.isLoading}
-    >
+    <ResultsHeader search={search} page={page} optionCount={options.length} isLoading={result.isLoading}>
       <PreferencesChip />
     </ResultsHeader>
   );

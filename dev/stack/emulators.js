@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT_ID, TRANSIT_URL } from '../addresses.js';
 import { ROOT_DIRECTORY, STATE_DIRECTORY } from '../paths.js';
@@ -7,11 +8,12 @@ const CONFIG_PATH = path.join(ROOT_DIRECTORY, 'firebase.dev.json');
 const WARM_WORKER_COUNT = 3;
 
 export function startEmulators(supervisor) {
+  // The CLI appends to this file in its working directory, across runs.
+  rmSync(path.join(STATE_DIRECTORY, 'firebase-debug.log'), { force: true });
   return supervisor.startService({
     name: 'Firebase',
     command: 'firebase',
     args: ['emulators:start', '--only', 'auth,firestore,functions', '--config', CONFIG_PATH, '--project', PROJECT_ID],
-    // The CLI writes its debug logs to the working directory.
     cwd: STATE_DIRECTORY,
     env: {
       // Without this, Google's libraries probe for a cloud host.

@@ -43,7 +43,7 @@ const [appRows, seedRows] = await Promise.all([
   startApp(supervisor, regionBuild),
   startBackend({ supervisor, flags, regionBuild, isStackReady: () => isReady }),
 ]);
-startScheduler();
+startScheduler(supervisor.printError);
 watchFunctionSources();
 isReady = true;
 

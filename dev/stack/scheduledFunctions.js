@@ -15,13 +15,13 @@ export async function runScheduledFunction(name) {
   expireFunctionCaches();
 }
 
-function scheduleNextRun(scheduledFunction) {
+function scheduleNextRun(scheduledFunction, onError) {
   setTimeout(async () => {
-    await runScheduledFunction(scheduledFunction.name).catch((error) => console.error(error.message));
-    scheduleNextRun(scheduledFunction);
+    await runScheduledFunction(scheduledFunction.name).catch(onError);
+    scheduleNextRun(scheduledFunction, onError);
   }, scheduledFunction.intervalSeconds * 1000);
 }
 
-export function startScheduler() {
-  SCHEDULED_FUNCTIONS.forEach(scheduleNextRun);
+export function startScheduler(onError) {
+  for (const scheduledFunction of SCHEDULED_FUNCTIONS) scheduleNextRun(scheduledFunction, onError);
 }

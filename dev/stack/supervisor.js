@@ -19,9 +19,14 @@ export function createSupervisor() {
     process.exit(exitCode);
   }
 
-  function reportFailure(error) {
+  /** Silent while the stack stops, when requests in flight are expected to fail. */
+  function printError(error) {
     const isProgrammingError = (error instanceof TypeError || error instanceof ReferenceError) && !error.code;
     if (!isStopping) console.error(isProgrammingError ? error : error.message);
+  }
+
+  function reportFailure(error) {
+    printError(error);
     stopAndExit(1);
   }
 
@@ -46,5 +51,5 @@ export function createSupervisor() {
 
   for (const signal of STOP_SIGNALS) process.on(signal, () => stopAndExit(128 + constants.signals[signal]));
   process.on('uncaughtException', reportFailure);
-  return { startService, stopAndExit };
+  return { startService, printError, stopAndExit };
 }

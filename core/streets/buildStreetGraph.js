@@ -2,13 +2,14 @@ import { measureLine } from '../geo/line.js';
 import { removeFragments } from './components.js';
 import { isClosedGate, isStepFree, isTunnel, isWalkable } from './footAccess.js';
 import { encodeLineIndex, quantisePoint } from './lineIndex.js';
+import { listSquareChords } from './squares.js';
+import { insertStopCrossings } from './stopCrossings.js';
 import { encodeStreetData, IS_SNAP_TARGET, IS_STEP_FREE, IS_STEP_FREE_SNAP_TARGET } from './streetFormat.js';
 
-/** Returns `{ tags, nodes }` for each matching way. A way is split where the extract lacks one of its nodes. */
-function listPaths(osm, matchesTags) {
+/** Returns the paths `{ tags, nodes }` of `ways`. A way is split where the extract lacks one of its nodes. */
+function listPaths(osm, ways) {
   const paths = [];
-  for (const { refs, tags } of osm.ways.values()) {
-    if (!matchesTags(tags)) continue;
+  for (const { refs, tags } of ways) {
     let nodes = [];
     for (const ref of refs) {
       if (osm.nodes.has(ref)) nodes.push(osm.nodes.get(ref));
@@ -29,6 +30,25 @@ function findJunctionIds(paths) {
     }
   }
   return junctionIds;
+}
+
+/** A square with holes is a relation, which carries the tags of its member ways. */
+function listMultipolygonOutlines(osm) {
+  return Array.from(osm.relations.values())
+    .filter(({ tags }) => tags.type === 'multipolygon' && isWalkable(tags))
+    .flatMap(({ members, tags }) =>
+      members
+        .filter(({ type, ref }) => type === 'way' && osm.ways.has(ref))
+        .map(({ ref }) => ({ refs: osm.ways.get(ref).refs, tags: { ...tags, area: 'no' } })),
+    );
+}
+
+function listWalkablePaths(osm) {
+  const ways = Array.from(osm.ways.values()).filter((way) => isWalkable(way.tags));
+  const mappedPaths = listPaths(osm, ways.concat(listMultipolygonOutlines(osm)));
+  const busStops = Array.from(osm.nodes.values()).filter((node) => node.tags.highway === 'bus_stop');
+  const paths = mappedPaths.concat(insertStopCrossings(mappedPaths, busStops));
+  return paths.concat(listSquareChords(paths, findJunctionIds(paths)));
 }
 
 /** Splits `paths` at junctions and closed gates. Returns `{ edges, vertexCount }`. */
@@ -69,13 +89,14 @@ function getEdgeFlags(edge, connectedStepFreeEdges) {
   return stepFlags | IS_SNAP_TARGET | (connectedStepFreeEdges.has(edge) ? IS_STEP_FREE_SNAP_TARGET : 0);
 }
 
-/** Builds the walking graph of `osm` (`{ nodes, ways }` Maps by id). Returns the bytes that loadStreetGraph reads. */
+/** Builds the walking graph of `osm` (`{ nodes, ways, relations }` Maps by id). Returns the bytes that loadStreetGraph reads. */
 export function buildStreetGraph(osm) {
-  const { edges: allEdges, vertexCount } = splitIntoEdges(listPaths(osm, isWalkable));
+  const { edges: allEdges, vertexCount } = splitIntoEdges(listWalkablePaths(osm));
   const edges = removeFragments(allEdges, vertexCount);
   const stepFreeEdges = edges.filter((edge) => isStepFree(edge.tags));
   const connectedStepFreeEdges = new Set(removeFragments(stepFreeEdges, vertexCount));
-  const coastlines = listPaths(osm, (tags) => tags.natural === 'coastline');
+  const coastlineWays = Array.from(osm.ways.values()).filter((way) => way.tags.natural === 'coastline');
+  const coastlines = listPaths(osm, coastlineWays);
 
   return encodeStreetData({
     edgeStartVertices: edges.map((edge) => edge.startVertex),

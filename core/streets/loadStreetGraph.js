@@ -3,7 +3,7 @@ import { loadLineIndex } from './lineIndex.js';
 import { decodeStreetData } from './streetFormat.js';
 
 /**
- * Loads the bytes of buildStreetGraph. Throws when they are damaged or of another format version.
+ * Loads the bytes of buildStreetGraph. Throws when they are truncated or of another format version.
  *
  * Edge `e` has two arcs: `2e` from its start vertex to its end vertex, and `2e + 1` back. The arcs that leave a vertex
  * form a linked list from `firstArcs[vertex]` through `nextArcs`, ended by -1. In `lines`, line `e` is the geometry of

@@ -41,7 +41,6 @@ function readColumn(bytes) {
     value += pbf.readSVarint();
     values[index] = value;
   }
-  if (pbf.pos !== bytes.length) throw new Error('The street graph is truncated or damaged.');
   return values;
 }
 
@@ -61,10 +60,10 @@ export function decodeStreetData(bytes) {
     throw new Error(`The street graph has format version ${version}, expected ${FORMAT_VERSION}. Rebuild the region.`);
   }
 
-  const data = pbf.readFields((field, fields) => {
-    if (field === GEOMETRY_FIELD) fields.geometry = pbf.readBytes();
-    else fields[COLUMN_NAMES[field - FIRST_COLUMN_FIELD]] = readColumn(pbf.readBytes());
-  }, {});
-  if (!COLUMN_NAMES.every((name) => name in data)) throw new Error('The street graph is truncated or damaged.');
-  return data;
+  const bytesByField = pbf.readFields((field, fields) => fields.set(field, pbf.readBytes()), new Map());
+  if (pbf.pos !== bytes.length || bytesByField.size !== 1 + COLUMN_NAMES.length) {
+    throw new Error('The street graph is truncated. Rebuild the region.');
+  }
+  const columns = COLUMN_NAMES.map((name, index) => [name, readColumn(bytesByField.get(FIRST_COLUMN_FIELD + index))]);
+  return { geometry: bytesByField.get(GEOMETRY_FIELD), ...Object.fromEntries(columns) };
 }

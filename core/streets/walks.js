@@ -7,6 +7,7 @@ import { snapToStreet } from './snap.js';
 
 /** Walked metres per straight-line metre where there is no street data. */
 const DETOUR_FACTOR = 1.3;
+const MIN_RADIUS_METRES = 100;
 
 /** Returns the location of `point`, snapped to a street within `options.maxMetres` if there is one. */
 export function locatePoint(streets, point, options) {
@@ -38,6 +39,15 @@ export function measureWalks(streets, from, targets, { maxMetres, stepFree }) {
     });
   }
   return walkMetres.map((metres) => (metres <= maxMetres ? metres : Infinity));
+}
+
+/** Returns the walked metres from `from` to `to`; Infinity when they exceed `maxMetres`. */
+export function measureWalk(streets, from, to, { maxMetres, stepFree }) {
+  // The cost of a search grows with the square of its radius, so the radius starts at the likely length and doubles.
+  for (let radiusMetres = DETOUR_FACTOR * getDistanceMetres(from, to) + MIN_RADIUS_METRES; ; radiusMetres *= 2) {
+    const [metres] = measureWalks(streets, from, [to], { maxMetres: Math.min(radiusMetres, maxMetres), stepFree });
+    if (metres !== Infinity || radiusMetres >= maxMetres) return metres;
+  }
 }
 
 /** Returns the points of the walk from `from` to `to`, which measureWalks found to be `metres` long. */

@@ -12,14 +12,23 @@ const OWNER_DOCUMENTS = {
 
 const SERVER_COLLECTIONS = [
   'alertProgress',
+  'cardCaches',
+  'cardClaims',
   'deletions',
   'deliveries',
+  'devPaymentLedger',
   'devPushQueue',
+  'hotels',
+  'linkAttempts',
   'pushTokens',
+  'quotes',
+  'reversals',
+  'seats',
   'settings',
   'subscriptions',
   'timetableChunks',
   'timetables',
+  'wallets',
 ];
 
 /** Tries every operation on the document named after its owner, and resolves to those that the rules allow. */

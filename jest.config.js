@@ -12,7 +12,6 @@ const ES_MODULE_PACKAGES = [
   '@?firebase',
   'd3-dsv',
   'fflate',
-  'udsv',
   'flatqueue',
   'flatbush',
   'kdbush',

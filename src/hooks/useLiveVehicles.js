@@ -1,12 +1,10 @@
 import { isVehicleExpired } from '@waslet/core/vehicles/rules.js';
 import { useMemo } from 'react';
+import { COUNTDOWN_TICK_MS, VEHICLE_POLL_INTERVAL_MS } from '../config/refreshIntervals';
 import { findById } from '../utils/findById';
 import { useLastServerAnswer } from './useLastServerAnswer';
 import { useNowMs } from './useNowMs';
 import { useTransit } from './useTransit';
-
-const VEHICLE_POLL_INTERVAL_MS = 15_000;
-const EXPIRY_TICK_MS = 5000;
 
 function listVehiclesNewestFirst(answer) {
   if (!answer) return [];
@@ -23,7 +21,7 @@ function listVehiclesNewestFirst(answer) {
 export function useLiveVehicles(path) {
   const result = useTransit(path, { pollIntervalMs: VEHICLE_POLL_INTERVAL_MS });
   const answer = useLastServerAnswer(result, path);
-  const nowMs = useNowMs(EXPIRY_TICK_MS);
+  const nowMs = useNowMs(COUNTDOWN_TICK_MS);
 
   const knownVehicles = useMemo(() => listVehiclesNewestFirst(answer), [answer]);
   const unexpiredCount = knownVehicles.filter((vehicle) => !isVehicleExpired(vehicle, nowMs)).length;

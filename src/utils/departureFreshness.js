@@ -1,7 +1,8 @@
 import { getDepartureTimeMs, isDepartureExpired } from '@waslet/core/departures/rules.js';
+import { DEPARTURE_POLL_INTERVAL_MS } from '../config/refreshIntervals';
 
-/** Two poll intervals. An older answer has missed a refresh, for example while the app was in the background. */
-const LIVE_ANSWER_MAX_AGE_MS = 60_000;
+/** An older answer has missed a refresh, for example while the app was in the background. */
+const LIVE_ANSWER_MAX_AGE_MS = 2 * DEPARTURE_POLL_INTERVAL_MS;
 
 /** `answeredAt` is the `now` field of an API answer. */
 export function isAnswerStale(answeredAt, nowMs) {

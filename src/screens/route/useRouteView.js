@@ -1,13 +1,13 @@
 import { getRoutePath, getRunPath, getVehiclesPath } from '@waslet/core/api/paths.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { useLiveVehicles } from '../../hooks/useLiveVehicles';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTransit } from '../../hooks/useTransit';
 import { isAnswerStale, removeLiveData } from '../../utils/departureFreshness';
 import { findById } from '../../utils/findById';
 import { getRunKey } from '../../utils/runKeys';
-import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../stop/useBoard';
 import { listDirectionItems, listRunItems } from './railItems';
 
 const QUERY_OPTIONS = { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS, showSavedFirst: true };
@@ -61,7 +61,7 @@ export function useRouteView({ routeId, tripId, serviceDate, startTime, stopId, 
     isRunMissing: Boolean(runResult.error) && !runResult.isOffline,
     isOffline: routeResult.isOffline || runResult.isOffline || live.isOffline,
     isFetching: routeResult.isFetching,
-    realtime: run && !runResult.isFromTimetable ? runResult.data.realtime : live.realtime,
+    realtime: runResult.isFromTimetable ? null : (runResult.data ?? live).realtime,
     directionIndex,
     selectDirection,
     polyline: isReady ? (run ?? direction)?.polyline : undefined,

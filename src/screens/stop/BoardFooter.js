@@ -1,4 +1,4 @@
-import { formatJourneyEnd } from '@waslet/core/api/paths.js';
+import { formatJourneyEnd } from '@waslet/core/api/journeyEnd.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DataAge } from '../../components/stop/DataAge';

@@ -5,12 +5,12 @@ import { EmptyBoard } from '../../components/stop/EmptyBoard';
 import { WalkLine } from '../../components/stop/WalkLine';
 import { Divider } from '../../components/ui/Divider';
 import { SkeletonRows } from '../../components/ui/Skeleton';
+import { COUNTDOWN_TICK_MS } from '../../config/refreshIntervals';
 import { motionMs, spacing } from '../../config/theme';
 import { useNowMs } from '../../hooks/useNowMs';
 import { getCurrentDepartures } from '../../utils/departureFreshness';
 import { findById } from '../../utils/findById';
 import { listRowsByRoute, listRowsByTime } from './boardRows';
-import { COUNTDOWN_TICK_MS, DEPARTURES_PER_ROUTE } from './useBoard';
 
 const ROW_TRANSITION = LinearTransition.duration(motionMs.normal);
 
@@ -28,7 +28,7 @@ export function DepartureList({ board, walk, onPressDeparture, onOpenTimetable }
 
   const rows =
     board.grouping === 'route'
-      ? listRowsByRoute(currentDepartures, routes, DEPARTURES_PER_ROUTE)
+      ? listRowsByRoute(currentDepartures, routes, board.perRoute)
       : listRowsByTime(currentDepartures, walk && nowMs + walk.seconds * 1000);
 
   return rows.map(({ key, departure, following, isUnreachable }, index) => (

@@ -20,6 +20,7 @@ function StopDetail({ stopId, navigation }) {
   const [showsBuses, setShowsBuses] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const sheetRef = useRef(null);
+  const snapIndexRef = useRef(SNAP_INDEXES.middle);
   const scrollRef = useRef(null);
   const siblingsOffsetRef = useRef(0);
   const stop = board.answer?.stop;
@@ -29,7 +30,7 @@ function StopDetail({ stopId, navigation }) {
 
   function handleShowBusesChange(isOn) {
     setShowsBuses(isOn);
-    if (isOn) snapSheet(SNAP_INDEXES.middle);
+    if (isOn && snapIndexRef.current === SNAP_INDEXES.high) snapSheet(SNAP_INDEXES.middle);
   }
 
   function showBays() {
@@ -42,6 +43,9 @@ function StopDetail({ stopId, navigation }) {
       ref={sheetRef}
       snapPoints={snapPoints}
       initialIndex={SNAP_INDEXES.middle}
+      onChange={(index) => {
+        snapIndexRef.current = index;
+      }}
       accessibilityLabel={t('stop.sheetLabel')}
       header={
         <>

@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RouteDetailScreen } from '../route/RouteDetailScreen';
 import { StopDetailScreen } from './StopDetailScreen';
 import { advanceTimers, renderTransitScreen } from './testing/renderTransitScreen';
 import { TimetableScreen } from './TimetableScreen';
+
+afterEach(() => AsyncStorage.clear());
 
 async function showBuses() {
   fireEvent.press(screen.getByLabelText('Show buses live'));
@@ -13,6 +16,28 @@ describe('Stop Detail', () => {
   test('speaks each departure as one sentence', async () => {
     await renderTransitScreen(StopDetailScreen, { stopId: 'B' });
     expect(screen.getByLabelText('Route 1 to Stop D, 7 minutes, live, 2 minutes late')).toBeOnTheScreen();
+  });
+
+  test('a route chip filters the board and draws the route', async () => {
+    const { scope } = await renderTransitScreen(StopDetailScreen, { stopId: 'B' });
+    fireEvent.press(screen.getByLabelText('Route 2'));
+    await advanceTimers(100);
+    expect(screen.getByTestId('departure')).toHaveAccessibleName(/^Route 2 to/);
+    expect(scope.scene.get().lines).toMatchObject([{ kind: 'ride' }]);
+  });
+
+  test('by route, a row also has the following times', async () => {
+    await renderTransitScreen(StopDetailScreen, { stopId: 'B' });
+    fireEvent.press(screen.getByText('By route'));
+    await advanceTimers(100);
+    expect(screen.getByLabelText(/^Route 1 to Stop D, 7 minutes, .+, then 35 minutes, scheduled/)).toBeOnTheScreen();
+  });
+
+  test('a failed call keeps the rows even without a saved timetable', async () => {
+    const { disconnect } = await renderTransitScreen(StopDetailScreen, { stopId: 'B' }, { hasSavedTimetable: false });
+    disconnect();
+    await advanceTimers(31_000);
+    expect(screen.getByLabelText('Route 1 to Stop D, 5 minutes, scheduled')).toBeOnTheScreen();
   });
 
   test('says when the next bus is on an empty board', async () => {

@@ -16,6 +16,7 @@ export function useBusSelection({ vehicles, riderStop, riderVehicle, onSnapSheet
   const [selection, setSelection] = useState(NO_SELECTION);
   const selectedVehicle = findById(vehicles, selection.vehicleId);
   const isFollowing = Boolean(selectedVehicle) && selection.isFollowing;
+  if (!selectedVehicle && selection !== NO_SELECTION) setSelection(NO_SELECTION);
 
   function selectVehicle(vehicleId) {
     setSelection({ vehicleId, isFollowing: false });

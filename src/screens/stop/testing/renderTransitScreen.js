@@ -17,6 +17,7 @@ const timetable = buildTimetable({
   trips: {
     t1: 'A 09:00 > B 09:10 > C 09:15 > D 09:20',
     t2: 'A 09:30 > B 09:40 > C 09:45 > D 09:50',
+    express: { calls: 'B 09:20 > H 09:40', route: 'r2' },
     friday: { calls: 'E 07:00 > F 07:10', route: 'r2', service: 'friday' },
   },
   dates: { daily: ['2026-03-10'], friday: ['2026-03-13'] },
@@ -36,7 +37,7 @@ export function advanceTimers(durationMs) {
  * Renders `component` at 09:05 on fake timers, against the real API handlers. Trip t1 is between A and B, 2 minutes
  * late. Returns the map `scope` and `disconnect()`, after which every request fails.
  */
-export async function renderTransitScreen(component, params) {
+export async function renderTransitScreen(component, params, { hasSavedTimetable = true } = {}) {
   jest.useFakeTimers({ now: START_MS });
   const fetchMock = jest.spyOn(globalThis, 'fetch').mockImplementation(async ({ url }) => {
     const { status, body } = answerRequest({ network, realtime, nowMs: Date.now() }, url.slice(url.indexOf('/v1/')));
@@ -53,7 +54,7 @@ export async function renderTransitScreen(component, params) {
         </Stack.Navigator>
       </NavigationContainer>
     </MapScopeContext>,
-    { network },
+    { network: hasSavedTimetable ? network : null },
   );
   await advanceTimers(100);
   return { scope, disconnect: () => fetchMock.mockRejectedValue(new TypeError('Network request failed')) };

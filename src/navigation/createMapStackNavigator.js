@@ -2,9 +2,16 @@ import { createNavigatorFactory, StackActions, StackRouter, useNavigationBuilder
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createMapScope, createViewport, MapScopeContext } from '../components/map/mapScope';
 import { ScopedMap } from '../components/map/ScopedMap';
+import { useMapInset } from '../components/map/useMapInset';
 import { useServices } from '../hooks/useServices';
+
+function StatusBarInset() {
+  useMapInset('statusBar', useSafeAreaInsets().top);
+  return null;
+}
 
 /** One screen's layer over the map. Touches that miss the screen's own views reach the map. */
 function MapOverlay({ viewport, isTopmost, onActivate, children }) {
@@ -20,7 +27,10 @@ function MapOverlay({ viewport, isTopmost, onActivate, children }) {
       collapsable={false}
       style={[StyleSheet.absoluteFill, isTopmost ? styles.shown : styles.hidden]}
     >
-      <MapScopeContext value={scope}>{children}</MapScopeContext>
+      <MapScopeContext value={scope}>
+        <StatusBarInset />
+        {children}
+      </MapScopeContext>
     </View>
   );
 }

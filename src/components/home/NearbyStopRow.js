@@ -24,6 +24,7 @@ export function NearbyStopRow({ stop, walk, departures, routes, answeredAt, nowM
 
   return (
     <Touchable
+      testID="nearby-stop"
       feedback="highlight"
       aria-label={`${spokenStop.filter(Boolean).join(', ')}. ${spokenBuses}`}
       onPress={onPress}

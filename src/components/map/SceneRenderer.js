@@ -24,6 +24,7 @@ export function SceneRenderer({ scope, region, label, isEmbedded }) {
   const timetable = useSavedNetwork()?.timetable;
   const riderPosition = useRiderLocation().position;
   const scene = useObservable(scope.scene);
+  const isLaidOut = useObservable(scope.viewport.size) !== null;
   const [map, setMap] = useState(null);
 
   const resources = useMapResources(region);
@@ -54,7 +55,7 @@ export function SceneRenderer({ scope, region, label, isEmbedded }) {
     scope.handlers.get().onUserMove?.();
   }
 
-  if (!mapStyle) return null;
+  if (!mapStyle || !isLaidOut) return null;
   return (
     <MapView
       mapStyle={mapStyle}

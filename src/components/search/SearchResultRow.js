@@ -28,8 +28,9 @@ const PLACE_ICONS = {
 
 function ResultIcon({ result }) {
   if (result.kind === 'route') return <RouteBadge route={result} />;
-  if (result.kind === 'stop') return <IconTile icon="bus" isSquare />;
-  return <IconTile icon={PLACE_ICONS[result.category] ?? 'pin'} tone="neutral" />;
+  if (result.kind === 'place') return <IconTile icon={PLACE_ICONS[result.category] ?? 'pin'} tone="neutral" />;
+  const isFerryStop = result.routes.some(({ vehicleKind }) => vehicleKind === 'ferry');
+  return <IconTile icon={isFerryStop ? 'ferry' : 'bus'} isSquare />;
 }
 
 function describeResult(result, t) {
@@ -67,6 +68,7 @@ export function SearchResultRow({ result, onPress }) {
 
   return (
     <ListRow
+      testID="search-result"
       leading={!isLargeText && icon}
       title={result.name}
       subtitle={isStop ? null : description}

@@ -7,6 +7,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
 import { useMapInset } from '../map/useMapInset';
 import { SheetHandle } from './SheetHandle';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { useSnapHeights } from './useSnapHeights';
 
 const ANIMATION_CONFIG = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
@@ -87,11 +88,13 @@ export function SheetDrawer({
         onChange={handleChange}
       >
         <Animated.View role="region" aria-label={accessibilityLabel} style={contentStyle}>
-          <SheetHandle
-            isExpanded={isExpanded}
-            onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : index + 1)}
-          />
-          {children}
+          <View ref={suppressClickAfterDrag} style={styles.content}>
+            <SheetHandle
+              isExpanded={isExpanded}
+              onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : index + 1)}
+            />
+            {children}
+          </View>
         </Animated.View>
       </BottomSheet>
     </>
@@ -105,6 +108,7 @@ const useStyles = createStyles((theme) => ({
     backgroundColor: theme.colours.surface,
     boxShadow: theme.isDark ? `0 0 0 1px ${theme.colours.border}` : '0 -2px 12px rgba(9, 30, 66, 0.14)',
   },
+  content: { flex: 1 },
   controls: {
     position: 'absolute',
     left: OVERLAY_MARGIN,

@@ -1,5 +1,5 @@
 import { BASE_SOURCE_ID, createBaseLayers, FIRST_LABEL_LAYER_ID } from './baseLayers';
-import { createLineLayers } from './lineLayers';
+import { createLineLayers, LINE_OBSTACLE_LAYER } from './lineLayers';
 import { createPointLayers } from './pointLayers';
 
 /** The GeoJSON sources that hold what the app draws over the base map. */
@@ -15,7 +15,6 @@ function createMarkPalette({ isDark, colours, tones }) {
     stopFill: colours.surface,
     stopRing: colours.secondary,
     selectedStop: isDark ? tones.blue.bright : tones.blue.text,
-    walk: isDark ? colours.ink : colours.navy,
     dimmed: tones.neutral.bright,
     blue: tones.blue.bright,
     green: tones.green.bright,
@@ -45,6 +44,7 @@ export function createMapStyle({ theme, language, region, tilesUrl, glyphsUrl })
       ...baseLayers.slice(0, labelIndex),
       ...createLineLayers(palette),
       ...baseLayers.slice(labelIndex),
+      LINE_OBSTACLE_LAYER,
       ...createPointLayers(palette),
     ],
   };

@@ -1,4 +1,15 @@
+import { MARK_IMAGE_PIXEL_RATIO } from './markSizes';
+
 const ROUND_LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' };
+const DOT_LAYOUT = {
+  'symbol-placement': 'line',
+  'symbol-spacing': 9,
+  'icon-image': 'walkDot',
+  'icon-size': 1 / MARK_IMAGE_PIXEL_RATIO,
+  'icon-allow-overlap': true,
+  // MapLibre scales the minimum gap between symbols by `text-size`, even where there is no text.
+  'text-size': 1,
+};
 const IS_DIMMED = ['==', ['get', 'isDimmed'], true];
 
 function createLineLayer(id, filter, paint, layout = ROUND_LINE_LAYOUT) {
@@ -7,6 +18,18 @@ function createLineLayer(id, filter, paint, layout = ROUND_LINE_LAYOUT) {
 
 function matchKind(kind) {
   return ['==', ['get', 'kind'], kind];
+}
+
+/** The dots are icons, because a dash pattern stretches into ovals between whole zoom levels. */
+function createWalkLayer() {
+  return {
+    id: 'line-walk',
+    type: 'symbol',
+    source: 'line',
+    filter: matchKind('walk'),
+    layout: { ...DOT_LAYOUT, 'icon-ignore-placement': true },
+    paint: { 'icon-opacity': ['case', IS_DIMMED, 0.4, 1] },
+  };
 }
 
 /** Layers of the `line` source, bottom first: rides are solid, ferries dashed and walks dotted. */
@@ -26,11 +49,16 @@ export function createLineLayers(palette) {
       { ...colourPaint, 'line-dasharray': [2, 1] },
       { 'line-join': 'round' },
     ),
-    // A dash of almost no length with round caps is a dot.
-    createLineLayer('line-walk', matchKind('walk'), {
-      'line-color': ['case', IS_DIMMED, palette.dimmed, palette.walk],
-      'line-width': 5,
-      'line-dasharray': [0.01, 1.8],
-    }),
+    createWalkLayer(),
   ];
 }
+
+/** Invisible icons along every line. Placed above the base map's labels, they drop the names that would hide a line. */
+export const LINE_OBSTACLE_LAYER = {
+  id: 'line-obstacle',
+  type: 'symbol',
+  source: 'line',
+  minzoom: 14,
+  layout: DOT_LAYOUT,
+  paint: { 'icon-opacity': 0 },
+};

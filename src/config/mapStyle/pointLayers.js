@@ -73,7 +73,9 @@ function createNameLayer(source, name, palette, { size, offset, isRequired = fal
 
 /** Circles take no part in label collision, so an invisible icon on each stop keeps the layers beneath off its disc. */
 function createStopObstacleLayer(source) {
-  const layout = { 'icon-image': 'change', 'icon-size': ICON_SCALE / 4 };
+  // A highlighted stop's larger icon also displaces the smaller name that it has as a network stop.
+  const size = ['case', matchKind('labelled', 'selected'), ICON_SCALE / 2.5, ICON_SCALE / 4];
+  const layout = { 'icon-image': 'change', 'icon-size': size };
   return createIconLayer(source, 'obstacle', layout, { paint: { 'icon-opacity': 0 }, minzoom: NETWORK_STOPS_MIN_ZOOM });
 }
 
@@ -117,11 +119,11 @@ function createHighlightedStopLayers(palette) {
   const selected = { filter: matchKind('selected') };
   return [
     createCircleLayer('stop', 'labelled', createDiscPaint(4.5, palette.stopFill, 3, palette.label), labelled),
-    createNameLayer('stop', 'labelled-name', palette, { size: 14, offset: 13, isRequired: true, ...labelled }),
+    createNameLayer('stop', 'labelled-name', palette, { size: 14, offset: 15, isRequired: true, ...labelled }),
     createCircleLayer('stop', 'selected', createDiscPaint(9, palette.selectedStop, 2, palette.rim), selected),
     // The white centre tells the selected stop from the rider, who is blue too.
     createCircleLayer('stop', 'selected-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, selected),
-    createNameLayer('stop', 'selected-name', palette, { size: 14, offset: 16, isRequired: true, ...selected }),
+    createNameLayer('stop', 'selected-name', palette, { size: 14, offset: 17, isRequired: true, ...selected }),
   ];
 }
 

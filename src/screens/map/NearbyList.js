@@ -4,11 +4,10 @@ import { NearbyStopRow, NearbyStopsSkeleton } from '../../components/home/Nearby
 import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
+import { COUNTDOWN_TICK_MS } from '../../config/refreshIntervals';
 import { spacing } from '../../config/theme';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
-
-const COUNTDOWN_TICK_MS = 5000;
 
 /** `nearby` is the result of useNearbyBoards. Walk times mean nothing unless measured from the rider. */
 export function NearbyList({ nearby, showsWalkTimes }) {

@@ -1,10 +1,9 @@
 import { getNearbyBoardsPath } from '@waslet/core/api/paths.js';
 import { useTranslation } from 'react-i18next';
+import { DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
 import { useTransit } from '../../hooks/useTransit';
-
-const POLL_INTERVAL_MS = 30_000;
 
 function getLiveStatus({ data, error, isOffline, isFromTimetable }) {
   if (isOffline || error) return 'offline';
@@ -20,7 +19,7 @@ export function useNearbyBoards({ point, isRider }) {
   const { language } = useTranslation().i18n;
   const { pace, stepFree } = useJourneyPreferences();
   const path = point && getNearbyBoardsPath(point, { pace, stepFree, lang: language });
-  const result = useTransit(path, { pollIntervalMs: POLL_INTERVAL_MS, showSavedFirst: true });
+  const result = useTransit(path, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS, showSavedFirst: true });
   const lastAnswer = useLastServerAnswer(result, isRider);
   const status = getLiveStatus(result);
   return { ...result, status, data: status === 'updating' ? (lastAnswer ?? result.data) : result.data };

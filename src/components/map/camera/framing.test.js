@@ -3,7 +3,7 @@ import { getUncoveredCentre, resolveCameraRequest } from './framing';
 import { projectPoint } from './mercator';
 
 const SIZE = { width: 400, height: 800 };
-const SHEET_INSETS = { top: 100, bottom: 350, controls: 50, left: 0 };
+const SHEET_INSETS = { statusBar: 50, top: 100, bottom: 350, controls: 50, left: 0 };
 const VALLETTA = { lat: 35.8969, lon: 14.5106 };
 
 function getScreenPosition(point, { centre, zoom }, size = SIZE) {
@@ -17,9 +17,20 @@ test('centres a point between the top bar and the sheet', () => {
   expect(getScreenPosition(VALLETTA, view)).toEqual({ x: 200, y: 250 });
 });
 
+test('without a top bar, centres a point beneath the status bar', () => {
+  const view = resolveCameraRequest({ point: VALLETTA, zoom: 15 }, SIZE, { ...SHEET_INSETS, top: 0 });
+  expect(getScreenPosition(VALLETTA, view).y).toBe(225);
+});
+
 test('centres a point beside the side panel', () => {
   const size = { width: 1200, height: 800 };
-  const view = resolveCameraRequest({ point: VALLETTA, zoom: 15 }, size, { top: 0, bottom: 0, controls: 0, left: 400 });
+  const view = resolveCameraRequest({ point: VALLETTA, zoom: 15 }, size, {
+    statusBar: 0,
+    top: 0,
+    bottom: 0,
+    controls: 0,
+    left: 400,
+  });
   expect(getScreenPosition(VALLETTA, view, size)).toEqual({ x: 800, y: 400 });
 });
 

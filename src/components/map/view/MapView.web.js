@@ -11,6 +11,7 @@ const MAP_OPTIONS = {
   maxPitch: 0,
   dragRotate: false,
   attributionControl: false,
+  trackResize: false,
   // A label fade repaints at the full frame rate for its duration after every frame of a gliding vehicle.
   fadeDuration: 0,
 };
@@ -21,6 +22,13 @@ function convertToCameraOptions({ centre, zoom }) {
 
 function convertToPoint(lngLat) {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
+}
+
+/** Replaces `trackResize`, which shrinks a hidden map and so misplaces a camera move made as it reappears. */
+function resizeToContainer(map) {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const canvas = map.getCanvas();
+  if (clientHeight > 0 && (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight)) map.resize();
 }
 
 function addMarkSources(mapStyle, sources) {
@@ -45,7 +53,10 @@ function bindEvents(map, getProps) {
     onLongPress: (lngLat) => getProps().onLongPress(convertToPoint(lngLat)),
   });
   const handle = {
-    moveTo: (view, durationMs) => map.easeTo({ ...convertToCameraOptions(view), duration: durationMs }),
+    moveTo(view, durationMs) {
+      resizeToContainer(map);
+      map.easeTo({ ...convertToCameraOptions(view), duration: durationMs });
+    },
     trackTo(view) {
       // A camera move resets MapLibre's gesture handlers, which would drop a drag that is just beginning.
       if (!pointer.isDown()) map.jumpTo(convertToCameraOptions(view));
@@ -90,7 +101,7 @@ export function MapView(props) {
     mapRef.current.getCanvas().setAttribute('aria-label', label);
   }, [label]);
 
-  return <View ref={containerRef} style={styles.container} />;
+  return <View ref={containerRef} style={styles.container} onLayout={() => resizeToContainer(mapRef.current)} />;
 }
 
 const styles = StyleSheet.create({ container: { flex: 1 } });

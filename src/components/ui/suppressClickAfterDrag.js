@@ -1,0 +1,2 @@
+/** On a phone, the sheet's pan gesture already cancels the press of the row beneath the finger. */
+export function suppressClickAfterDrag() {}

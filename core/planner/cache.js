@@ -1,8 +1,4 @@
-/** Returns the value of `key` in a Map or WeakMap, storing `createValue()` there on the first call. */
-export function getOrCreate(map, key, createValue) {
-  if (!map.has(key)) map.set(key, createValue());
-  return map.get(key);
-}
+import { getOrCreate } from '../gtfs/collections.js';
 
 /** Like getOrCreate, but evicts the least recently used entry once `map` holds more than `capacity`. */
 export function getOrCreateWithEviction(map, key, createValue, capacity) {

@@ -1,5 +1,5 @@
 import { getDistanceMetres } from '../geo/distance.js';
-import { measureWalk } from './network/stopWalks.js';
+import { measureWalk } from '../streets/walks.js';
 import { MAX_WALK_ONLY_METRES } from './rules.js';
 
 /** Absorbs rounding, where a ride's walks add up to the direct walk exactly. */
@@ -14,7 +14,7 @@ export function createDirectWalk({ planner, from, to, preferences: { stepFree } 
   function getMetresWithin(maxMetres) {
     if (metres === Infinity && maxMetres > searchedMetres) {
       searchedMetres = Math.max(maxMetres, MAX_WALK_ONLY_METRES);
-      metres = measureWalk(planner, from.location, to.location, { maxMetres: searchedMetres, stepFree });
+      metres = measureWalk(planner.streets, from.location, to.location, { maxMetres: searchedMetres, stepFree });
     }
     return metres <= maxMetres ? metres : Infinity;
   }

@@ -1,12 +1,13 @@
 import { findRun } from '../departures/runDetail.js';
+import { measureWalk } from '../streets/walks.js';
 import { parseIsoDate } from '../time/serviceDay.js';
 import { createDirectWalk } from './directWalk.js';
 import { parseJourneyId } from './itinerary/journeyId.js';
 import { getRideDepartureMs } from './itinerary/legs.js';
 import { describeItinerary, describeWalkOnly } from './itinerary/option.js';
-import { locateStop, measureWalk } from './network/stopWalks.js';
+import { locateStop } from './network/stopWalks.js';
 import { createPlanContext } from './planContext.js';
-import { MAX_TRANSFER_WALK_METRES, MAX_WALK_ONLY_METRES, MAX_WIDENED_END_WALK_METRES } from './rules.js';
+import { MAX_WALK_ONLY_METRES, MAX_WIDENED_END_WALK_METRES } from './rules.js';
 
 /** Returns the ride that a journey id names, without its walk, or null when its run or its calls are unknown. */
 function resolveRide(context, { tripId, serviceDate, startTime, fromStopSequence, toStopSequence, staysAboard }) {
@@ -23,11 +24,11 @@ function connectRides({ planner, from, to, preferences: { stepFree } }, rides) {
   const starts = [from.location, ...rides.map((ride) => locateCall(ride, ride.toPosition))];
   const ends = [...rides.map((ride) => locateCall(ride, ride.fromPosition)), to.location];
 
-  const walkMetres = starts.map((start, index) => {
-    if (rides[index]?.staysAboard) return 0;
-    const maxMetres = index === 0 || index === rides.length ? MAX_WIDENED_END_WALK_METRES : MAX_TRANSFER_WALK_METRES;
-    return measureWalk(planner, start, ends[index], { maxMetres, stepFree });
-  });
+  // A journey replanned on the way joins two plans, so a walk at a change can be as long as a first walk.
+  const options = { maxMetres: MAX_WIDENED_END_WALK_METRES, stepFree };
+  const walkMetres = starts.map((start, index) =>
+    rides[index]?.staysAboard ? 0 : measureWalk(planner.streets, start, ends[index], options),
+  );
   if (walkMetres.includes(Infinity)) return null;
   return {
     rides: rides.map((ride, index) => ({ ...ride, walkMetres: walkMetres[index] })),

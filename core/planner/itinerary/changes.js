@@ -2,6 +2,7 @@
 import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED } from '../../timetable/callFlags.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { getArrivalSeconds, getDatedRun, getDepartureSeconds } from '../network/runs.js';
+import { listStopRoutes } from '../network/schedule.js';
 import { findTransferRule, getTransferSeconds } from '../network/transferRules.js';
 import { getWalkSeconds, TIGHT_CHANGE_SECONDS } from '../rules.js';
 import { formatInstant } from './formatInstant.js';
@@ -38,8 +39,8 @@ function findLaterRide({ timetable, schedule }, { datedRun, fromPosition, toPosi
   const fromStopIndex = datedRun.stopIndexes[fromPosition];
   const toStopIndex = datedRun.stopIndexes[toPosition];
   let best = null;
-  for (const route of schedule.routes) {
-    if (!route.stopIndexes.includes(fromStopIndex) || !route.stopIndexes.includes(toStopIndex)) continue;
+  for (const route of listStopRoutes(schedule, fromStopIndex)) {
+    if (!route.stopIndexes.includes(toStopIndex)) continue;
     for (const section of listSections(route, fromStopIndex, toStopIndex)) {
       const run = route.runs.find(
         (candidate) => getDepartureSeconds(candidate, section.fromPosition) >= earliestSeconds,

@@ -1,14 +1,14 @@
 // The API's Leg records. A ride is `{ datedRun, fromPosition, toPosition, walkMetres, staysAboard }`, where `walkMetres`
 // is the walk that precedes it.
 import { listRideAlertIds } from '../../alerts/alerts.js';
-import { encodePolyline } from '../../geo/polyline.js';
-import { traceWalk } from '../../streets/walks.js';
 import { IS_LIVE, IS_SKIPPED } from '../../timetable/callFlags.js';
-import { getRunHeadsign, getRunPoints, identifyRun } from '../../timetable/datedRun.js';
+import { getRunHeadsign, identifyRun } from '../../timetable/datedRun.js';
 import { summariseRoute } from '../../timetable/routes.js';
+import { translateStopName } from '../../timetable/translations.js';
 import { findRunVehicle } from '../../vehicles/vehicles.js';
 import { formatInstant } from './formatInstant.js';
 import { describeStopPlace } from './places.js';
+import { getRidePolyline, getWalkPolyline } from './polylines.js';
 
 export function getRideDepartureMs({ datedRun, fromPosition }) {
   return datedRun.dayStartMs + datedRun.departureSeconds[fromPosition] * 1000;
@@ -29,14 +29,20 @@ function getRideStatus({ datedRun: { status, flags }, fromPosition, toPosition, 
   return skipsBoarding || skipsAlighting ? 'skipped' : 'running';
 }
 
-function listPassedStops(plan, { datedRun, fromPosition, toPosition }) {
+function listPassedStops({ timetable, language }, { datedRun, fromPosition, toPosition }) {
+  const { ids, lats, lons } = timetable.stops;
   const stops = [];
   for (let position = fromPosition + 1; position < toPosition; position++) {
-    const stop = describeStopPlace(plan, datedRun.stopIndexes[position]);
-    stop.stopSequence = datedRun.sequences[position];
-    stop.arriveAt = formatInstant(datedRun.dayStartMs + datedRun.arrivalSeconds[position] * 1000);
-    stop.skipped = Boolean(datedRun.flags[position] & IS_SKIPPED);
-    stops.push(stop);
+    const stopIndex = datedRun.stopIndexes[position];
+    stops.push({
+      stopId: ids[stopIndex],
+      name: translateStopName(timetable, stopIndex, language),
+      lat: lats[stopIndex],
+      lon: lons[stopIndex],
+      stopSequence: datedRun.sequences[position],
+      arriveAt: formatInstant(datedRun.dayStartMs + datedRun.arrivalSeconds[position] * 1000),
+      skipped: Boolean(datedRun.flags[position] & IS_SKIPPED),
+    });
   }
   return stops;
 }
@@ -75,12 +81,12 @@ export function describeRide(plan, ride, { change, continuesAboard }) {
     staysAboard: ride.staysAboard,
     change,
     alertIds: listRideAlertIds(plan, datedRun, fromPosition, toPosition),
-    polyline: encodePolyline(getRunPoints(timetable, datedRun, fromPosition, toPosition)),
+    polyline: getRidePolyline(plan, ride),
   };
 }
 
 /** `from` and `to` are ends (see places.js), and `metres` is the measured length of the walk between them. */
-export function describeWalk({ planner, preferences: { stepFree } }, { from, to, metres, departMs, arriveMs }) {
+export function describeWalk(plan, { from, to, metres, departMs, arriveMs }) {
   return {
     mode: 'walk',
     routeId: null,
@@ -91,6 +97,6 @@ export function describeWalk({ planner, preferences: { stepFree } }, { from, to,
     departAt: formatInstant(departMs),
     arriveAt: formatInstant(arriveMs),
     metres: Math.max(1, Math.round(metres)),
-    polyline: encodePolyline(traceWalk(planner.streets, from.location, to.location, { metres, stepFree })),
+    polyline: getWalkPolyline(plan, from.location, to.location, metres),
   };
 }

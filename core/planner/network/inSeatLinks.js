@@ -1,5 +1,5 @@
 // In-seat transfers (type 4) between the runs of a schedule.
-import { getOrCreate } from '../cache.js';
+import { getOrCreate } from '../../gtfs/collections.js';
 import { getArrivalSeconds, getDepartureSeconds } from './runs.js';
 import { listInSeatRules } from './transferRules.js';
 

@@ -1,8 +1,8 @@
 // The search keeps its labels on nodes. Node `s` is stop `s`. Where transfers.txt names a trip or a route at a stop,
 // that trip or route calls at an extra node of the stop. The transfer time between two nodes is then the same for every
 // pair of trips, which RAPTOR needs in order to keep one label a node.
+import { getOrCreate } from '../../gtfs/collections.js';
 import { getBayIndexes } from '../../timetable/stops.js';
-import { getOrCreate } from '../cache.js';
 import { listStopRules } from './transferRules.js';
 
 function buildNodes(timetable) {

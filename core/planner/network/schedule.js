@@ -1,8 +1,9 @@
 // A schedule is the routes (see routes.js) of a few consecutive days on one time axis:
-// `{ originMs, routes, inSeatLinks, stepFree, searchNetworks }`. Its times are seconds since `originMs`.
+// `{ originMs, routes, inSeatLinks, stepFree }`, and caches of what derives from them. Its times are seconds since `originMs`.
+import { getOrCreate } from '../../gtfs/collections.js';
 import { getLocalDay, getServiceDayStartMs, SECONDS_PER_DAY } from '../../time/serviceDay.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED, IS_SKIPPED } from '../../timetable/callFlags.js';
-import { getOrCreate, getOrCreateWithEviction } from '../cache.js';
+import { getOrCreateWithEviction } from '../cache.js';
 import { listInSeatLinks } from './inSeatLinks.js';
 import { findCallNode, getNodes } from './nodes.js';
 import { buildRoutes, insertRun } from './routes.js';
@@ -70,7 +71,7 @@ function buildTimetabledSchedule(planner, { firstDay, lastDay, stepFree }) {
   const inSeatLinks = listInSeatLinks(timetable, runs);
   const usableRuns = stepFree ? runs.filter((run) => isRunAccessible(timetable, run)) : runs;
   const routes = groupIntoRoutes(planner, usableRuns, { inSeatLinks, stepFree });
-  return { originMs, routes, inSeatLinks, stepFree, searchNetworks: new Map() };
+  return { originMs, routes, inSeatLinks, stepFree, routesByStop: new Map(), searchNetworks: new Map() };
 }
 
 function listUsableLiveRuns(timetable, { originMs, stepFree }, { byKey, extras }) {
@@ -99,7 +100,11 @@ function applyLiveRuns(planner, schedule, liveRuns) {
 
   const updatedRoutes = schedule.routes.map(updateRoute).filter((route) => route.runs.length > 0);
   const addedRoutes = groupIntoRoutes(planner, Array.from(unplacedRuns), schedule);
-  return { ...schedule, routes: updatedRoutes.concat(addedRoutes), searchNetworks: new Map() };
+  return { ...schedule, routes: updatedRoutes.concat(addedRoutes), routesByStop: new Map(), searchNetworks: new Map() };
+}
+
+export function listStopRoutes({ routes, routesByStop }, stopIndex) {
+  return getOrCreate(routesByStop, stopIndex, () => routes.filter((route) => route.stopIndexes.includes(stopIndex)));
 }
 
 /** Returns the schedule that covers `fromMs` to `toMs`, with `liveRuns` (see realtime/freshness.js) applied. */

@@ -2,9 +2,9 @@
 import KDBush from 'kdbush';
 import { getBoundsAround } from '../../geo/bounds.js';
 import { getCoordinateDistanceMetres } from '../../geo/distance.js';
+import { getOrCreate } from '../../gtfs/collections.js';
 import { locatePoint, measureWalks } from '../../streets/walks.js';
 import { getStopPoint } from '../../timetable/stops.js';
-import { getOrCreate } from '../cache.js';
 import { MAX_TRANSFER_WALK_METRES, MAX_WIDENED_END_WALK_METRES } from '../rules.js';
 
 /** A stop stands on a street, so a stop with no street this near lies outside the street data. */
@@ -23,13 +23,12 @@ function findStopsAround(planner, point, radiusMetres) {
 }
 
 export function locateStop(planner, stopIndex, stepFree) {
-  const locations = getOrCreate(planner.indexes, stepFree ? 'stepFreeStopLocations' : 'stopLocations', () => new Map());
-  return getOrCreate(locations, stopIndex, () =>
-    locatePoint(planner.streets, getStopPoint(planner.timetable, stopIndex), {
-      maxMetres: MAX_STOP_SNAP_METRES,
-      stepFree,
-    }),
-  );
+  const locations = stepFree ? planner.stepFreeStopLocations : planner.stopLocations;
+  if (locations[stopIndex] === undefined) {
+    const point = getStopPoint(planner.timetable, stopIndex);
+    locations[stopIndex] = locatePoint(planner.streets, point, { maxMetres: MAX_STOP_SNAP_METRES, stepFree });
+  }
+  return locations[stopIndex];
 }
 
 /** Whether the street data covers `point`, judged by the nearest stop. */
@@ -53,11 +52,6 @@ export function locateEnd(planner, point, stepFree) {
   const location = locatePoint(streets, point, { maxMetres: MAX_STOP_SNAP_METRES, stepFree });
   if (location.snap || !streets || !hasStreetData(planner, point)) return location;
   return locatePoint(streets, point, { maxMetres: MAX_WIDENED_END_WALK_METRES, stepFree });
-}
-
-/** Returns the walked metres between two locations; Infinity beyond `options.maxMetres`. */
-export function measureWalk(planner, from, to, options) {
-  return measureWalks(planner.streets, from, [to], options)[0];
 }
 
 function listWalks(planner, location, stopIndexes, options) {

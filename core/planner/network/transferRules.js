@@ -1,6 +1,6 @@
 // The rules of transfers.txt. A side of a change is `{ stopIndex, routeIndex, tripIndex }`.
+import { getOrCreate } from '../../gtfs/collections.js';
 import { getBayIndexes } from '../../timetable/stops.js';
-import { getOrCreate } from '../cache.js';
 import { TRANSFER_BUFFER_SECONDS } from '../rules.js';
 
 const TIMED_TRANSFER = 1;

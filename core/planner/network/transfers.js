@@ -1,4 +1,4 @@
-import { getOrCreate } from '../cache.js';
+import { getOrCreate } from '../../gtfs/collections.js';
 import { getWalkSeconds, SEARCH_WINDOW_SECONDS } from '../rules.js';
 import { getNodes } from './nodes.js';
 import { getFootpaths } from './stopWalks.js';

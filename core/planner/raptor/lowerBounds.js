@@ -5,34 +5,40 @@ import { MAX_BOARDINGS } from '../rules.js';
 import { NodeSet } from './NodeSet.js';
 import { HAS_PREVIOUS_RUN, UNREACHED } from './searchNetwork.js';
 
-/** Scans a route backwards from an arrival at `lastCall` that has `lastSeconds` to go. */
+/** Scans a route backwards from an arrival at `lastCall` with `lastSeconds` to go, for as long as the bounds improve. */
 function scanRouteBackwards(state, round, lastCall, lastSeconds) {
   const { callRoutes, routeCallOffsets, callNodes, callFlags, callMinHopSeconds } = state.network;
   const { callSeconds, callBoardings, nodeSeconds, nodeBoardings } = state.bounds;
   const { alightingSeconds, markedNodes } = state;
   const firstCall = routeCallOffsets[callRoutes[lastCall]];
   let seconds = lastSeconds;
+  let call = lastCall;
 
-  for (let call = lastCall; call > firstCall; call--) {
-    if (callFlags[call] & CAN_ALIGHT && alightingSeconds[callNodes[call]] < seconds) {
-      seconds = alightingSeconds[callNodes[call]];
-    }
-    if (seconds >= callSeconds[call]) {
-      seconds = UNREACHED;
-      continue;
-    }
+  while (call > firstCall && seconds < callSeconds[call]) {
     if (callSeconds[call] === UNREACHED) callBoardings[call] = round - 1;
     callSeconds[call] = seconds;
 
-    const previousCall = call - 1;
-    const node = callNodes[previousCall];
-    seconds += callMinHopSeconds[previousCall];
-    if (callFlags[previousCall] & CAN_BOARD && seconds < nodeSeconds[node]) {
+    call--;
+    seconds += callMinHopSeconds[call];
+    const node = callNodes[call];
+    const flags = callFlags[call];
+    if (flags & CAN_BOARD && seconds < nodeSeconds[node]) {
       if (nodeSeconds[node] === UNREACHED) nodeBoardings[node] = round;
       nodeSeconds[node] = seconds;
       markedNodes.add(node);
     }
-    if (callFlags[previousCall] & HAS_PREVIOUS_RUN) scanPreviousRuns(state, round, previousCall, seconds);
+    if (flags & HAS_PREVIOUS_RUN) scanPreviousRuns(state, round, call, seconds);
+    if (flags & CAN_ALIGHT && alightingSeconds[node] < seconds) seconds = alightingSeconds[node];
+  }
+}
+
+function scanRoutesBackwards(state, round) {
+  const { callCount, callNodes, callFlags } = state.network;
+  const { callSeconds } = state.bounds;
+  const { alightingSeconds } = state;
+  for (let call = callCount - 1; call >= 0; call--) {
+    const seconds = alightingSeconds[callNodes[call]];
+    if (seconds < callSeconds[call] && callFlags[call] & CAN_ALIGHT) scanRouteBackwards(state, round, call, seconds);
   }
 }
 
@@ -60,7 +66,7 @@ function relaxTransfersBackwards({ bounds, alightingSeconds, markedNodes }, { of
  * aboard. The seconds are UNREACHED where the targets cannot be reached.
  */
 export function computeLowerBounds({ network, transfers, targets }) {
-  const { nodeCount, callCount, routeCount, routeCallOffsets } = network;
+  const { nodeCount, callCount } = network;
   const bounds = {
     nodeSeconds: new Int32Array(nodeCount).fill(UNREACHED),
     nodeBoardings: new Uint8Array(nodeCount),
@@ -72,9 +78,7 @@ export function computeLowerBounds({ network, transfers, targets }) {
 
   const state = { network, bounds, alightingSeconds, markedNodes: new NodeSet(nodeCount) };
   for (let round = 1; round <= MAX_BOARDINGS; round++) {
-    for (let route = 0; route < routeCount; route++) {
-      scanRouteBackwards(state, round, routeCallOffsets[route + 1] - 1, UNREACHED);
-    }
+    scanRoutesBackwards(state, round);
     if (round < MAX_BOARDINGS) relaxTransfersBackwards(state, transfers.incoming);
   }
   return bounds;

@@ -1,29 +1,12 @@
 // Range RAPTOR: the rounds are run for each departure from the sources, latest first, on the same labels. Whatever
 // improves a target time is a Pareto-optimal journey in departure, arrival and boardings.
 import FlatQueue from 'flatqueue';
-import { getOrCreate } from '../cache.js';
 import { MAX_BOARDINGS } from '../rules.js';
+import { createLabels, getLabel } from './labels.js';
 import { findLeastWalkingPath } from './leastWalking.js';
 import { NodeSet } from './NodeSet.js';
 import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
 import { getDepartureTime, UNREACHED } from './searchNetwork.js';
-
-const labelsByNetwork = new WeakMap();
-
-function createRoundLabels(length) {
-  return Array.from({ length: MAX_BOARDINGS + 1 }, (_, round) => new Int32Array(round === 0 ? 0 : length));
-}
-
-/** Returns the labels of rounds.js, all UNREACHED. They are reused, so a network holds one search at a time. */
-function resetLabels(network) {
-  const labels = getOrCreate(labelsByNetwork, network, () => ({
-    readyTimes: createRoundLabels(network.nodeCount),
-    earliestRuns: createRoundLabels(network.callCount),
-    arrivalTimes: createRoundLabels(network.nodeCount),
-  }));
-  for (const values of Object.values(labels).flat()) values.fill(UNREACHED);
-  return labels;
-}
 
 /** Queues `departure` at the time when the rider must set out, unless its route has no such run. */
 function queueDeparture({ network, departureQueue }, departure) {
@@ -35,12 +18,12 @@ function queueDeparture({ network, departureQueue }, departure) {
 
 /** Queues, for each call at a source, the last run that could end the journey by `latestArrivalTime`. */
 function queueLastDepartures(search, latestArrivalTime) {
-  const { boardings } = search.network;
+  const { boardings, callRoutes, routeRunOffsets } = search.network;
   for (const { node, seconds } of search.sources) {
     for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
       const call = boardings.indexes[offset];
       const tooLateTime = latestArrivalTime - search.bounds.callSeconds[call + 1] + 1;
-      const run = findEarliestRun(search, call, tooLateTime) - 1;
+      const run = findEarliestRun(search, call, tooLateTime, routeRunOffsets[callRoutes[call] + 1]) - 1;
       queueDeparture(search, { call, run, walkSeconds: seconds });
     }
   }
@@ -51,16 +34,15 @@ function queueLastDepartures(search, latestArrivalTime) {
  * `{ node, seconds, metres }`, and `bounds` are the lower bounds towards `targets`.
  */
 export function createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime) {
-  const { readyTimes, earliestRuns, arrivalTimes } = resetLabels(network);
   const search = {
     network,
     transfers,
     sources,
     targets,
     bounds,
-    readyTimes,
-    earliestRuns,
-    arrivalTimes,
+    readyTimes: createLabels(network.nodeCount),
+    earliestRuns: createLabels(network.callCount),
+    arrivalTimes: createLabels(network.nodeCount),
     // A label's round plus its lower bound on boardings can exceed the limit. Those entries prune every label.
     targetTimes: new Int32Array(2 * MAX_BOARDINGS + 1).fill(latestArrivalTime + 1).fill(-UNREACHED, MAX_BOARDINGS + 1),
     maxBoardings: MAX_BOARDINGS,
@@ -99,7 +81,7 @@ function boardFirstRuns(search, departureTime) {
 function updateTargetTimes({ targets, targetTimes, arrivalTimes }, round) {
   let time = UNREACHED;
   for (let index = 0; index < targets.length; index++) {
-    time = Math.min(time, arrivalTimes[round][targets[index].node] + targets[index].seconds);
+    time = Math.min(time, getLabel(arrivalTimes, targets[index].node, round) + targets[index].seconds);
   }
   if (time >= targetTimes[round]) return false;
   for (let laterRound = round; time < targetTimes[laterRound]; laterRound++) targetTimes[laterRound] = time;

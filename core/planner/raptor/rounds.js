@@ -1,57 +1,45 @@
-// RAPTOR's rounds (Delling, Pajor, Werneck 2012). Round `k` finds what `k` boardings reach. The labels of a round hold
-// the best value with at most that many boardings, and are kept from one departure to the next:
-//
-//   readyTimes[k][node]    the earliest time at which the rider can make boarding `k` at the node
-//   earliestRuns[k][call]  the earliest run on which the rider can arrive at the call
-//   arrivalTimes[k][node]  the earliest time at which the rider can alight at the node
-//   targetTimes[k]         the earliest end of the journey
-//
-// A label is pruned when its lower bound (see lowerBounds.js) cannot improve `targetTimes`.
+// RAPTOR's rounds (Delling, Pajor, Werneck 2012). Round `k` finds what `k` boardings reach, as the labels of labels.js.
+// `targetTimes[k]` is the earliest end of the journey with at most `k` boardings. A label is pruned when, with its lower
+// bounds (see lowerBounds.js), it cannot improve a target time.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
-import { MAX_BOARDINGS } from '../rules.js';
+import { getLabel, lowerLabel } from './labels.js';
 import { getDepartureTime, HAS_NEXT_RUN } from './searchNetwork.js';
 
-/** Lowers `labels[k][index]` to `value` for `round` and every later round. */
-function lowerLabel(labels, round, index, value) {
-  for (let laterRound = round; laterRound <= MAX_BOARDINGS && value < labels[laterRound][index]; laterRound++) {
-    labels[laterRound][index] = value;
-  }
-}
-
 /**
- * Returns the first run of its route that leaves `call` at `time` or later, or one past the route's last run. Successive
- * look-ups on a route are close in time, so stepping from the previous result is faster than a binary search.
+ * Returns the first run before `endRun` that leaves `call` at `time` or later, or `endRun` when there is none.
+ * Successive look-ups on a route are close in time, so stepping from the previous result beats a binary search.
  */
-export function findEarliestRun({ network, runCursors }, call, time) {
+export function findEarliestRun({ network, runCursors }, call, time, endRun) {
+  const { runStarts, runTimeOffsets, departures } = network;
   const route = network.callRoutes[call];
   const firstRun = network.routeRunOffsets[route];
-  const endRun = network.routeRunOffsets[route + 1];
-  let run = runCursors[route];
-  while (run > firstRun && getDepartureTime(network, run - 1, call) >= time) run--;
-  while (run < endRun && getDepartureTime(network, run, call) < time) run++;
+  if (endRun === firstRun || runStarts[endRun - 1] + departures[runTimeOffsets[endRun - 1] + call] < time)
+    return endRun;
+
+  let run = Math.min(runCursors[route], endRun - 1);
+  while (runStarts[run] + departures[runTimeOffsets[run] + call] < time) run++;
+  while (run > firstRun && runStarts[run - 1] + departures[runTimeOffsets[run - 1] + call] >= time) run--;
   runCursors[route] = run;
   return run;
 }
 
 /** Rides `run` onwards from `boardingCall`, until a run that is no later has been there before. */
 export function scanRun(search, round, run, boardingCall) {
-  const { network, bounds, targetTimes, alightedNodes } = search;
+  const { network, bounds, earliestRuns, arrivalTimes, targetTimes, alightedNodes } = search;
   const { callNodes, callFlags, arrivals } = network;
   const { callSeconds, callBoardings } = bounds;
-  const earliestRuns = search.earliestRuns[round];
-  const arrivalTimes = search.arrivalTimes[round];
   const endCall = network.routeCallOffsets[network.callRoutes[boardingCall] + 1];
   const runStart = network.runStarts[run];
   const timeOffset = network.runTimeOffsets[run];
 
-  for (let call = boardingCall + 1; call < endCall && run < earliestRuns[call]; call++) {
+  for (let call = boardingCall + 1; call < endCall && run < getLabel(earliestRuns, call, round); call++) {
     const time = runStart + arrivals[timeOffset + call];
     if (time + callSeconds[call] >= targetTimes[round + callBoardings[call]]) return;
-    lowerLabel(search.earliestRuns, round, call, run);
+    lowerLabel(earliestRuns, call, round, run);
 
     const node = callNodes[call];
-    if (callFlags[call] & CAN_ALIGHT && time < arrivalTimes[node]) {
-      lowerLabel(search.arrivalTimes, round, node, time);
+    if (callFlags[call] & CAN_ALIGHT && time < getLabel(arrivalTimes, node, round)) {
+      lowerLabel(arrivalTimes, node, round, time);
       alightedNodes.add(node);
     }
     if (callFlags[call] & HAS_NEXT_RUN) scanNextRuns(search, round, call);
@@ -67,21 +55,23 @@ function scanNextRuns(search, round, call) {
 
 /** Takes the transfers from the nodes at which `round` improved the arrival, and marks those where it helps. */
 export function relaxTransfers(search, round) {
-  const { alightedNodes, readyNodes, targetTimes } = search;
+  const { arrivalTimes, readyTimes, targetTimes, alightedNodes, readyNodes } = search;
   const { offsets, neighbours, seconds } = search.transfers.outgoing;
   const { nodeSeconds, nodeBoardings } = search.bounds;
-  const arrivalTimes = search.arrivalTimes[round];
-  const readyTimes = search.readyTimes[round + 1];
 
   for (let index = 0; index < alightedNodes.size; index++) {
     const fromNode = alightedNodes.nodes[index];
-    const arrivalTime = arrivalTimes[fromNode];
+    const arrivalTime = getLabel(arrivalTimes, fromNode, round);
     const endOffset = offsets[fromNode + 1];
     for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
       const node = neighbours[offset];
       const time = arrivalTime + seconds[offset];
-      if (time >= readyTimes[node] || time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]) continue;
-      lowerLabel(search.readyTimes, round + 1, node, time);
+      if (
+        time >= getLabel(readyTimes, node, round + 1) ||
+        time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]
+      )
+        continue;
+      lowerLabel(readyTimes, node, round + 1, time);
       readyNodes.add(node);
     }
   }
@@ -89,23 +79,22 @@ export function relaxTransfers(search, round) {
 
 /** Boards the earliest run of each route at the marked nodes, where it is earlier than the run already known. */
 export function scanRoutes(search, round) {
-  const { network, readyNodes, targetTimes } = search;
+  const { network, readyTimes, earliestRuns, targetTimes, readyNodes } = search;
   const { callRoutes, routeRunOffsets } = network;
   const { offsets, indexes: calls } = network.boardings;
   const { callSeconds, callBoardings } = search.bounds;
-  const readyTimes = search.readyTimes[round];
-  const earliestRuns = search.earliestRuns[round];
 
   for (let index = 0; index < readyNodes.size; index++) {
     const node = readyNodes.nodes[index];
-    const time = readyTimes[node];
+    const time = getLabel(readyTimes, node, round);
     const endOffset = offsets[node + 1];
     for (let offset = offsets[node]; offset < endOffset; offset++) {
       const call = calls[offset];
-      if (time + callSeconds[call + 1] >= targetTimes[round + callBoardings[call + 1]]) continue;
-      const run = findEarliestRun(search, call, time);
-      if (run < earliestRuns[call + 1] && run < routeRunOffsets[callRoutes[call] + 1])
-        scanRun(search, round, run, call);
+      const prunedTime = targetTimes[round + callBoardings[call + 1]] - callSeconds[call + 1];
+      if (time >= prunedTime) continue;
+      const endRun = Math.min(getLabel(earliestRuns, call + 1, round), routeRunOffsets[callRoutes[call] + 1]);
+      const run = findEarliestRun(search, call, time, endRun);
+      if (run < endRun && getDepartureTime(network, run, call) < prunedTime) scanRun(search, round, run, call);
     }
   }
   readyNodes.clear();

@@ -3,9 +3,9 @@
 //
 // A call is one position of one route. Route `r` owns the calls from `routeCallOffsets[r]` and the runs from
 // `routeRunOffsets[r]`. A run arrives at a call at `runStarts[run] + arrivals[runTimeOffsets[run] + call]`.
+import { getOrCreate } from '../../gtfs/collections.js';
 import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
 import { groupIndexesByKey } from '../../timetable/groups.js';
-import { getOrCreate } from '../cache.js';
 import { getNodes } from '../network/nodes.js';
 import { getArrivalSeconds, getDepartureSeconds } from '../network/runs.js';
 
@@ -140,7 +140,6 @@ function buildSearchNetwork(planner, schedule, isMirrored) {
   const network = {
     isMirrored,
     nodeCount,
-    routeCount: schedule.routes.length,
     ...calls,
     ...flattenRuns(schedule.routes, calls.routeCallOffsets, planner.timetable.times, isMirrored),
     boardings: indexCallsByNode(calls, nodeCount, CAN_BOARD),

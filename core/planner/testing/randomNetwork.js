@@ -12,13 +12,19 @@ const createChoice = (...values) => fc.noBias(fc.constantFrom(...values));
 const createArray = (item, minLength, maxLength) => fc.noBias(fc.array(item, { minLength, maxLength, size: 'max' }));
 const createFlag = (percent) => createInteger(0, 99).map((value) => value >= 100 - percent);
 
-const position = fc
-  .tuple(createInteger(0, 5), createInteger(0, 600), createInteger(0, 300))
-  .map(([cluster, east, north]) => ({ east: cluster * 1300 + east, north }));
+const offset = fc.record({ east: createInteger(0, 600), north: createInteger(0, 300) });
 
+/** Two stops share a cluster, and the clusters lie on a line from west to east. */
+function getStopPosition(stopNumber, { east, north }) {
+  return { east: Math.floor(stopNumber / 2) * 1300 + east, north };
+}
+
+// A line calls at stops from `firstStop` on within `stopSpan`. Short spans force journeys with many changes.
 const line = fc.record({
+  firstStop: createInteger(0, STOP_COUNT - 1),
+  stopSpan: createChoice(4, 4, 4, 6, STOP_COUNT),
   calls: createArray(
-    fc.record({ stop: createInteger(0, STOP_COUNT - 1), noPickup: createFlag(10), noDropOff: createFlag(10) }),
+    fc.record({ stop: createInteger(0, 83), noPickup: createFlag(10), noDropOff: createFlag(10) }),
     2,
     5,
   ),
@@ -53,13 +59,16 @@ const update = fc.record({
 });
 
 function buildTrips(lines, baseMinutes) {
-  return lines.flatMap(({ calls, trips }, lineIndex) =>
-    trips.map((trip, tripIndex) => {
+  return lines.flatMap(({ firstStop, stopSpan, calls, trips }, lineIndex) => {
+    const stopIds = calls.map(({ stop }) => `S${(firstStop + (stop % stopSpan)) % STOP_COUNT}`);
+    return trips.map((trip, tripIndex) => {
       let minutes = baseMinutes + trip.startMinutes;
-      const callTexts = calls.map(({ stop, noPickup, noDropOff }, index) => {
-        const times = [minutes, minutes + trip.dwellMinutes].map((value) => formatGtfsTime(value * 60)).join('-');
+      const callTexts = calls.map(({ noPickup, noDropOff }, index) => {
+        const times = [minutes, minutes + trip.dwellMinutes]
+          .map((value) => formatGtfsTime(value * 60 + tripIndex))
+          .join('-');
         minutes += trip.dwellMinutes + trip.hopMinutes[index];
-        return `S${stop} ${times}${noPickup ? ' noPickup' : ''}${noDropOff ? ' noDropOff' : ''}`;
+        return `${stopIds[index]} ${times}${noPickup ? ' noPickup' : ''}${noDropOff ? ' noDropOff' : ''}`;
       });
       return {
         id: `t${lineIndex}_${tripIndex}`,
@@ -67,10 +76,10 @@ function buildTrips(lines, baseMinutes) {
         service: trip.service,
         wheelchair: trip.isInaccessible ? 2 : 0,
         calls: callTexts.join(' > '),
-        stopIds: calls.map((call) => `S${call.stop}`),
+        stopIds,
       };
-    }),
-  );
+    });
+  });
 }
 
 function resolveCall(trips, reference) {
@@ -113,7 +122,10 @@ function buildScenario({ baseMinutes, stops, lines, rules, updates, ...rest }) {
   const trips = buildTrips(lines, baseMinutes);
   const feed = {
     stops: Object.fromEntries(
-      stops.map((stop, index) => [`S${index}`, { ...stop.position, wheelchair: stop.isInaccessible ? 2 : 0 }]),
+      stops.map((stop, index) => [
+        `S${index}`,
+        { ...getStopPosition(index, stop.offset), wheelchair: stop.isInaccessible ? 2 : 0 },
+      ]),
     ),
     trips: Object.fromEntries(trips.map((trip) => [trip.id, trip])),
     dates: DATES,
@@ -127,14 +139,17 @@ function buildScenario({ baseMinutes, stops, lines, rules, updates, ...rest }) {
   };
 }
 
-const point = position.map(({ east, north }) => getTestPoint(east, north));
+const point = fc
+  .tuple(createInteger(0, STOP_COUNT - 1), offset)
+  .map((values) => getStopPosition(...values))
+  .map(({ east, north }) => getTestPoint(east, north));
 
 /** Generates `{ feed, updates, baseMinutes, preferences, to, requests }`. Service starts at `baseMinutes` of the day. */
 export const scenarioArbitrary = fc
   .record({
     baseMinutes: createChoice(9 * 60, 23 * 60),
-    stops: createArray(fc.record({ position, isInaccessible: createFlag(10) }), STOP_COUNT, STOP_COUNT),
-    lines: createArray(line, 3, 10),
+    stops: createArray(fc.record({ offset, isInaccessible: createFlag(10) }), STOP_COUNT, STOP_COUNT),
+    lines: createArray(line, 6, 18),
     rules: createArray(rule, 0, 16),
     updates: createArray(update, 0, 12),
     preferences: fc.record({ pace: createChoice('normal', 'slow', 'fast'), stepFree: createFlag(20) }),

@@ -87,6 +87,7 @@ test('Go guides a whole journey, across a restart and a loss of position', async
   });
 
   await test.step('arrive', async () => {
+    await advanceTo(secondRide.arriveAt, 0);
     await moveRider(context, option.legs.at(-1), -1);
     await expectStage('arrived', 'Marsaxlokk');
     await getButton(page, 'Done').click();

@@ -93,6 +93,12 @@ describe('with the position of the rider', () => {
     assert.equal(getGuidanceAt(1, { legs, rider: [4000] }).stage, 'walk');
   });
 
+  test('a position on a later ride before its departure does not end the current ride', () => {
+    // prettier-ignore
+    const legs = [...LEGS, createRide('41', [[3600, 30], [6000, 40]])];
+    assert.equal(getGuidanceAt(14, { legs, confirmed: ABOARD, rider: [5000] }).progress.legIndex, 1);
+  });
+
   test('position noise does not move progress backwards', () => {
     const confirmed = { ...ABOARD, offsetMetres: 1020 };
     assert.equal(getGuidanceAt(13, { confirmed, rider: [1280] }).remainingStopCount, 2);

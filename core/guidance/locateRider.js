@@ -16,8 +16,8 @@ function isPositionUsable(position, nowMs) {
   return nowMs - position.timeMs <= MAX_POSITION_AGE_MS && (position.accuracyMetres ?? 0) <= MAX_POSITION_ERROR_METRES;
 }
 
-function isDepartureDue(ride, nowMs) {
-  return nowMs >= Date.parse(ride.departAt) - EARLY_DEPARTURE_MS;
+function isDepartureDue(leg, nowMs) {
+  return nowMs >= Date.parse(leg.departAt) - EARLY_DEPARTURE_MS;
 }
 
 /** The progress within one leg, from `start` onwards, or null when `position` is not on that leg. */
@@ -39,13 +39,11 @@ function locateOnLeg(tracks, start, position, nowMs) {
   return { legIndex: start.legIndex, isAboard: isRide(leg), offsetMetres };
 }
 
-/** Searches the legs after `legIndex`, up to the first ride whose departure is not yet due. */
-function locateOnLaterLeg(tracks, { legIndex, isAboard }, position, nowMs) {
+/** Searches the legs after `legIndex`. Beyond a ride, a leg must be due, because legs can share a street. */
+function locateOnLaterLeg(tracks, { legIndex }, position, nowMs) {
   const legs = tracks.map((track) => track.leg);
   for (let index = legIndex + 1; index < legs.length; index++) {
-    const previousLeg = legs[index - 1];
-    const isPreviousBoarded = isAboard && index - 1 === legIndex;
-    if (isRide(previousLeg) && !isPreviousBoarded && !isDepartureDue(previousLeg, nowMs)) return null;
+    if (legs.slice(legIndex, index).some(isRide) && !isDepartureDue(legs[index], nowMs)) return null;
     const progress = locateOnLeg(tracks, getLegStart(legs, index), position, nowMs);
     if (progress) return progress;
   }

@@ -1,6 +1,7 @@
 // Finds journeys between Maltese towns through the public API, and drives the planner's screens.
 import { expect } from '@playwright/test';
-import { formatJourneyEnd, getJourneysPath, getSearchPath } from '@waslet/core/api/paths.js';
+import { formatJourneyEnd } from '@waslet/core/api/journeyEnd.js';
+import { getJourneysPath, getSearchPath } from '@waslet/core/api/paths.js';
 import { getPointAlongLine, measureLine } from '@waslet/core/geo/line.js';
 import { decodePolyline } from '@waslet/core/geo/polyline.js';
 

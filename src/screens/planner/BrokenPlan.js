@@ -9,7 +9,7 @@ import { useTransit } from '../../hooks/useTransit';
 import { playLightHaptic } from '../../services/haptics';
 import { rerouteJourney, startJourney } from '../../store/activeJourneySlice';
 import { createItineraryLink } from './itineraryLink';
-import { JOURNEY_POLL_INTERVAL_MS } from './refreshIntervals';
+import { DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { getJoinedJourneyId, getReplacementOrigin } from './replacement';
 import { useIsActiveJourney } from './useActiveJourney';
 
@@ -22,7 +22,7 @@ function useReplacement(link, { from, fromName, departAtMs, keptRides }, nowMs) 
   const lang = i18n.language;
   const request = { ...link, from, fromName: fromName ?? t('planner.ends.riderLocation') };
   const searchPath = getJourneysPath({ ...request, departAt: departAtMs > nowMs ? departAtMs : null, lang });
-  const search = useTransit(searchPath, { pollIntervalMs: JOURNEY_POLL_INTERVAL_MS });
+  const search = useTransit(searchPath, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS });
   const option = search.data?.options[0];
   const joined = useTransit(
     option && keptRides ? getJourneyPath(getJoinedJourneyId(keptRides, option), { ...link, lang }) : null,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { fonts, radii, spacing, TOUCH_TARGET, typography } from '../../../config/theme';
 import { createStyles, useTheme } from '../../../hooks/useTheme';
@@ -9,6 +9,9 @@ import { EndDot } from '../EndDot';
 
 const DOT_SIZE = 12;
 const DOT_TOP = (TOUCH_TARGET - DOT_SIZE) / 2;
+
+// Android scrolls an unfocused input to its cursor, which would hide the start of a long name.
+const UNFOCUSED_SELECTION = Platform.select({ android: { start: 0, end: 0 } });
 
 /** The input of the 'from' or 'to' end. It shows `name`, or the typed `query` while `isEditing`. */
 export function EndField({ ref, end, name, query, isEditing, error, onFocus, onChangeQuery }) {
@@ -28,6 +31,7 @@ export function EndField({ ref, end, name, query, isEditing, error, onFocus, onC
           value={isEditing ? query : (name ?? '')}
           placeholder={name ?? t(`planner.ends.prompt.${end}`)}
           placeholderTextColor={theme.colours.secondary}
+          selection={isEditing ? undefined : UNFOCUSED_SELECTION}
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="search"

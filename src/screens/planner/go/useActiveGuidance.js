@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { VEHICLE_POLL_INTERVAL_MS } from '../../../hooks/useLiveVehicles';
+import { COUNTDOWN_TICK_MS, VEHICLE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { COUNTDOWN_TICK_MS } from '../refreshIntervals';
 import { useJourneyAnswer } from '../useJourneyAnswer';
 import { useGuidance } from './useGuidance';
 

@@ -17,7 +17,7 @@ import { playLightHaptic } from '../../../services/haptics';
 import { startJourney } from '../../../store/activeJourneySlice';
 import { BrokenPlan } from '../BrokenPlan';
 import { useGuidance } from '../go/useGuidance';
-import { COUNTDOWN_TICK_MS } from '../refreshIntervals';
+import { COUNTDOWN_TICK_MS } from '../../../config/refreshIntervals';
 import { useReminder } from '../reminders/useReminder';
 import { useIsActiveJourney } from '../useActiveJourney';
 import { ItineraryTimeline } from './ItineraryTimeline';

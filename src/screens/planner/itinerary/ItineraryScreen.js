@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Sheet, SheetScrollView } from '../../../components/ui/Sheet';
 import { isRetryableError } from '../../../utils/errors';
 import { getItineraryKey } from '../itineraryLink';
-import { JOURNEY_POLL_INTERVAL_MS } from '../refreshIntervals';
+import { DEPARTURE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
 import { useJourneyAnswer } from '../useJourneyAnswer';
 import { ItineraryContent } from './ItineraryContent';
 import { ShareButton } from './ShareButton';
@@ -29,7 +29,7 @@ export function ItineraryScreen({ navigation, route }) {
     toName: t('planner.itinerary.end'),
     ...route.params,
   };
-  const result = useJourneyAnswer(link, JOURNEY_POLL_INTERVAL_MS);
+  const result = useJourneyAnswer(link, DEPARTURE_POLL_INTERVAL_MS);
   const { data, error, refetch } = result;
 
   function handlePlanAgain() {

@@ -16,7 +16,7 @@ import { useTransit } from '../../../hooks/useTransit';
 import { EndsOnMap } from '../form/EndsOnMap';
 import { createItineraryLink } from '../itineraryLink';
 import { PreferencesChip } from '../PreferencesChip';
-import { COUNTDOWN_TICK_MS, JOURNEY_POLL_INTERVAL_MS } from '../refreshIntervals';
+import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
 import { OptionList } from './OptionList';
 import { OptionOnMap } from './OptionOnMap';
 import { getTimeParameter, turnPage } from './pages';
@@ -37,7 +37,7 @@ export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
   const request = { from: search.from, fromName: names.from, to: search.to, toName: names.to, ...preferences };
   const time = getTimeParameter(page ?? search, nowMs);
   const path = getJourneysPath({ ...request, ...time, lang: i18n.language });
-  const result = useTransit(path, { pollIntervalMs: JOURNEY_POLL_INTERVAL_MS });
+  const result = useTransit(path, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS });
   const options = result.data?.options ?? [];
 
   function handleOpenOption(option) {

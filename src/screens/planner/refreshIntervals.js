@@ -1,2 +1,0 @@
-export const JOURNEY_POLL_INTERVAL_MS = 30_000;
-export const COUNTDOWN_TICK_MS = 5000;

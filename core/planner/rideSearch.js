@@ -1,6 +1,5 @@
 // Translates between a rider's request and the search. The search always reads as arrive-by, so a depart-at request
 // runs on the mirrored network, from the destination to the origin.
-import { getNodes } from './network/nodes.js';
 import { getDatedRun } from './network/runs.js';
 import { listWalksToStops } from './network/stopWalks.js';
 import { getTransfers } from './network/transfers.js';
@@ -10,8 +9,8 @@ import { getCallPosition, getSearchNetwork, UNREACHED } from './raptor/searchNet
 import { getWalkSeconds, SEARCH_WINDOW_SECONDS } from './rules.js';
 import { collectCandidates } from './selection.js';
 
-function listEndWalks(planner, location, { pace, stepFree }, maxMetres) {
-  const { nodesByStop } = getNodes(planner);
+function listEndWalks({ planner, schedule, preferences: { pace, stepFree } }, { location }, maxMetres) {
+  const { nodesByStop } = schedule.nodes;
   const walks = [];
   for (const { stopIndex, metres } of listWalksToStops(planner, location, { maxMetres, stepFree })) {
     for (const node of nodesByStop[stopIndex]) walks.push({ node, seconds: getWalkSeconds(metres, pace), metres });
@@ -25,13 +24,14 @@ function convertToSearchTime({ schedule, network }, timeMs) {
 }
 
 /** Prepares the search of `plan` (see planContext.js), with a first and a last walk of up to `maxWalkMetres`. */
-export function createRideQuery({ planner, schedule, from, to, preferences }, { arriveBy, maxWalkMetres }) {
+export function createRideQuery(plan, { arriveBy, maxWalkMetres }) {
+  const { planner, timetable, schedule, from, to, preferences } = plan;
   const isMirrored = !arriveBy;
-  const network = getSearchNetwork(planner, schedule, isMirrored);
-  const { outgoing, incoming } = getTransfers(planner, preferences);
+  const network = getSearchNetwork(timetable, schedule, isMirrored);
+  const { outgoing, incoming } = getTransfers(planner, schedule, preferences.pace);
   const transfers = isMirrored ? { outgoing: incoming, incoming: outgoing } : { outgoing, incoming };
-  const sources = listEndWalks(planner, (isMirrored ? to : from).location, preferences, maxWalkMetres);
-  const targets = listEndWalks(planner, (isMirrored ? from : to).location, preferences, maxWalkMetres);
+  const sources = listEndWalks(plan, isMirrored ? to : from, maxWalkMetres);
+  const targets = listEndWalks(plan, isMirrored ? from : to, maxWalkMetres);
   return {
     schedule,
     network,

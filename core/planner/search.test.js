@@ -140,6 +140,11 @@ describe('live data', () => {
     assert.deepEqual(planLines({ trips }, { ...A_TO_C, updates }), ['extra A 09:05 > C 09:25']);
   });
 
+  test('a live run does not wrap round into a request 2^32 seconds later', () => {
+    const updates = [createTripUpdate('t1', [createDelay(1, 60)])];
+    assert.deepEqual(planTrips({ trips }, { ...A_TO_B, updates, timeMs: getTestTimeMs('08:00') + 2 ** 32 * 1000 }), []);
+  });
+
   test('stale trip updates are ignored', () => {
     const request = { ...A_TO_B, updates: [createCancellation('t1')], ageSeconds: 121 };
     assert.deepEqual(planTrips({ trips }, request), ['t1', 't2']);

@@ -124,6 +124,11 @@ describe('staying aboard', () => {
     assert.deepEqual(planTrips(feed, A_TO_C), ['inbound+outbound']);
   });
 
+  test('a shared block_id alone does not let the rider stay aboard', () => {
+    const rows = Object.keys(trips).map((id) => ({ route_id: 'r1', service_id: 'daily', trip_id: id, block_id: 'b1' }));
+    assert.deepEqual(planTrips({ trips, tables: { 'trips.txt': rows } }, A_TO_C), []);
+  });
+
   test('type 5 does not let the rider stay aboard', () => {
     assert.deepEqual(planTrips({ trips, tables: createLink({ transfer_type: 5 }) }, A_TO_C), []);
   });

@@ -3,7 +3,7 @@ import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED } from '../../timetable/callF
 import { summariseRoute } from '../../timetable/routes.js';
 import { getArrivalSeconds, getDatedRun, getDepartureSeconds } from '../network/runs.js';
 import { listStopRoutes } from '../network/schedule.js';
-import { findTransferRule, getTransferSeconds } from '../network/transferRules.js';
+import { findDepartureRule, getTransferSeconds, listArrivalRules } from '../network/transferRules.js';
 import { getWalkSeconds, TIGHT_CHANGE_SECONDS } from '../rules.js';
 import { formatInstant } from './formatInstant.js';
 import { getRideArrivalMs, getRideDepartureMs, isRideLive } from './legs.js';
@@ -15,7 +15,8 @@ function getChangeSide({ stopIndexes, routeIndex, tripIndex }, position) {
 /** Returns when the rider reaches the boarding stop of `ride`. The operator's own change time caps the walk. */
 export function getChangeReadyMs({ planner, preferences }, previousRide, ride) {
   const from = getChangeSide(previousRide.datedRun, previousRide.toPosition);
-  const rule = findTransferRule(planner, from, getChangeSide(ride.datedRun, ride.fromPosition));
+  const to = getChangeSide(ride.datedRun, ride.fromPosition);
+  const rule = findDepartureRule(listArrivalRules(planner, from, to.stopIndex), to);
   const walkSeconds = getWalkSeconds(ride.walkMetres, preferences.pace);
   return getRideArrivalMs(previousRide) + Math.min(walkSeconds, getTransferSeconds(rule, walkSeconds)) * 1000;
 }

@@ -1,11 +1,15 @@
 // The search keeps its labels on nodes. Node `s` is stop `s`. Where transfers.txt names a trip or a route at a stop,
 // that trip or route calls at an extra node of the stop. The transfer time between two nodes is then the same for every
 // pair of trips, which RAPTOR needs in order to keep one label a node.
-import { getOrCreate } from '../../gtfs/collections.js';
 import { getBayIndexes } from '../../timetable/stops.js';
 import { listStopRules } from './transferRules.js';
 
-function buildNodes(timetable) {
+/**
+ * Returns `{ count, nodesByStop, qualifiers (by node), qualifiedTripIndexes }` for timetabled `runs`. A stop's transfers
+ * grow with the square of its nodes, so a trip without a run gets none.
+ */
+export function buildNodes(timetable, runs) {
+  const runningTripIndexes = new Set(runs.map((run) => timetable.runs.tripIndexes[run.runIndex]));
   const stopIndexes = timetable.stops.ids.map((_, stopIndex) => stopIndex);
   const nodes = {
     count: stopIndexes.length,
@@ -15,7 +19,8 @@ function buildNodes(timetable) {
   };
 
   function addNodes(ruleStopIndex, ruleRouteIndex, tripIndex) {
-    if (ruleRouteIndex === -1 && tripIndex === -1) return;
+    const needsNode = tripIndex === -1 ? ruleRouteIndex !== -1 : runningTripIndexes.has(tripIndex);
+    if (!needsNode) return;
     const routeIndex =
       tripIndex === -1 ? ruleRouteIndex : timetable.patterns.routeIndexes[timetable.trips.patternIndexes[tripIndex]];
     if (tripIndex !== -1) nodes.qualifiedTripIndexes.add(tripIndex);
@@ -47,9 +52,4 @@ export function findCallNode(nodes, stopIndex, routeIndex, tripIndex) {
     findExactNode(nodes, stopIndex, routeIndex, -1) ??
     stopIndex
   );
-}
-
-/** Returns `{ count, nodesByStop, qualifiers (by node), qualifiedTripIndexes }`. */
-export function getNodes(planner) {
-  return getOrCreate(planner.indexes, 'nodes', () => buildNodes(planner.timetable));
 }

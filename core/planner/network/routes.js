@@ -2,8 +2,6 @@
 // A route is `{ stopIndexes, nodes, flags, minHopSeconds, runs }`, with arrays by position and runs in order of time.
 import { getArrivalSeconds, getDepartureSeconds } from './runs.js';
 
-const MAX_INT32 = 2 ** 31 - 1;
-
 function sharesTimeProfile(run, otherRun) {
   return run.times === otherRun.times && run.timeOffset === otherRun.timeOffset;
 }
@@ -27,7 +25,7 @@ function lowerHopSeconds(minHopSeconds, run) {
 }
 
 function createRoute(calls, runs) {
-  const minHopSeconds = new Int32Array(calls.nodes.length - 1).fill(MAX_INT32);
+  const minHopSeconds = new Array(calls.nodes.length - 1).fill(Infinity);
   runs.forEach((run, index) => {
     if (index === 0 || !sharesTimeProfile(run, runs[index - 1])) lowerHopSeconds(minHopSeconds, run);
   });

@@ -53,10 +53,7 @@ export function createLiveRun(key, liveRun, originMs) {
     day: liveRun.day,
     liveRun,
     startSeconds: (liveRun.dayStartMs - originMs) / 1000,
-    times: {
-      arrivalSeconds: new Int32Array(liveRun.arrivalSeconds),
-      departureSeconds: new Int32Array(liveRun.departureSeconds),
-    },
+    times: { arrivalSeconds: liveRun.arrivalSeconds, departureSeconds: liveRun.departureSeconds },
     timeOffset: 0,
   };
 }

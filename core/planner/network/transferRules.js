@@ -56,16 +56,16 @@ function matchesSide(routeIndex, tripIndex, side) {
   return routeIndex === -1 || routeIndex === side.routeIndex;
 }
 
-/** Returns the most specific rule for a change from side `from` to side `to`, or undefined. */
-export function findTransferRule({ timetable, indexes }, from, to) {
+/** Lists the rules for a change from side `from` to stop `toStopIndex`, most specific first. */
+export function listArrivalRules({ timetable, indexes }, from, toStopIndex) {
   const rulesByStopPair = getOrCreate(indexes, 'stopRules', () => indexStopRules(timetable));
-  return rulesByStopPair
-    .get(getStopPairKey(timetable, from.stopIndex, to.stopIndex))
-    ?.find(
-      (rule) =>
-        matchesSide(rule.fromRouteIndex, rule.fromTripIndex, from) &&
-        matchesSide(rule.toRouteIndex, rule.toTripIndex, to),
-    );
+  const rules = rulesByStopPair.get(getStopPairKey(timetable, from.stopIndex, toStopIndex)) ?? [];
+  return rules.filter((rule) => matchesSide(rule.fromRouteIndex, rule.fromTripIndex, from));
+}
+
+/** Returns the one of `arrivalRules` that governs a change to side `to`, or undefined. */
+export function findDepartureRule(arrivalRules, to) {
+  return arrivalRules.find((rule) => matchesSide(rule.toRouteIndex, rule.toTripIndex, to));
 }
 
 /** The least time between arrival and departure for a change to be offered. Infinity when `rule` forbids it. */

@@ -1,46 +1,54 @@
 import { getOrCreate } from '../../gtfs/collections.js';
+import { groupIndexesByKey } from '../../timetable/groups.js';
 import { getWalkSeconds, SEARCH_WINDOW_SECONDS } from '../rules.js';
-import { getNodes } from './nodes.js';
 import { getFootpaths } from './stopWalks.js';
-import { findTransferRule, getTransferSeconds } from './transferRules.js';
+import { findDepartureRule, getTransferSeconds, listArrivalRules } from './transferRules.js';
 
-/** Builds the transfers of each node. `findRule(side, neighbourSide)` decides their direction. */
-function buildAdjacency(planner, { pace, stepFree }, findRule) {
-  const { nodesByStop, qualifiers } = getNodes(planner);
+/** No journey has time for a longer change. The limit excludes forbidden changes, and keeps times within 31 bits. */
+const MAX_TRANSFER_SECONDS = 2 * SEARCH_WINDOW_SECONDS;
+
+/** Returns the permitted changes as parallel arrays. */
+function listTransfers(planner, { nodes: { nodesByStop, qualifiers }, stepFree }, pace) {
   const footpaths = getFootpaths(planner, stepFree);
-  const offsets = [0];
-  const neighbours = [];
-  const seconds = [];
-  const metres = [];
+  const transfers = { fromNodes: [], toNodes: [], seconds: [], metres: [] };
 
-  for (const side of qualifiers) {
-    for (const footpath of footpaths[side.stopIndex]) {
-      const walkSeconds = getWalkSeconds(footpath.metres, pace);
-      for (const neighbour of nodesByStop[footpath.stopIndex]) {
-        const transferSeconds = getTransferSeconds(findRule(side, qualifiers[neighbour]), walkSeconds);
-        if (transferSeconds > 2 * SEARCH_WINDOW_SECONDS) continue;
-        neighbours.push(neighbour);
-        seconds.push(transferSeconds);
-        metres.push(footpath.metres);
+  qualifiers.forEach((from, fromNode) => {
+    for (const { stopIndex, metres } of footpaths[from.stopIndex]) {
+      const rules = listArrivalRules(planner, from, stopIndex);
+      const walkSeconds = getWalkSeconds(metres, pace);
+      for (const toNode of nodesByStop[stopIndex]) {
+        const seconds = getTransferSeconds(findDepartureRule(rules, qualifiers[toNode]), walkSeconds);
+        if (seconds > MAX_TRANSFER_SECONDS) continue;
+        transfers.fromNodes.push(fromNode);
+        transfers.toNodes.push(toNode);
+        transfers.seconds.push(seconds);
+        transfers.metres.push(metres);
       }
     }
-    offsets.push(neighbours.length);
+  });
+  return transfers;
+}
+
+function buildTransfers(planner, schedule, pace) {
+  const { fromNodes, toNodes, seconds, metres } = listTransfers(planner, schedule, pace);
+
+  function buildAdjacency(nodes, neighbours) {
+    const { offsets, indexes } = groupIndexesByKey(nodes, schedule.nodes.count);
+    return {
+      offsets,
+      neighbours: indexes.map((index) => neighbours[index]),
+      seconds: indexes.map((index) => seconds[index]),
+      metres: new Float64Array(indexes).map((index) => metres[index]),
+    };
   }
-  return {
-    offsets: new Int32Array(offsets),
-    neighbours: new Int32Array(neighbours),
-    seconds: new Int32Array(seconds),
-    metres: new Float64Array(metres),
-  };
+
+  return { outgoing: buildAdjacency(fromNodes, toNodes), incoming: buildAdjacency(toNodes, fromNodes) };
 }
 
 /**
  * Returns the permitted changes between nodes as `{ outgoing, incoming }`. In each, the transfers of node `n` are the
  * entries from `offsets[n]` to `offsets[n + 1]` of `neighbours`, `seconds` (the least change time) and `metres`.
  */
-export function getTransfers(planner, preferences) {
-  return getOrCreate(planner.indexes, `transfers:${preferences.pace}:${preferences.stepFree}`, () => ({
-    outgoing: buildAdjacency(planner, preferences, (from, to) => findTransferRule(planner, from, to)),
-    incoming: buildAdjacency(planner, preferences, (to, from) => findTransferRule(planner, from, to)),
-  }));
+export function getTransfers(planner, schedule, pace) {
+  return getOrCreate(schedule.transfersByPace, pace, () => buildTransfers(planner, schedule, pace));
 }

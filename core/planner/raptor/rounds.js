@@ -13,10 +13,10 @@ export function findEarliestRun({ network, runCursors }, call, time, endRun) {
   const { runStarts, runTimeOffsets, departures } = network;
   const route = network.callRoutes[call];
   const firstRun = network.routeRunOffsets[route];
-  if (endRun === firstRun || runStarts[endRun - 1] + departures[runTimeOffsets[endRun - 1] + call] < time)
-    return endRun;
+  const lastRun = endRun - 1;
+  if (lastRun < firstRun || runStarts[lastRun] + departures[runTimeOffsets[lastRun] + call] < time) return endRun;
 
-  let run = Math.min(runCursors[route], endRun - 1);
+  let run = Math.min(runCursors[route], lastRun);
   while (runStarts[run] + departures[runTimeOffsets[run] + call] < time) run++;
   while (run > firstRun && runStarts[run - 1] + departures[runTimeOffsets[run - 1] + call] >= time) run--;
   runCursors[route] = run;
@@ -49,8 +49,9 @@ export function scanRun(search, round, run, boardingCall) {
 /** Staying aboard is no boarding, so the next run is scanned in the same round. */
 function scanNextRuns(search, round, call) {
   const { nextCallsByCall, routeRunOffsets, callRoutes } = search.network;
-  for (const nextCall of nextCallsByCall.get(call))
+  for (const nextCall of nextCallsByCall.get(call)) {
     scanRun(search, round, routeRunOffsets[callRoutes[nextCall]], nextCall);
+  }
 }
 
 /** Takes the transfers from the nodes at which `round` improved the arrival, and marks those where it helps. */
@@ -66,11 +67,8 @@ export function relaxTransfers(search, round) {
     for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
       const node = neighbours[offset];
       const time = arrivalTime + seconds[offset];
-      if (
-        time >= getLabel(readyTimes, node, round + 1) ||
-        time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]
-      )
-        continue;
+      if (time >= getLabel(readyTimes, node, round + 1)) continue;
+      if (time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]) continue;
       lowerLabel(readyTimes, node, round + 1, time);
       readyNodes.add(node);
     }

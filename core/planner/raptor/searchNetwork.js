@@ -6,7 +6,6 @@
 import { getOrCreate } from '../../gtfs/collections.js';
 import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
 import { groupIndexesByKey } from '../../timetable/groups.js';
-import { getNodes } from '../network/nodes.js';
 import { getArrivalSeconds, getDepartureSeconds } from '../network/runs.js';
 
 /** Call flag: the vehicle continues as another run, at the calls in `nextCallsByCall`. */
@@ -53,11 +52,15 @@ function flattenCalls(routes, isMirrored) {
   const callMinHopSeconds = new Int32Array(callCount);
 
   routes.forEach(({ nodes, flags, minHopSeconds }, route) => {
-    const firstCall = routeCallOffsets[route];
-    callRoutes.fill(route, firstCall, firstCall + nodes.length);
-    callNodes.set(isMirrored ? nodes.slice().reverse() : nodes, firstCall);
-    callFlags.set(isMirrored ? flags.map(mirrorFlags).reverse() : flags, firstCall);
-    callMinHopSeconds.set(isMirrored ? minHopSeconds.slice().reverse() : minHopSeconds, firstCall);
+    const lastPosition = nodes.length - 1;
+    for (let position = 0; position <= lastPosition; position++) {
+      const call = routeCallOffsets[route] + (isMirrored ? lastPosition - position : position);
+      callRoutes[call] = route;
+      callNodes[call] = nodes[position];
+      callFlags[call] = isMirrored ? mirrorFlags(flags[position]) : flags[position];
+      // A hop belongs to the call that it leaves.
+      if (position < lastPosition) callMinHopSeconds[isMirrored ? call - 1 : call] = minHopSeconds[position];
+    }
   });
   return { routeCallOffsets, callCount, callRoutes, callNodes, callFlags, callMinHopSeconds };
 }
@@ -70,7 +73,10 @@ function mirrorTimes(times) {
 
 /** The time arrays hold the timetable's shared profiles, followed by the times of each live run. */
 function flattenRuns(routes, routeCallOffsets, timetableTimes, isMirrored) {
-  const runs = routes.flatMap((route) => (isMirrored ? route.runs.slice().reverse() : route.runs));
+  const runs = [];
+  for (const route of routes) {
+    for (const run of isMirrored ? route.runs.slice().reverse() : route.runs) runs.push(run);
+  }
   const profileLength = timetableTimes.arrivalSeconds.length;
   const timeCount = runs.reduce((count, run) => count + (run.liveRun?.stopIndexes.length ?? 0), profileLength);
   const arrivals = new Int32Array(timeCount);
@@ -134,14 +140,14 @@ function addInSeatLinks(network, { routes, inSeatLinks }) {
   }
 }
 
-function buildSearchNetwork(planner, schedule, isMirrored) {
-  const nodeCount = getNodes(planner).count;
+function buildSearchNetwork(timetable, schedule, isMirrored) {
+  const nodeCount = schedule.nodes.count;
   const calls = flattenCalls(schedule.routes, isMirrored);
   const network = {
     isMirrored,
     nodeCount,
     ...calls,
-    ...flattenRuns(schedule.routes, calls.routeCallOffsets, planner.timetable.times, isMirrored),
+    ...flattenRuns(schedule.routes, calls.routeCallOffsets, timetable.times, isMirrored),
     boardings: indexCallsByNode(calls, nodeCount, CAN_BOARD),
     alightings: indexCallsByNode(calls, nodeCount, CAN_ALIGHT),
     nextCallsByCall: new Map(),
@@ -151,6 +157,6 @@ function buildSearchNetwork(planner, schedule, isMirrored) {
   return network;
 }
 
-export function getSearchNetwork(planner, schedule, isMirrored) {
-  return getOrCreate(schedule.searchNetworks, isMirrored, () => buildSearchNetwork(planner, schedule, isMirrored));
+export function getSearchNetwork(timetable, schedule, isMirrored) {
+  return getOrCreate(schedule.searchNetworks, isMirrored, () => buildSearchNetwork(timetable, schedule, isMirrored));
 }

@@ -11,13 +11,21 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: true,
   reporter: 'list',
-  use: { ...PHONE_CONTEXT, baseURL: APP_URL, launchOptions: getChromiumLaunchOptions(), screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE_CONTEXT,
+    baseURL: APP_URL,
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+    // Each animation frame of the map is drawn in software. A test of motion calls `page.emulateMedia`.
+    contextOptions: { reducedMotion: 'reduce' },
+  },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
     { name: 'screens', testDir: 'e2e/screens', testMatch: '*.screens.js', use: screensVariant.contextOptions },
   ],
   webServer: {
     command: 'npm run dev',
+    env: { WASLET_MINIFY: '1' },
     url: READY_URL,
     reuseExistingServer: true,
     timeout: 420_000,

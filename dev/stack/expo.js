@@ -7,12 +7,19 @@ import { fetchText, isResponding } from './http.js';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** `host` is the address at which the app reaches this computer. */
-export function startExpo(supervisor, host) {
+export function startExpo(supervisor, { host, isMinified }) {
   const isLoopback = host === LOOPBACK_HOST;
   return supervisor.startService({
     name: 'Expo',
     command: process.execPath,
-    args: [EXPO_CLI_PATH, 'start', '--port', String(PORTS.app), isLoopback ? '--localhost' : '--lan'],
+    args: [
+      EXPO_CLI_PATH,
+      'start',
+      '--port',
+      String(PORTS.app),
+      isLoopback ? '--localhost' : '--lan',
+      ...(isMinified ? ['--no-dev', '--minify'] : []),
+    ],
     cwd: path.join(ROOT_DIRECTORY, 'dev/app'),
     env: {
       EXPO_OFFLINE: '1',

@@ -12,11 +12,14 @@ import { watchFunctionSources } from './watchFunctions.js';
 
 const LABEL_WIDTH = 16;
 
+// The browser tests set this: a production bundle loads faster, and functions that never reload keep their workers.
+const isMinified = process.env.WASLET_MINIFY === '1';
+
 async function startApp(supervisor, regionBuild) {
   const host = process.env.WASLET_HOST || LOOPBACK_HOST;
   const isLoopback = host === LOOPBACK_HOST;
   if (!isLoopback) await forwardPorts(host, [PORTS.functions, PORTS.firestore, PORTS.auth]);
-  await Promise.all([startExpo(supervisor, host), regionBuild]);
+  await Promise.all([startExpo(supervisor, { host, isMinified }), regionBuild]);
   // Metro rebuilds after the next edit, so a bundling error does not stop the stack.
   const isBundled = await warmWebBundle();
   return {
@@ -44,7 +47,7 @@ const [appRows, seedRows] = await Promise.all([
   startBackend({ supervisor, flags, regionBuild, isStackReady: () => isReady }),
 ]);
 startScheduler(supervisor.printError);
-watchFunctionSources();
+if (!isMinified) watchFunctionSources();
 isReady = true;
 
 printSummary({

@@ -4,8 +4,9 @@ import { getSchedule } from './network/schedule.js';
 import { SEARCH_WINDOW_SECONDS } from './rules.js';
 
 /**
- * Gathers what every step of one request reads: `{ planner, timetable, realtime, nowMs, language, preferences, from, to,
- * schedule }`. The ends are those of itinerary/places.js. The schedule runs from `earliestMs` to a day after `timeMs`.
+ * Gathers what every step of one request reads: `{ planner, timetable, realtime, nowMs, language, preferences, from,
+ * to, schedule }`. The ends are those of itinerary/places.js. The schedule runs from `earliestMs` to a day after
+ * `timeMs`.
  */
 export function createPlanContext(planner, request, { realtime = null, nowMs, language }, { earliestMs, timeMs }) {
   const { timetable } = planner;

@@ -32,7 +32,10 @@ function listRideOptions(plan, criteria) {
   return options;
 }
 
-/** Returns the walk-only option, or null when it is too long, would have to start in the past, or loses to the best ride. */
+/**
+ * Returns the walk-only option, or null when it is too long, would have to start in the past, or loses to the best
+ * ride.
+ */
 function findWalkOption(plan, { timeMs, earliestMs, arriveBy }, metres, bestRideOption) {
   if (metres === Infinity) return null;
   const durationMs = getWalkSeconds(metres, plan.preferences.pace) * 1000;

@@ -44,8 +44,8 @@ function refreshWalkOnly(planner, request, context, departMs) {
 
 /**
  * Evaluates the option `request.id` on the current live times, also after it has begun. `request` repeats the `from`,
- * `to`, `pace` and `stepFree` that it was planned with. Returns the option, whose `problem` tells what has broken it, or
- * null when the id names no journey between these ends in this timetable.
+ * `to`, `pace` and `stepFree` that it was planned with. Returns the option, whose `problem` tells what has broken it,
+ * or null when the id names no journey between these ends in this timetable.
  */
 export function refreshJourney(planner, request, context) {
   const journey = parseJourneyId(request.id);

@@ -31,8 +31,8 @@ function removeRepeatedRuns(journeys) {
 
 /**
  * Returns the most boardings with which a journey still to come can change the selection. None of them scores above
- * `bestRemainingScore`, so the candidates that reach that score are final. Once the first five are final, only a journey
- * with the fewest changes can still be selected.
+ * `bestRemainingScore`, so the candidates that reach that score are final. Once the first five are final, only a
+ * journey with the fewest changes can still be selected.
  */
 function getUsefulBoardingLimit(candidates, bestRemainingScore) {
   const finalCandidates = candidates.filter((candidate) => getScore(candidate) >= bestRemainingScore);
@@ -47,8 +47,8 @@ function findSimplestJourney(journeys) {
 }
 
 /**
- * Runs `search` until no journey still to come can change the selection. Returns `{ candidates, hasRide }`: the journeys
- * worth offering in search order, and whether any journey at all lies in the window.
+ * Runs `search` until no journey still to come can change the selection. Returns `{ candidates, hasRide }`: the
+ * journeys worth offering in search order, and whether any journey at all lies in the window.
  *
  * The window is `earliestDepartureTime` and `earliestArrivalTime`. No journey has fewer than `minBoardings`.
  * `savesWalking(journey)` tells whether it walks less than walking all the way.

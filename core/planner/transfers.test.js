@@ -5,7 +5,9 @@ import { planLines, planOptions, planTrips } from './testing/scenario.js';
 
 const A_TO_C = { from: 'A', to: 'C' };
 
-/** Returns the minutes between the feeder's arrival at B and the connection taken, which leaves `stopId` every minute. */
+/**
+ * Returns the minutes between the feeder's arrival at B and the connection taken, which leaves `stopId` every minute.
+ */
 function getChangeMinutes(stopId, rules = [], stops = {}) {
   const connections = Array.from({ length: 10 }, (_, minute) => [
     `c${minute}`,

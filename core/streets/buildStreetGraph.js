@@ -89,7 +89,10 @@ function getEdgeFlags(edge, connectedStepFreeEdges) {
   return stepFlags | IS_SNAP_TARGET | (connectedStepFreeEdges.has(edge) ? IS_STEP_FREE_SNAP_TARGET : 0);
 }
 
-/** Builds the walking graph of `osm` (`{ nodes, ways, relations }` Maps by id). Returns the bytes that loadStreetGraph reads. */
+/**
+ * Builds the walking graph of `osm` (`{ nodes, ways, relations }` Maps by id). Returns the bytes that loadStreetGraph
+ * reads.
+ */
 export function buildStreetGraph(osm) {
   const { edges: allEdges, vertexCount } = splitIntoEdges(listWalkablePaths(osm));
   const edges = removeFragments(allEdges, vertexCount);

@@ -2,7 +2,9 @@ function isLeftOf(start, end, point) {
   return (end.lon - start.lon) * (point.lat - start.lat) > (end.lat - start.lat) * (point.lon - start.lon);
 }
 
-/** Counts how often the segment between `from` and `to` crosses the line through `points`, other than at its own ends. */
+/**
+ * Counts how often the segment between `from` and `to` crosses the line through `points`, other than at its own ends.
+ */
 export function countCrossings(from, to, points) {
   let crossingCount = 0;
   for (let index = 1; index < points.length; index++) {

@@ -67,7 +67,9 @@ function describeNextDeparture(plan, ride, readyMs) {
   };
 }
 
-/** Returns `{ spareSeconds, tight, nextDeparture }`. `nextDeparture` is the bus after, given for a tight change only. */
+/**
+ * Returns `{ spareSeconds, tight, nextDeparture }`. `nextDeparture` is the bus after, given for a tight change only.
+ */
 export function describeChange(plan, previousRide, ride) {
   const readyMs = getChangeReadyMs(plan, previousRide, ride);
   const spareSeconds = (getRideDepartureMs(ride) - readyMs) / 1000;

@@ -1,5 +1,5 @@
-// The API's Leg records. A ride is `{ datedRun, fromPosition, toPosition, walkMetres, staysAboard }`, where `walkMetres`
-// is the walk that precedes it.
+// The API's Leg records. A ride is `{ datedRun, fromPosition, toPosition, walkMetres, staysAboard }`, where
+// `walkMetres` is the walk that precedes it.
 import { listRideAlertIds } from '../../alerts/alerts.js';
 import { IS_LIVE, IS_SKIPPED } from '../../timetable/callFlags.js';
 import { getRunHeadsign, identifyRun } from '../../timetable/datedRun.js';

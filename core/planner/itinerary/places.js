@@ -1,4 +1,5 @@
-// An end of a leg is `{ place, location }`: the record that the API shows, and the position that walks are measured from.
+// An end of a leg is `{ place, location }`: the record that the API shows, and the position that walks are measured
+// from.
 import { translateStopName } from '../../timetable/translations.js';
 import { locateEnd, locateStop } from '../network/stopWalks.js';
 

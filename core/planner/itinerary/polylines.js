@@ -1,4 +1,5 @@
-// The options of one answer share most of their geometry, and a refresh repeats all of it, so recent polylines are kept.
+// The options of one answer share most of their geometry, and a refresh repeats all of it, so recent polylines are
+// kept.
 import { encodePolyline } from '../../geo/polyline.js';
 import { traceWalk } from '../../streets/walks.js';
 import { getRunPoints } from '../../timetable/datedRun.js';

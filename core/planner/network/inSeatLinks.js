@@ -20,7 +20,9 @@ function getLinkPositions(timetable, rule) {
   };
 }
 
-/** The first of `toRuns` to leave after `fromRun` arrives: on its service day, or on the next if the trip is earlier. */
+/**
+ * The first of `toRuns` to leave after `fromRun` arrives: on its service day, or on the next if the trip is earlier.
+ */
 function findContinuation(timetable, fromRun, toRuns, { fromPosition, toPosition }) {
   const getDayStartSeconds = (run) => run.startSeconds - timetable.runs.startSeconds[run.runIndex];
   const arrivalSeconds = getArrivalSeconds(fromRun, fromPosition);

@@ -5,8 +5,8 @@ import { getBayIndexes } from '../../timetable/stops.js';
 import { listStopRules } from './transferRules.js';
 
 /**
- * Returns `{ count, nodesByStop, qualifiers (by node), qualifiedTripIndexes }` for timetabled `runs`. A stop's transfers
- * grow with the square of its nodes, so a trip without a run gets none.
+ * Returns `{ count, nodesByStop, qualifiers (by node), qualifiedTripIndexes }` for timetabled `runs`. A stop's
+ * transfers grow with the square of its nodes, so a trip without a run gets none.
  */
 export function buildNodes(timetable, runs) {
   const runningTripIndexes = new Set(runs.map((run) => timetable.runs.tripIndexes[run.runIndex]));

@@ -21,7 +21,9 @@ export function getDatedRun(timetable, run) {
   return run.liveRun ?? createDatedRun(timetable, run.runIndex, run.day);
 }
 
-/** Lists the runs of service day `day`, except those that end before the calendar date of service day start `originMs`. */
+/**
+ * Lists the runs of service day `day`, except those that end before the calendar date of service day start `originMs`.
+ */
 export function listDayRuns(timetable, day, originMs) {
   const { patterns, runs, times } = timetable;
   const activeServices = getActiveServices(timetable, day);

@@ -90,7 +90,9 @@ function listUsableLiveRuns(timetable, { originMs, serviceDays, stepFree }, { by
     .filter((run) => !stepFree || isRunAccessible(timetable, run));
 }
 
-/** An updated run stays in its route if it keeps its calls and overtakes nothing. Only the others are partitioned anew. */
+/**
+ * An updated run stays in its route if it keeps its calls and overtakes nothing. Only the others are partitioned anew.
+ */
 function applyLiveRuns(timetable, schedule, liveRuns) {
   const unplacedRuns = new Set(listUsableLiveRuns(timetable, schedule, liveRuns));
   const updatedRunByKey = new Map(Array.from(unplacedRuns, (run) => [run.key, run]));

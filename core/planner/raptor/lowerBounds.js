@@ -5,7 +5,9 @@ import { MAX_BOARDINGS } from '../rules.js';
 import { NodeSet } from './NodeSet.js';
 import { HAS_PREVIOUS_RUN, UNREACHED } from './searchNetwork.js';
 
-/** Scans a route backwards from an arrival at `lastCall` with `lastSeconds` to go, for as long as the bounds improve. */
+/**
+ * Scans a route backwards from an arrival at `lastCall` with `lastSeconds` to go, for as long as the bounds improve.
+ */
 function scanRouteBackwards(state, round, lastCall, lastSeconds) {
   const { callRoutes, routeCallOffsets, callNodes, callFlags, callMinHopSeconds } = state.network;
   const { callSeconds, callBoardings, nodeSeconds, nodeBoardings } = state.bounds;

@@ -1,6 +1,6 @@
 // RAPTOR's rounds (Delling, Pajor, Werneck 2012). Round `k` finds what `k` boardings reach, as the labels of labels.js.
-// `targetTimes[k]` is the earliest end of the journey with at most `k` boardings. A label is pruned when, with its lower
-// bounds (see lowerBounds.js), it cannot improve a target time.
+// `targetTimes[k]` is the earliest end of the journey with at most `k` boardings. A label is pruned when, with its
+// lower bounds (see lowerBounds.js), it cannot improve a target time.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
 import { getLabel, lowerLabel } from './labels.js';
 import { getDepartureTime, HAS_NEXT_RUN } from './searchNetwork.js';

@@ -121,7 +121,10 @@ function indexCallsByNode({ callNodes, callFlags }, nodeCount, flag) {
   return groupIndexesByKey(keys, nodeCount + 1);
 }
 
-/** A linked run has a route to itself, so a link joins two calls. A cancellation or a delay past the departure breaks it. */
+/**
+ * A linked run has a route to itself, so a link joins two calls. A cancellation or a delay past the departure breaks
+ * it.
+ */
 function addInSeatLinks(network, { routes, inSeatLinks }) {
   const routeByRunKey = new Map(routes.map(({ runs }, route) => [runs[0].key, route]));
   for (const { fromKey, fromPosition, toKey, toPosition } of inSeatLinks) {

@@ -144,7 +144,9 @@ const point = fc
   .map((values) => getStopPosition(...values))
   .map(({ east, north }) => getTestPoint(east, north));
 
-/** Generates `{ feed, updates, baseMinutes, preferences, to, requests }`. Service starts at `baseMinutes` of the day. */
+/**
+ * Generates `{ feed, updates, baseMinutes, preferences, to, requests }`. Service starts at `baseMinutes` of the day.
+ */
 export const scenarioArbitrary = fc
   .record({
     baseMinutes: createChoice(9 * 60, 23 * 60),

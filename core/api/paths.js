@@ -1,8 +1,6 @@
 // Builders of the public API's paths. A time is an ISO string or epoch milliseconds.
 import { formatJourneyEnd, formatPoint } from './journeyEnd.js';
 
-export { formatJourneyEnd };
-
 export const NETWORK_PATH = '/v1/network';
 export const TIMETABLE_PATH = '/v1/timetable';
 

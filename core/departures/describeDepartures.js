@@ -68,7 +68,6 @@ function describeDeparture(context, source, event, windowEvents) {
     startTime: runFields.startTime,
     directionId: runFields.directionId,
     directionIndex: runFields.directionIndex,
-    patternKey: runFields.patternKey,
     stopSequence: call.stopSequence,
     scheduledAt: call.scheduledAt,
     expectedAt: call.expectedAt,

@@ -1,5 +1,5 @@
-import { getBoundsAround } from '../geo/bounds.js';
 import { getDistanceMetres } from '../geo/distance.js';
+import { findStopsAround } from '../planner/network/stopWalks.js';
 import { getBayIndexes, getStopPoint } from '../timetable/stops.js';
 
 const NEARBY_RADIUS_METRES = 1000;
@@ -8,9 +8,8 @@ const NEARBY_RADIUS_METRES = 1000;
  * Returns `[{ stopIndex, distanceMetres }]` for the stops within 1 km of `centre` in a straight line, nearest first.
  * A station is represented by its bays, unless trips call at the station itself.
  */
-export function findNearbyStops({ timetable, getStopTree }, centre) {
-  return getStopTree()
-    .range(...getBoundsAround(centre, NEARBY_RADIUS_METRES))
+export function findNearbyStops({ timetable, planner }, centre) {
+  return findStopsAround(planner, centre, NEARBY_RADIUS_METRES)
     .filter((stopIndex) => getBayIndexes(timetable, stopIndex).includes(stopIndex))
     .map((stopIndex) => ({ stopIndex, distanceMetres: getDistanceMetres(centre, getStopPoint(timetable, stopIndex)) }))
     .filter(({ distanceMetres }) => distanceMetres <= NEARBY_RADIUS_METRES)

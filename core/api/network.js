@@ -1,4 +1,4 @@
-import KDBush from 'kdbush';
+import { buildPointTree } from '../geo/pointTree.js';
 import { findLocality } from '../places/locality.js';
 import { createPlanner } from '../planner/planner.js';
 import { createLocalityTownFinder } from '../search/placeNames.js';
@@ -9,15 +9,6 @@ import { getStopPoint } from '../timetable/stops.js';
 function memoiseResult(compute) {
   let result;
   return () => (result ??= compute());
-}
-
-function buildPointTree(count, getPoint) {
-  const tree = new KDBush(count);
-  for (let index = 0; index < count; index++) {
-    const { lat, lon } = getPoint(index);
-    tree.add(lon, lat);
-  }
-  return tree.finish();
 }
 
 /**
@@ -43,7 +34,6 @@ export function createNetwork({ timetable, streets = null, places = null, premiu
     planner: createPlanner({ timetable, streets }),
     getStopLocality,
     findLocalityTown: createLocalityTownFinder(places),
-    getStopTree: memoiseResult(() => buildPointTree(stops.count, (index) => getStopPoint(timetable, index))),
     getPlaceTree: memoiseResult(() => buildPointTree(places.list.length, (index) => places.list[index])),
     getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries(network))),
   };

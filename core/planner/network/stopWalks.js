@@ -1,7 +1,7 @@
 // Walks between stops and the ends of a journey. Locations are those of streets/walks.js.
-import KDBush from 'kdbush';
 import { getBoundsAround } from '../../geo/bounds.js';
 import { getCoordinateDistanceMetres } from '../../geo/distance.js';
+import { buildPointTree } from '../../geo/pointTree.js';
 import { getOrCreate } from '../../gtfs/collections.js';
 import { locatePoint, measureWalks } from '../../streets/walks.js';
 import { getStopPoint } from '../../timetable/stops.js';
@@ -10,14 +10,12 @@ import { MAX_TRANSFER_WALK_METRES, MAX_WIDENED_END_WALK_METRES } from '../rules.
 /** A stop stands on a street, so a stop with no street this near lies outside the street data. */
 const MAX_STOP_SNAP_METRES = 150;
 
-function buildStopTree({ stops }) {
-  const tree = new KDBush(stops.count);
-  for (let stopIndex = 0; stopIndex < stops.count; stopIndex++) tree.add(stops.lons[stopIndex], stops.lats[stopIndex]);
-  return tree.finish();
+function buildStopTree(timetable) {
+  return buildPointTree(timetable.stops.count, (stopIndex) => getStopPoint(timetable, stopIndex));
 }
 
 /** Returns the indexes of the stops in the square that encloses `radiusMetres` around `point`. */
-function findStopsAround(planner, point, radiusMetres) {
+export function findStopsAround(planner, point, radiusMetres) {
   const tree = getOrCreate(planner.indexes, 'stopTree', () => buildStopTree(planner.timetable));
   return tree.range(...getBoundsAround(point, radiusMetres));
 }

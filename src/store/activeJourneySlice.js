@@ -29,5 +29,5 @@ export const activeJourneySlice = createSlice({
   },
 });
 
-export const { startJourney, updateJourneyOption, confirmProgress, markLegAlerted, endJourney } =
+export const { startJourney, rerouteJourney, updateJourneyOption, confirmProgress, markLegAlerted, endJourney } =
   activeJourneySlice.actions;

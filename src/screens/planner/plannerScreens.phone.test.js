@@ -1,0 +1,118 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { answerRequest } from '@waslet/core/api/answerRequest.js';
+import { createNetwork } from '@waslet/core/api/network.js';
+import { buildTimetable, getTestPoint, getTestTimeMs } from '@waslet/core/testing/feedBuilder.js';
+import { buildRealtime, createCancellation } from '@waslet/core/testing/realtimeBuilder.js';
+import { Dimensions, Share } from 'react-native';
+
+import { createMapScope, createViewport, MapScopeContext } from '../../components/map/mapScope';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+import { JourneyHost } from './JourneyHost';
+import { routes } from './routes';
+
+jest.mock('../../services/reminders', () => ({ subscribeToReminderOpens: jest.fn() }));
+
+const Stack = createNativeStackNavigator();
+const timetable = buildTimetable({
+  trips: {
+    feeder: 'A 09:10 > B 09:15 > C 09:20',
+    connection: { calls: 'C 09:22 > D 09:30', route: 'r2' },
+    laterConnection: { calls: 'C 09:40 > D 09:48', route: 'r2' },
+    inbound: 'D 09:30 > A 09:55',
+  },
+});
+const network = createNetwork({ timetable, streets: null, places: null, premiumStopIds: [] });
+
+const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Each render can start one more request, and none of these screens chains more than three. */
+async function flushRequests() {
+  for (let requestCount = 0; requestCount < 3; requestCount++) await advanceTimers(50);
+}
+
+async function pressElement(element) {
+  fireEvent.press(element);
+  await flushRequests();
+}
+
+/** Searches from A to D at 09:05 against the real API handlers. Returns the map `scope` and the realtime `entities`. */
+async function renderPlanner(params = { from: 'stop:A', to: 'stop:D' }) {
+  jest.useFakeTimers({ now: getTestTimeMs('09:05') });
+  const entities = [];
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async ({ url }) => {
+    const nowMs = Date.now();
+    const realtime = buildRealtime(timetable, entities, { nowMs });
+    const { status, body } = answerRequest({ network, realtime, nowMs }, url.slice(url.indexOf('/v1/')));
+    return new Response(JSON.stringify(body), { status });
+  });
+
+  const scope = createMapScope(createViewport(getTestPoint(0)));
+  scope.viewport.size.set(Dimensions.get('window'));
+  renderWithProviders(
+    <MapScopeContext value={scope}>
+      <NavigationContainer initialState={{ routes: [{ name: 'Planner', params }] }}>
+        <Stack.Navigator>
+          {routes.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        <JourneyHost />
+      </NavigationContainer>
+    </MapScopeContext>,
+    { network },
+  );
+  await flushRequests();
+  return { scope, entities };
+}
+
+async function renderItinerary() {
+  const rendered = await renderPlanner();
+  await pressElement(screen.getByTestId('journey-option'));
+  return rendered;
+}
+
+afterEach(() => AsyncStorage.clear());
+
+test('swapping the ends of the results searches the return journey', async () => {
+  await renderPlanner();
+  await pressElement(screen.getByLabelText('Swap From and To'));
+  expect(screen.getByTestId('journey-option')).toHaveAccessibleName(/^Leave at 09:30, arrive at 09:55/);
+});
+
+test('a search with no option shows the message of the specification', async () => {
+  await renderPlanner({ from: 'stop:A', to: 'stop:H' });
+  expect(screen.getByText('No bus route found; try another time')).toBeOnTheScreen();
+});
+
+test('a tight change names the departure after it', async () => {
+  await renderItinerary();
+  expect(screen.getByText('The one after is Route 2 at 09:40.')).toBeOnTheScreen();
+});
+
+test('pressing a step frames its leg', async () => {
+  const { scope } = await renderItinerary();
+  await pressElement(screen.getAllByTestId('timeline-ride')[1]);
+  const [west, , east] = scope.cameraRequest.get().bounds;
+  expect([west, east]).toEqual([4000, 6000].map((eastMetres) => expect.closeTo(getTestPoint(eastMetres).lon, 4)));
+});
+
+test('Share passes the journey as text to the system sheet', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await renderItinerary();
+  await pressElement(screen.getByLabelText('Share'));
+  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining('09:30 Arrive at Stop D') });
+});
+
+test('replacing a cancelled connection under Go keeps the current ride', async () => {
+  const { entities } = await renderItinerary();
+  await pressElement(screen.getByText('Go'));
+  await pressElement(screen.getByText('I’m on board'));
+  entities.push(createCancellation('connection'));
+  await advanceTimers(15_000);
+  await flushRequests();
+  await pressElement(screen.getByText('Switch to this journey'));
+  expect(screen.getByTestId('stage-ride')).toHaveTextContent(/Stop C.*09:48/);
+});

@@ -30,6 +30,11 @@ const createProject = (platform, testMatch) => ({
   roots: ['<rootDir>/src'],
   testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/mockNativeModules.js'],
+  // Metro follows this directory's `react-native` field to the source, whose gesture callbacks Babel makes worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: {
     '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
   },

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
@@ -65,7 +66,7 @@ export function RootNavigator({ children, onReady, ...containerProps }) {
             />
           ))}
         </Stack.Navigator>
-        {isReady && children}
+        {isReady && <ErrorBoundary fallback={null}>{children}</ErrorBoundary>}
       </NavigationContainer>
     </PresentationsContext>
   );

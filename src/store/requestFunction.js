@@ -4,8 +4,10 @@ const sendRequest = fetchBaseQuery();
 
 function getErrorCode({ status, data }) {
   if (status === 'FETCH_ERROR' || status === 'TIMEOUT_ERROR') return 'offline';
-  const isRefusal = status >= 400 && status < 500;
-  return (isRefusal && data?.error?.code) || 'unavailable';
+  const code = data?.error?.code;
+  // A 503 for a service that the deployment lacks is as final as a 4xx.
+  const isRefusal = status < 500 || code?.endsWith('_not_configured');
+  return (isRefusal && code) || 'unavailable';
 }
 
 /**

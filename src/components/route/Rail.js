@@ -21,12 +21,11 @@ function RailBus({ route, style }) {
 export function Rail({ route, item, nextItem, isFirst }) {
   const theme = useTheme();
   const styles = useStyles();
-  const passedColour = theme.tones.neutral.bright;
-  const colour = item.isPassed ? passedColour : route.colour;
+  const colour = item.isPassed ? theme.tones.neutral.bright : route.colour;
   const isEnd = isFirst || !nextItem;
   return (
     <View style={styles.rail}>
-      <View style={[styles.line, !isFirst && { backgroundColor: item.stopsAway === 0 ? passedColour : colour }]} />
+      <View style={[styles.line, !isFirst && { backgroundColor: colour }]} />
       <View style={[styles.line, nextItem && { backgroundColor: colour }]} />
       <View
         style={[styles.stop, isEnd && styles.endStop, { borderColor: colour }, item.isRiderStop && styles.riderStop]}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -54,46 +54,52 @@ function Approach({ approach, isStale, nowMs }) {
 export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollowing, onToggleFollow, onClose }) {
   const { t } = useTranslation();
   const nowMs = useNowMs(1000);
+  // Large text on a small phone would otherwise push the card's Close button off the screen.
+  const maxHeight = useWindowDimensions().height / 2;
   const occupancy = describeOccupancy(vehicle.occupancy, t);
   return (
     <Card isFloating isPadded={false} role="region" aria-label={t('stop.buses.cardLabel')}>
-      <View style={styles.header}>
-        <RouteBadge route={vehicle.route} />
-        <View style={styles.titles}>
-          <Text variant="rowTitle">
-            {vehicle.headsign ? t('stop.to', { headsign: vehicle.headsign }) : describeService(vehicle.route, null, t)}
-          </Text>
-          {Boolean(vehicle.nextStopName) && (
-            <Text variant="detail" tone="secondary">
-              {t('stop.buses.nextStop', { name: vehicle.nextStopName })}
+      <ScrollView bounces={false} style={{ maxHeight }}>
+        <View style={styles.header}>
+          <RouteBadge route={vehicle.route} />
+          <View style={styles.titles}>
+            <Text variant="rowTitle">
+              {vehicle.headsign
+                ? t('stop.to', { headsign: vehicle.headsign })
+                : describeService(vehicle.route, null, t)}
             </Text>
-          )}
-        </View>
-        <IconButton icon="close" label={t('stop.buses.close')} onPress={onClose} style={styles.close} />
-      </View>
-      <Divider />
-      <View style={styles.body}>
-        <View style={styles.summary}>
-          {hasRiderStop && (
-            <Approach
-              approach={vehicle.approach}
-              isStale={isOffline || isAnswerStale(answeredAt, nowMs)}
-              nowMs={nowMs}
-            />
-          )}
-          <View style={styles.facts}>
-            {occupancy && <Note {...occupancy} />}
-            <Note icon="clock" label={describePositionAge(vehicle, nowMs, t)} />
+            {Boolean(vehicle.nextStopName) && (
+              <Text variant="detail" tone="secondary">
+                {t('stop.buses.nextStop', { name: vehicle.nextStopName })}
+              </Text>
+            )}
           </View>
+          <IconButton icon="close" label={t('stop.buses.close')} onPress={onClose} style={styles.close} />
         </View>
-        <Button
-          isCompact
-          icon="locate"
-          variant={isFollowing ? 'filled' : 'tinted'}
-          label={t(isFollowing ? 'stop.buses.following' : 'stop.buses.follow')}
-          onPress={onToggleFollow}
-        />
-      </View>
+        <Divider />
+        <View style={styles.body}>
+          <View style={styles.summary}>
+            {hasRiderStop && (
+              <Approach
+                approach={vehicle.approach}
+                isStale={isOffline || isAnswerStale(answeredAt, nowMs)}
+                nowMs={nowMs}
+              />
+            )}
+            <View style={styles.facts}>
+              {occupancy && <Note {...occupancy} />}
+              <Note icon="clock" label={describePositionAge(vehicle, nowMs, t)} />
+            </View>
+          </View>
+          <Button
+            isCompact
+            icon="locate"
+            variant={isFollowing ? 'filled' : 'tinted'}
+            label={t(isFollowing ? 'stop.buses.following' : 'stop.buses.follow')}
+            onPress={onToggleFollow}
+          />
+        </View>
+      </ScrollView>
     </Card>
   );
 }

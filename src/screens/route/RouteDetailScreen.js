@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AlertLine } from '../../components/alerts/AlertLine';
 import { RailRow } from '../../components/route/RailRow';
 import { RouteHeader } from '../../components/route/RouteHeader';
@@ -19,8 +19,14 @@ import { RouteControls } from './RouteControls';
 import { useRouteScene } from './useRouteScene';
 import { useRouteView } from './useRouteView';
 
-/** Stops that stay visible above the rider's, so that an arriving bus is in view. */
-const LEADING_STOP_COUNT = 2;
+const TALL_WINDOW_MIN_HEIGHT = 780;
+
+/** The stops that stay visible above the rider's, so that an arriving bus is in view. */
+function useLeadingStopCount() {
+  const { height } = useWindowDimensions();
+  if (useIsLargeText()) return 0;
+  return height >= TALL_WINDOW_MIN_HEIGHT ? 2 : 1;
+}
 
 function RailPlaceholder({ view }) {
   const { t } = useTranslation();
@@ -33,6 +39,7 @@ function RouteDetail({ params, navigation }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const isLargeText = useIsLargeText();
+  const leadingStopCount = useLeadingStopCount();
   const snapPoints = useSnapPoints();
   const sheetRef = useRef(null);
   const view = useRouteView(params);
@@ -49,7 +56,7 @@ function RouteDetail({ params, navigation }) {
   useRouteScene(view, { onPressStop: openStop, onPressAlert: openAlert });
 
   const controls = route && !view.isLoading && <RouteControls view={view} />;
-  const firstVisibleIndex = items.findIndex(({ isRiderStop }) => isRiderStop) - LEADING_STOP_COUNT;
+  const firstVisibleIndex = items.findIndex(({ isRiderStop }) => isRiderStop) - leadingStopCount;
 
   return (
     <Sheet

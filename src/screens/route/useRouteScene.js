@@ -2,6 +2,7 @@ import { decodePolyline } from '@waslet/core/geo/polyline.js';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
+import { listFramePoints } from '../stop/approachingVehicles';
 import { listProgressLines } from './routeLines';
 
 /** Draws the line, stops and alerts of `view`, a result of `useRouteView`, and frames them when the line changes. */
@@ -19,6 +20,8 @@ export function useRouteScene(view, { onPressStop, onPressAlert }) {
   useMapScene({ lines, passedStops, selectedStop: riderStop, alerts, onPressStop, onPressAlert });
 
   const hasApproach = Boolean(runVehicle && riderStop);
-  const frameMap = useEffectEvent(() => camera.fitPoints(hasApproach ? [runVehicle, riderStop] : points));
+  const frameMap = useEffectEvent(() =>
+    camera.fitPoints(hasApproach ? listFramePoints(riderStop, [runVehicle]) : points),
+  );
   useEffect(() => frameMap(), [polyline, hasApproach]);
 }

@@ -17,17 +17,15 @@ import { getRunParams } from '../route/runParams';
 import { BoardFooter } from './BoardFooter';
 import { DepartureList } from './DepartureList';
 
-function Siblings({ siblings, stationId, onOpenStop, onLayout }) {
+function Siblings({ siblings, stationId, onOpenStop }) {
   const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });
   return (
-    <View onLayout={onLayout}>
-      <SiblingStops siblings={siblings} stationId={stationId} routes={data?.routes ?? []} onPressStop={onOpenStop} />
-    </View>
+    <SiblingStops siblings={siblings} stationId={stationId} routes={data?.routes ?? []} onPressStop={onOpenStop} />
   );
 }
 
 /** The scrolling content of Stop Detail. `board` is the result of `useBoard`. */
-export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenStop, onSiblingsLayout }) {
+export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenStop, onSiblingsOffsetChange }) {
   const openScreen = useOpenScreen();
   const isLargeText = useIsLargeText();
   // What lies below the rows is off screen at first, so it mounts after they are drawn.
@@ -47,34 +45,36 @@ export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenSt
 
   return (
     <>
-      {isLargeText && (
-        <View style={styles.inset}>
-          <StopFacts stop={stop} walk={walk} />
-        </View>
-      )}
-      <LiveDataNotice
-        isOffline={board.isOffline}
-        realtime={board.isFromTimetable ? null : realtime}
-        isRetrying={board.isFetching}
-        onRetry={board.refetch}
-        style={styles.inset}
-      />
-      <AlertLine
-        alerts={alerts}
-        onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
-        style={styles.inset}
-      />
-      <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
-      <BoardControls
-        showsBuses={showsBuses}
-        onShowBusesChange={onShowBusesChange}
-        grouping={board.grouping}
-        onGroupingChange={board.selectGrouping}
-      />
-      <DepartureList board={board} walk={walk} onPressDeparture={openRun} onOpenTimetable={openTimetable} />
-      {hasDrawnRows && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
+      <View onLayout={({ nativeEvent }) => onSiblingsOffsetChange(nativeEvent.layout.height)}>
+        {isLargeText && (
+          <View style={styles.inset}>
+            <StopFacts stop={stop} walk={walk} />
+          </View>
+        )}
+        <LiveDataNotice
+          isOffline={board.isOffline}
+          realtime={board.isFromTimetable ? null : realtime}
+          isRetrying={board.isFetching}
+          onRetry={board.refetch}
+          style={styles.inset}
+        />
+        <AlertLine
+          alerts={alerts}
+          onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
+          style={styles.inset}
+        />
+        <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
+        <BoardControls
+          showsBuses={showsBuses}
+          onShowBusesChange={onShowBusesChange}
+          grouping={board.grouping}
+          onGroupingChange={board.selectGrouping}
+        />
+        <DepartureList board={board} walk={walk} onPressDeparture={openRun} onOpenTimetable={openTimetable} />
+        {hasDrawnRows && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
+      </View>
       {hasDrawnRows && siblings.length > 0 && (
-        <Siblings siblings={siblings} stationId={stop.stationId} onOpenStop={onOpenStop} onLayout={onSiblingsLayout} />
+        <Siblings siblings={siblings} stationId={stop.stationId} onOpenStop={onOpenStop} />
       )}
     </>
   );

@@ -35,7 +35,7 @@ function StopDetail({ stopId, navigation }) {
 
   function showBays() {
     snapSheet(SNAP_INDEXES.high);
-    scrollRef.current?.scrollTo({ y: siblingsOffsetRef.current });
+    scrollRef.current?.scrollTo({ y: siblingsOffsetRef.current, animated: false });
   }
 
   return (
@@ -84,8 +84,8 @@ function StopDetail({ stopId, navigation }) {
           showsBuses={showsBuses}
           onShowBusesChange={handleShowBusesChange}
           onOpenStop={openStop}
-          onSiblingsLayout={({ nativeEvent }) => {
-            siblingsOffsetRef.current = nativeEvent.layout.y;
+          onSiblingsOffsetChange={(offset) => {
+            siblingsOffsetRef.current = offset;
           }}
         />
       </SheetScrollView>

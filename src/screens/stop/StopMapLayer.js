@@ -7,7 +7,7 @@ import { BusCard } from '../../components/stop/BusCard';
 import { LiveBusesPill, MapPillRow, SiblingsPill } from '../../components/stop/StopMapPills';
 import { useLiveVehicles } from '../../hooks/useLiveVehicles';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
-import { listApproachingVehicles, listFramedVehicles } from './approachingVehicles';
+import { listApproachingVehicles, listFramedVehicles, listFramePoints } from './approachingVehicles';
 import { useBusSelection } from './useBusSelection';
 import { useRouteLines } from './useRouteLines';
 
@@ -49,7 +49,7 @@ export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, o
   const hasVehicleAnswer = Boolean(live.answeredAt);
   const drawnRouteId = routeLines.length > 0 ? routeId : null;
   const frameMap = useEffectEvent(() => {
-    if (vehicles.length > 0) camera.fitPoints([stop, ...listFramedVehicles(vehicles, stop)]);
+    if (vehicles.length > 0) camera.fitPoints(listFramePoints(stop, listFramedVehicles(vehicles, stop)));
     else if (drawnRouteId) camera.fitPoints(routeLines.flatMap(({ points }) => points));
     else camera.centreOn(stop);
   });

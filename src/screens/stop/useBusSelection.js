@@ -3,6 +3,7 @@ import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
 import { playLightHaptic } from '../../services/haptics';
 import { findById } from '../../utils/findById';
+import { listFramePoints } from './approachingVehicles';
 import { SNAP_INDEXES } from './useSnapPoints';
 
 const NO_SELECTION = { vehicleId: null, isFollowing: false };
@@ -21,7 +22,8 @@ export function useBusSelection({ vehicles, riderStop, riderVehicle, onSnapSheet
   function selectVehicle(vehicleId) {
     setSelection({ vehicleId, isFollowing: false });
     onSnapSheet(SNAP_INDEXES.low);
-    camera.fitPoints([findById(vehicles, vehicleId), riderStop].filter(Boolean));
+    const vehicle = findById(vehicles, vehicleId);
+    camera.fitPoints(riderStop ? listFramePoints(riderStop, [vehicle]) : [vehicle]);
   }
 
   function clearSelection() {

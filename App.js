@@ -11,6 +11,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PushHost } from './src/screens/account/PushHost';
 import { JourneyHost } from './src/screens/planner/JourneyHost';
 import { useAccountSync } from './src/screens/account/useAccountSync';
+import { useTicketSync } from './src/screens/bookings/useBookingList';
 import { createSavedNetwork } from './src/services/savedNetwork';
 import { createStore } from './src/store/createStore';
 
@@ -19,6 +20,7 @@ SplashScreen.preventAutoHideAsync();
 function BackgroundTasks() {
   useNetworkSync();
   useAccountSync();
+  useTicketSync();
   return null;
 }
 
@@ -33,6 +35,7 @@ function BackgroundTasks() {
  * @param {object} entryServices.firestore Firestore, from `createFirebaseClients`.
  * @param {{ email: string, socialUrl: string }} entryServices.customerCare
  * @param {import('./src/services/pushService').PushService | null} entryServices.pushService
+ * @param {import('./src/services/paymentService').PaymentService | null} entryServices.paymentService
  * @param {Function[]} [entryServices.overlays] Components that the services draw above the app.
  */
 export function createApp(entryServices) {

@@ -16,5 +16,6 @@ registerRootComponent(
     customerCare: { email: process.env.EXPO_PUBLIC_CARE_EMAIL, socialUrl: process.env.EXPO_PUBLIC_CARE_SOCIAL_URL },
     region,
     pushService: null,
+    paymentService: null,
   }),
 );

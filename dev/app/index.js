@@ -6,6 +6,8 @@ import { createApp } from '../../App';
 import { operator } from '../../src/config/operator';
 import { createFirebaseClients } from '../../src/services/firebase';
 import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
+import { localPaymentService } from '../payments/localPaymentService';
+import { PaymentSheet } from '../payments/PaymentSheet';
 import { createLocalPushService } from '../push/localPushService';
 import { pushOverlays } from '../push/pushDisplay';
 import { region } from './region';
@@ -27,6 +29,7 @@ registerRootComponent(
     customerCare: { email: 'care@operator.example', socialUrl: 'https://social.example/operator' },
     region,
     pushService: createLocalPushService({ functionsUrl }),
-    overlays: pushOverlays,
+    paymentService: localPaymentService,
+    overlays: [...pushOverlays, PaymentSheet],
   }),
 );

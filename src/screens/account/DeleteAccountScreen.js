@@ -1,6 +1,6 @@
 import { REAUTHENTICATION_SCHEMA } from '@waslet/core/account/schemas.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { PasswordField } from '../../components/account/CredentialFields';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +11,10 @@ import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useGetDeletionSummaryQuery } from '../../store/bookingsApi';
+import { selectUser } from '../../store/sessionSlice';
 import { deleteAccount } from '../../store/sessionThunks';
+import { describeDeletionSummary } from '../../utils/describeBooking';
 import { useLeaveWhenSignedOut } from './useSessionGuards';
 
 const ICONS_BY_CONSEQUENCE = { favourites: 'heart', cards: 'card', upcoming: 'ticket', past: 'history' };
@@ -20,6 +23,12 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
+  const { data: summary } = useGetDeletionSummaryQuery(undefined, { skip: useSelector(selectUser) === null });
+
+  function describeConsequence(consequence) {
+    if (consequence === 'upcoming' && summary) return describeDeletionSummary(summary, t);
+    return t(`account.deletion.${consequence}.message`);
+  }
 
   async function confirmDeletion(credentials) {
     await dispatch(deleteAccount(credentials));
@@ -50,7 +59,7 @@ export function DeleteAccountScreen() {
             icon={icon}
             tone="neutral"
             title={t(`account.deletion.${consequence}.title`)}
-            subtitle={t(`account.deletion.${consequence}.message`)}
+            subtitle={describeConsequence(consequence)}
           />
         ))}
       </Section>

@@ -1,0 +1,33 @@
+/** The text of the local payment sheet, by language. Like a vendor's sheet, it carries its own translations. */
+export const SHEET_MESSAGES = {
+  en: {
+    title: 'Add a bank card',
+    testMode: 'Test mode: no money moves. Don’t enter a real card.',
+    cardNumber: 'Card number',
+    cardNumberInvalid: 'Enter the 13 to 19 digits on the card',
+    expiry: 'Expiry',
+    expiryPlaceholder: 'MM/YY',
+    expiryInvalid: 'Enter a month that hasn’t passed',
+    securityCode: 'Security code',
+    securityCodeInvalid: 'Enter 3 or 4 digits',
+    testCards: 'Fill in a test card',
+    ok: 'pays',
+    declined: 'is declined',
+    save: 'Save card',
+  },
+  mt: {
+    title: 'Żid kard tal-bank',
+    testMode: 'Modalità ta’ prova: ma jiċċaqalqux flus. Iddaħħalx kard vera.',
+    cardNumber: 'Numru tal-kard',
+    cardNumberInvalid: 'Daħħal it-13 sa 19-il ċifra tal-kard',
+    expiry: 'Skadenza',
+    expiryPlaceholder: 'XX/SS',
+    expiryInvalid: 'Daħħal xahar li għadu ma għaddiex',
+    securityCode: 'Kodiċi tas-sigurtà',
+    securityCodeInvalid: 'Daħħal 3 jew 4 ċifri',
+    testCards: 'Imla kard ta’ prova',
+    ok: 'tħallas',
+    declined: 'tiġi rrifjutata',
+    save: 'Issejvja l-kard',
+  },
+};

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../ui/Pill';
+
+const TONES_BY_STATUS = {
+  unknown: 'amber',
+  pending_payment: 'amber',
+  confirmed: 'green',
+  completed: 'blue',
+  cancelled: 'neutral',
+  failed: 'red',
+};
+
+export function BookingStatusPill({ status }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`bookings.status.${status}`)} tone={TONES_BY_STATUS[status]} />;
+}

@@ -1,0 +1,15 @@
+import { radii } from '../../config/theme';
+import { Card } from '../ui/Card';
+import { Skeleton, SkeletonRows } from '../ui/Skeleton';
+import { CARD_FACE_HEIGHT } from './CardFace';
+
+export function WalletSkeleton() {
+  return (
+    <>
+      <Skeleton height={CARD_FACE_HEIGHT} radius={radii.floating} />
+      <Card isPadded={false}>
+        <SkeletonRows rowCount={3} />
+      </Card>
+    </>
+  );
+}

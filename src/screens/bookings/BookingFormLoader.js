@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { Page } from '../../components/ui/Page';
+import { Section } from '../../components/ui/Section';
+import { SkeletonRows } from '../../components/ui/Skeleton';
+import { useCatalogue } from '../../hooks/useCatalogue';
+
+/** Renders `Form` once the catalogue says that `service` can be booked. New `params` start a new form. */
+export function BookingFormLoader({ service, params = {}, Form }) {
+  const { catalogue, configurationErrors, error, refetch } = useCatalogue();
+  const blockingError = catalogue ? configurationErrors[service] : error;
+
+  if (blockingError) {
+    return (
+      <Page>
+        <ErrorState error={blockingError} onRetry={refetch} style={styles.fill} />
+      </Page>
+    );
+  }
+  if (!catalogue) {
+    return (
+      <Page>
+        <Section>
+          <SkeletonRows rowCount={2} />
+        </Section>
+        <Section>
+          <SkeletonRows rowCount={3} />
+        </Section>
+      </Page>
+    );
+  }
+  return <Form key={JSON.stringify(params)} catalogue={catalogue} params={params} />;
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { FareSection } from '../../../components/bookings/FareSection';
+import { Ticket } from '../../../components/bookings/Ticket';
+import { Banner } from '../../../components/ui/Banner';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { Section } from '../../../components/ui/Section';
+import { Skeleton, SkeletonRows } from '../../../components/ui/Skeleton';
+import { radii, spacing } from '../../../config/theme';
+import { useFreshQuery } from '../../../hooks/useFreshQuery';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useIsWatched } from '../../../hooks/useIsWatched';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
+import { useGetBookingQuery } from '../../../store/bookingsApi';
+import { isUnsettled, selectBookings } from '../../../store/bookingsSlice';
+import { selectUser } from '../../../store/sessionSlice';
+import { formatPaymentLabel } from '../../../utils/describeSource';
+import { findById } from '../../../utils/findById';
+import { getPlannerEndParams } from '../bookingLinks';
+import { BookingActions } from './BookingActions';
+import { BookingNotice } from './BookingNotice';
+import { usePaymentRetry } from './usePaymentRetry';
+
+const PAYMENT_POLL_INTERVAL_MS = 3000;
+const REFUND_POLL_INTERVAL_MS = 15_000;
+
+function getPollIntervalMs(booking) {
+  if (isUnsettled(booking)) return PAYMENT_POLL_INTERVAL_MS;
+  return booking.refund?.status === 'pending' ? REFUND_POLL_INTERVAL_MS : 0;
+}
+
+function MissingBooking({ query, isGuest, onSignIn }) {
+  const { t } = useTranslation();
+  if (isGuest) {
+    return (
+      <EmptyState
+        icon="ticket"
+        title={t('bookings.list.guest')}
+        actionLabel={t('account.signIn')}
+        onAction={onSignIn}
+        style={styles.fill}
+      />
+    );
+  }
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} style={styles.fill} />;
+  return (
+    <Section>
+      <SkeletonRows rowCount={5} />
+      <Skeleton width={170} height={170} radius={radii.card} style={styles.qrSkeleton} />
+    </Section>
+  );
+}
+
+function DirectionsSection({ booking: { service, status, pickup, travelAt } }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const isPickupAhead = useNowMs(60_000) < Date.parse(travelAt);
+  if (service !== 'on_demand' || status !== 'confirmed' || !isPickupAhead) return null;
+  const openPlanner = () => openScreen('Planner', { ...getPlannerEndParams(undefined, pickup), arriveBy: travelAt });
+  return (
+    <Section>
+      <ListRow icon="route" title={t('bookings.ticket.directions')} onPress={openPlanner} />
+    </Section>
+  );
+}
+
+export function BookingDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { bookingId } = route.params;
+  const isOffline = useIsOffline();
+  const isWatched = useIsWatched();
+  const isLargeText = useIsLargeText();
+  const isGuest = useSelector(selectUser) === null;
+  const savedBooking = useSelector((state) => findById(selectBookings(state), bookingId));
+  const pollingInterval = savedBooking && isWatched ? getPollIntervalMs(savedBooking) : 0;
+  const query = useFreshQuery(useGetBookingQuery(bookingId, { skip: isGuest, pollingInterval }));
+  // A list refresh drops the saved bookings that lie beyond its loaded pages.
+  const booking = savedBooking ?? query.currentData?.booking;
+  const retry = usePaymentRetry(booking);
+
+  if (!booking) {
+    return (
+      <Page>
+        <MissingBooking query={query} isGuest={isGuest} onSignIn={() => navigation.navigate('SignIn')} />
+      </Page>
+    );
+  }
+  // With large text a pinned footer would cover the QR, so the actions scroll.
+  const actions = <BookingActions booking={booking} retry={retry} isOffline={isOffline} />;
+  return (
+    <Page footer={!isLargeText && actions} tabIndex={0}>
+      {isOffline && <Banner icon="offline" title={t('bookings.ticket.offline')} />}
+      <BookingNotice booking={booking} />
+      <Ticket booking={booking} />
+      {isLargeText && actions}
+      <DirectionsSection booking={booking} />
+      <FareSection fare={booking} sourceName={booking.paymentLabel && formatPaymentLabel(booking.paymentLabel, t)} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  qrSkeleton: { alignSelf: 'center', margin: spacing.xl },
+});

@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmbeddedMap } from '../../../components/map/EmbeddedMap';
+import { Button } from '../../../components/ui/Button';
+import { ListRow } from '../../../components/ui/ListRow';
+import { PAGE_MAX_WIDTH, spacing } from '../../../config/theme';
+import { describeStop } from '../../../utils/describeStop';
+import { findById } from '../../../utils/findById';
+
+/** Chooses the `end` ('pickup' or 'dropoff') among `stops` on a map that also marks `otherStop`, the opposite end. */
+export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [selectedStop, setSelectedStop] = useState(initialStop);
+  const waypoints = useMemo(
+    () => otherStop && [{ ...otherStop, kind: end === 'pickup' ? 'destination' : 'origin' }],
+    [end, otherStop],
+  );
+  return (
+    <>
+      <EmbeddedMap
+        scene={{ stops, selectedStop, waypoints, onPressStop: (stopId) => setSelectedStop(findById(stops, stopId)) }}
+        framedPoints={stops}
+        accessibilityLabel={t('bookings.stops.mapLabel')}
+        style={styles.map}
+      />
+      <View style={[styles.panel, { paddingBottom: spacing.md + insets.bottom }]}>
+        <ListRow
+          icon="pin"
+          title={selectedStop?.name ?? t('bookings.stops.tapStop')}
+          subtitle={selectedStop ? describeStop(selectedStop, t) : t('bookings.stops.tapStopHint')}
+          style={styles.stop}
+        />
+        <Button
+          label={t(`bookings.stops.${end}Here`)}
+          isDisabled={!selectedStop}
+          onPress={() => onSelect(selectedStop)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginTop: spacing.md },
+  panel: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  stop: { paddingHorizontal: 0, paddingVertical: spacing.md },
+});

@@ -1,3 +1,6 @@
+import { MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
+
+const MAX_KNOWN_END_MS = 365 * MS_PER_DAY;
 const SEVERITY_STYLES = {
   info: { tone: 'blue', icon: 'info' },
   warning: { tone: 'amber', icon: 'alert' },
@@ -17,4 +20,10 @@ export function describeAlert({ severity, effect, title }, t) {
 
 export function hasAlertEnded({ endsAt }, nowMs) {
   return endsAt !== null && nowMs >= Date.parse(endsAt);
+}
+
+/** `{ startsAt, endsAt }` to show, each null where it is open. Operators write a far-future end for "no end". */
+export function getAlertPeriod({ startsAt, endsAt, hasOpenStart }, nowMs) {
+  const hasOpenEnd = endsAt === null || Date.parse(endsAt) - nowMs > MAX_KNOWN_END_MS;
+  return { startsAt: hasOpenStart ? null : startsAt, endsAt: hasOpenEnd ? null : endsAt };
 }

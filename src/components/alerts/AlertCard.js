@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useClock } from '../../hooks/useNowMs';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { describeAlert } from '../../utils/describeAlert';
+import { describeAlert, getAlertPeriod } from '../../utils/describeAlert';
 import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -15,9 +16,10 @@ export function AlertCard({ alert, routes, onPress }) {
   const { formatDateTime } = useTimeFormat();
   const isLargeText = useIsLargeText();
   const { tone, icon, title, severityLabel, effectLabel } = describeAlert(alert, t);
+  const { endsAt } = getAlertPeriod(alert, useClock().getTimeMs());
   const facts = [
     alert.isNetworkWide ? t('alerts.wholeNetwork') : effectLabel,
-    alert.endsAt ? t('alerts.endsAt', { time: formatDateTime(alert.endsAt) }) : t('alerts.untilFurtherNotice'),
+    endsAt ? t('alerts.endsAt', { time: formatDateTime(endsAt) }) : t('alerts.untilFurtherNotice'),
   ].filter(Boolean);
 
   return (

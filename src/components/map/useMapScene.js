@@ -20,7 +20,8 @@ function publishScene(scope, scene, keys) {
  * Declares what the map draws while the calling screen is focused. It never re-renders the caller. Several components
  * of a screen may call it, each with different keys. Arrays should be referentially stable; handlers need not be.
  *
- * - `stops`: `[{ id, name, lat, lon }]`; `labelledStopId`; `selectedStop`; `showsNetworkStops`.
+ * - `stops`: `[{ id, name, lat, lon, isChoice }]`; a choice stays prominent at every zoom.
+ * - `labelledStopId`; `selectedStop`; `showsNetworkStops`.
  * - `lines`: `[{ kind: 'ride' | 'ferry' | 'walk', polyline or points, colour, isDimmed }]`, the last on top.
  * - `passedStops`: `[{ id, name, lat, lon, colour }]`.
  * - `waypoints`: `[{ kind: 'origin' | 'destination' | 'change' | 'pin', lat, lon, name }]`.

@@ -4,7 +4,7 @@ import { spacing } from '../../config/theme';
 import { RouteBadge } from '../ui/RouteBadge';
 import { Text } from '../ui/Text';
 
-const MAX_BADGE_COUNT = 5;
+const MAX_BADGE_COUNT = 4;
 
 /** The spoken form of RouteBadgeList: "Routes 13, 14, 16", or '' for no routes. */
 export function describeRouteList(routes, t) {

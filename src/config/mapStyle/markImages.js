@@ -5,5 +5,5 @@ import change from '../../../assets/map/change.png';
 import pin from '../../../assets/map/pin.png';
 import walkDot from '../../../assets/map/walkDot.png';
 
-/** Image assets by the name that `icon-image` uses. `npm run map-images` renders them. */
+/** Image assets by the name that `icon-image` uses. `npm run images` renders them. */
 export const MARK_IMAGES = { arrowhead, caution, cautionSevere, change, pin, walkDot };

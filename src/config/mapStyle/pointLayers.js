@@ -72,11 +72,11 @@ function createNameLayer(source, name, palette, { size, offset, isRequired = fal
 }
 
 /** Circles take no part in label collision, so an invisible icon on each stop keeps the layers beneath off its disc. */
-function createStopObstacleLayer(source) {
+function createStopObstacleLayer(source, minzoom) {
   // A highlighted stop's larger icon also displaces the smaller name that it has as a network stop.
   const size = ['case', matchKind('labelled', 'selected'), ICON_SCALE / 2.5, ICON_SCALE / 4];
   const layout = { 'icon-image': 'change', 'icon-size': size };
-  return createIconLayer(source, 'obstacle', layout, { paint: { 'icon-opacity': 0 }, minzoom: NETWORK_STOPS_MIN_ZOOM });
+  return createIconLayer(source, 'obstacle', layout, { paint: { 'icon-opacity': 0 }, minzoom });
 }
 
 function createStopLayers(palette) {
@@ -92,16 +92,18 @@ function createStopLayers(palette) {
     interpolateByZoom(11, 1, 14, 2),
     ['get', 'colour'],
   );
+  const choicePaint = createDiscPaint(interpolateByZoom(11, 4.5, 15, 7), palette.selectedStop, 2, palette.rim);
   const nameOptions = { size: 12, offset: 9, minzoom: STOP_NAMES_MIN_ZOOM };
   return [
     createCircleLayer('networkStop', 'disc', stopPaint, { minzoom: NETWORK_STOPS_MIN_ZOOM }),
     createCircleLayer('stop', 'disc', stopPaint, { filter: matchKind('plain', 'labelled') }),
     createCircleLayer('stop', 'passed', passedStopPaint, { filter: matchKind('passed'), minzoom: 10.5 }),
+    createCircleLayer('stop', 'choice', choicePaint, { filter: matchKind('choice') }),
     createNameLayer('networkStop', 'name', palette, nameOptions),
     createNameLayer('stop', 'name', palette, { ...nameOptions, filter: matchKind('plain') }),
     createNameLayer('stop', 'passed-name', palette, {
       ...nameOptions,
-      filter: matchKind('passed'),
+      filter: matchKind('passed', 'choice'),
       minzoom: PASSED_STOP_NAMES_MIN_ZOOM,
     }),
   ];
@@ -135,8 +137,7 @@ function createWaypointLayers(palette) {
     createCircleLayer('waypoint', 'end', createDiscPaint(9.5, endColour, 2.5, palette.rim), ends),
     createCircleLayer('waypoint', 'end-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, ends),
     createIconLayer('waypoint', 'pin', { 'icon-image': 'pin', 'icon-anchor': 'bottom' }, { filter: matchKind('pin') }),
-    createNameLayer('waypoint', 'name', palette, { size: 13, offset: 14, filter: ['!', matchKind('pin')] }),
-    createNameLayer('waypoint', 'pin-name', palette, { size: 14, offset: 2, filter: matchKind('pin') }),
+    createNameLayer('waypoint', 'name', palette, { size: 13, offset: 14 }),
   ];
 }
 
@@ -190,8 +191,8 @@ export function createPointLayers(palette) {
     ...createStopLayers(palette),
     ...createRiderLayers(palette),
     ...createHighlightedStopLayers(palette),
-    createStopObstacleLayer('networkStop'),
-    createStopObstacleLayer('stop'),
+    createStopObstacleLayer('networkStop', NETWORK_STOPS_MIN_ZOOM),
+    createStopObstacleLayer('stop', NETWORK_STOPS_MIN_ZOOM - 1),
     createAlertLayer(),
     ...createWaypointLayers(palette),
     ...createVehicleLayers(palette),

@@ -1,3 +1,4 @@
+import { getBoundsAround } from '@waslet/core/geo/bounds.js';
 import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,15 @@ import { Section } from '../../components/ui/Section';
 import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton';
 import { useToast } from '../../components/ui/Toast';
 import { radii, spacing } from '../../config/theme';
+import { useClock } from '../../hooks/useNowMs';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { getAlertPeriod } from '../../utils/describeAlert';
 import { describeStop } from '../../utils/describeStop';
 import { useAlert } from './useAlerts';
 
+const STOP_RADIUS_METRES = 50;
+const ROUTE_RADIUS_METRES = 2000;
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
 function AlertSkeleton() {
@@ -37,21 +42,37 @@ function AlertSkeleton() {
   );
 }
 
+/** The corners of an area around each sign: a few streets for a stop's sign, a district for a route's. */
+function listFramedPoints(positions) {
+  return positions.flatMap((position) => {
+    const [west, south, east, north] = getBoundsAround(
+      position,
+      position.stopId ? STOP_RADIUS_METRES : ROUTE_RADIUS_METRES,
+    );
+    return [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ];
+  });
+}
+
 function AlertMap({ alert, stops }) {
   const { t } = useTranslation();
   const alerts = useMemo(() => [alert], [alert]);
+  const framedPoints = useMemo(() => listFramedPoints(alert.positions), [alert.positions]);
   return (
     <EmbeddedMap
       scene={{ alerts, stops }}
-      framedPoints={alert.positions}
+      framedPoints={framedPoints}
       accessibilityLabel={t('alerts.mapLabel')}
       style={styles.map}
     />
   );
 }
 
-function AlertPeriod({ startsAt, endsAt }) {
+function AlertPeriod({ alert }) {
   const { t } = useTranslation();
+  const { startsAt, endsAt } = getAlertPeriod(alert, useClock().getTimeMs());
   const { formatDateTime, zoneNote } = useTimeFormat();
   return (
     <Section label={t('alerts.when')} note={(startsAt || endsAt) && zoneNote}>
@@ -106,7 +127,7 @@ function AlertContent({ alert, routes, stops }) {
     <>
       <AlertSummary alert={alert} onOpenLink={WEB_URL_PATTERN.test(alert.url ?? '') ? openLink : undefined} />
       {alert.positions.length > 0 && <AlertMap alert={alert} stops={stops} />}
-      <AlertPeriod startsAt={alert.startsAt} endsAt={alert.endsAt} />
+      <AlertPeriod alert={alert} />
       {routes.length > 0 && <Section label={t('alerts.affectedRoutes')}>{routes.map(renderRoute)}</Section>}
       {stops.length > 0 && <Section label={t('alerts.affectedStops')}>{stops.map(renderStop)}</Section>}
     </>

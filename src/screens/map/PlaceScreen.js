@@ -28,10 +28,10 @@ import { createPlaceParams, parsePlacePoint } from './placeParams';
 const SNAP_POINTS = [134, 0.48, 0.9];
 const MIN_FRAMED_RADIUS_METRES = 250;
 
-function usePlaceScene({ point, name, reachingRoutes, onMovePin }) {
+function usePlaceScene({ point, reachingRoutes, onMovePin }) {
   const camera = useMapCamera();
   const openScreen = useOpenScreen();
-  const waypoints = useMemo(() => [{ kind: 'pin', ...point, name }], [point, name]);
+  const waypoints = useMemo(() => [{ kind: 'pin', ...point }], [point]);
   const stops = useMemo(() => reachingRoutes?.map(({ stop }) => stop), [reachingRoutes]);
   const nearestStop = stops?.[0];
   const radiusMetres = Math.max(MIN_FRAMED_RADIUS_METRES, nearestStop ? getDistanceMetres(point, nearestStop) : 0);
@@ -62,7 +62,7 @@ function PlaceSheet({ point, name, onMovePin, onClose }) {
   const { pace, stepFree } = useJourneyPreferences();
   const path = getPlacePath(point, { pace, stepFree, lang: i18n.language });
   const { data, error, isLoading, isOffline, refetch } = useTransit(path, { showSavedFirst: true });
-  usePlaceScene({ point, name, reachingRoutes: data?.reachingRoutes, onMovePin });
+  usePlaceScene({ point, reachingRoutes: data?.reachingRoutes, onMovePin });
 
   const { name: nearestName, locality } = data?.place ?? {};
   const pinName = nearestName ?? locality;

@@ -8,6 +8,8 @@ export const STREET_ZOOM = 15.5;
 const MAX_FIT_ZOOM = 16.5;
 /** Points kept free around fitted bounds, so that a marker on their edge is drawn whole. */
 const FIT_MARGIN = 40;
+/** In a small area the margins shrink, so that fitted bounds keep this fraction of each side. */
+const MIN_FIT_FRACTION = 0.7;
 const MIN_FIT_LENGTH = 64;
 
 /** The rectangle of the map that no bar, sheet or panel covers, in points from the map's top left corner. */
@@ -30,13 +32,17 @@ function getViewCentredOn(point, zoom, size, insets) {
   return { centre: unprojectPoint({ x: x - centreX + size.width / 2, y: y - centreY + size.height / 2 }, zoom), zoom };
 }
 
+function getFitLength(areaLength) {
+  return Math.max(MIN_FIT_LENGTH, areaLength * MIN_FIT_FRACTION, areaLength - 2 * FIT_MARGIN);
+}
+
 function getViewFitting([west, south, east, north], size, insets) {
   const area = getUncoveredArea(size, insets);
   const northWest = projectPoint({ lat: north, lon: west }, 0);
   const southEast = projectPoint({ lat: south, lon: east }, 0);
   const scale = Math.min(
-    Math.max(MIN_FIT_LENGTH, area.width - 2 * FIT_MARGIN) / (southEast.x - northWest.x),
-    Math.max(MIN_FIT_LENGTH, area.height - 2 * FIT_MARGIN) / (southEast.y - northWest.y),
+    getFitLength(area.width) / (southEast.x - northWest.x),
+    getFitLength(area.height) / (southEast.y - northWest.y),
   );
   const zoom = Math.min(MAX_FIT_ZOOM, Math.max(MIN_ZOOM, Math.log2(scale)));
   const midpoint = unprojectPoint({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }, 0);

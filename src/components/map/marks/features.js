@@ -14,13 +14,18 @@ export function getFeaturePoint(feature) {
   return { lat, lon };
 }
 
+function getStopKind({ id, isChoice }, labelledStopId) {
+  if (id === labelledStopId) return 'labelled';
+  return isChoice ? 'choice' : 'plain';
+}
+
 /** One feature for each stop. A stop given more than once takes its most prominent kind. */
 export function buildStopCollection({ stops = [], passedStops = [], labelledStopId, selectedStop }) {
   const featuresById = new Map();
   function addStop(stop, kind) {
     featuresById.set(stop.id, createPointFeature(stop, { id: stop.id, name: stop.name, colour: stop.colour, kind }));
   }
-  stops.forEach((stop) => addStop(stop, stop.id === labelledStopId ? 'labelled' : 'plain'));
+  stops.forEach((stop) => addStop(stop, getStopKind(stop, labelledStopId)));
   passedStops.forEach((stop) => addStop(stop, 'passed'));
   if (selectedStop) addStop(selectedStop, 'selected');
   return createCollection([...featuresById.values()]);

@@ -10,6 +10,12 @@ const PLACE_URL = '/place?lat=35.9101&lon=14.4259&name=Mosta%20Rotunda';
 /** Leaves requests to the API path `pathPrefix` unanswered, and the app with no saved timetable to answer from. */
 async function holdRequests(page, pathPrefix) {
   await page.route(new RegExp(`/v1/(${pathPrefix}|timetable)`), () => {});
+  // Long timers never fire, or the request would time out before the picture is taken on a slow machine.
+  await page.addInitScript(() => {
+    const startTimer = globalThis.setTimeout;
+    globalThis.setTimeout = (callback, delayMs, ...rest) =>
+      delayMs >= 5000 ? 0 : startTimer(callback, delayMs, ...rest);
+  });
 }
 
 async function openHome(page, t) {

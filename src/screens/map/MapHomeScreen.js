@@ -25,12 +25,18 @@ import { useNearbyOrigin } from './useNearbyOrigin';
 // The lowest shows the header alone.
 const SNAP_POINTS = [66, 0.34, 1];
 const MIN_FRAMED_RADIUS_METRES = 320;
+const NO_STOPS_RADIUS_METRES = 3000;
 
-/** Keeps `point` and its nearest stop in view until the rider moves the map. Returns `[isTracking, setIsTracking]`. */
-function useOriginTracking(point, nearestStopMetres = 0) {
+function getFramedRadiusMetres(stops) {
+  if (stops?.length === 0) return NO_STOPS_RADIUS_METRES;
+  return Math.max(MIN_FRAMED_RADIUS_METRES, stops?.[0].distanceMetres ?? 0);
+}
+
+/** Keeps `point` and the nearest of `stops` in view until the rider moves the map. Returns `[isTracking, setIsTracking]`. */
+function useOriginTracking(point, stops) {
   const camera = useMapCamera();
   const [isTracking, setIsTracking] = useState(true);
-  const radiusMetres = Math.max(MIN_FRAMED_RADIUS_METRES, nearestStopMetres);
+  const radiusMetres = getFramedRadiusMetres(stops);
 
   useEffect(() => {
     if (isTracking && point) camera.fitBounds(getBoundsAround(point, radiusMetres));
@@ -50,7 +56,7 @@ export function MapHomeScreen() {
   const stopsPath = origin.point && getNearbyStopsPath(origin.point, { lang: i18n.language });
   const stops = useTransit(stopsPath, { showSavedFirst: true }).data?.stops;
   const { alerts } = useAlerts();
-  const [isTracking, setIsTracking] = useOriginTracking(origin.point, stops?.[0]?.distanceMetres);
+  const [isTracking, setIsTracking] = useOriginTracking(origin.point, stops);
 
   function dropPin(point) {
     playLightHaptic();

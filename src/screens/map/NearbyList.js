@@ -16,7 +16,7 @@ export function NearbyList({ nearby, showsWalkTimes }) {
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { data, error, status, isOffline, isFetching, refetch } = nearby;
 
-  if (error) return <ErrorState isCompact error={error} onRetry={refetch} />;
+  if (error) return <ErrorState isCompact error={error} onRetry={refetch} style={styles.state} />;
   if (!data) return <NearbyStopsSkeleton />;
   if (data.boards.length === 0) {
     return (
@@ -26,6 +26,7 @@ export function NearbyList({ nearby, showsWalkTimes }) {
         title={t('map.nearby.empty')}
         actionLabel={t('map.nearby.findStop')}
         onAction={() => openScreen('Search')}
+        style={styles.state}
       />
     );
   }
@@ -55,4 +56,7 @@ export function NearbyList({ nearby, showsWalkTimes }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  state: { paddingTop: 0 },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+});

@@ -11,8 +11,10 @@ const SLICE_BYTES = 16 * 1024;
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 const LINE_BREAK = /\r\n|\r|\n/g;
+// Control characters count as blank, because some tools end a file with Ctrl-Z or pad it with NUL.
+const NON_BLANK_CHARACTER = /[^\s\p{Cc}]/u;
 
-const isBlank = (value) => value.trim() === '';
+const isBlank = (value) => !NON_BLANK_CHARACTER.test(value);
 
 /** Length of the complete lines of `bytes`. A final CR is held back, because its LF may be in the next chunk. */
 function measureCompleteLines(bytes) {
@@ -20,9 +22,18 @@ function measureCompleteLines(bytes) {
   return (lineFeedIndex >= 0 ? lineFeedIndex : bytes.lastIndexOf(CARRIAGE_RETURN, -2)) + 1;
 }
 
-/** The parser recognises a quote only as the first character of a value, so padding around quotes is removed. */
-function trimAroundQuotes(text, separator) {
-  return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*") *`, 'gm'), '$1$2');
+/**
+ * The parser expects a quote to be the first character of its value, and starts a new value after the closing quote.
+ * Padding around quotes is therefore removed, and a value such as `"A" Street` is quoted as a whole.
+ */
+function normaliseQuotes(text, separator) {
+  const pattern = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")(?!")([^${separator}\r\n]*)`, 'gm');
+  return text.replace(pattern, (match, prefix, quotedText, suffix) => {
+    if (suffix.trim() === '') return prefix + quotedText;
+    // Across a line break the cause is an unclosed quote, and quoting it would merge two rows.
+    if (countLineBreaks([quotedText]) > 0) return match;
+    return prefix + dsvFormat(separator).formatValue(quotedText + suffix);
+  });
 }
 
 /** Parses complete lines. When `text` ends inside a quoted value, `isQuoteOpen` is true and `rows` lacks that row. */
@@ -30,7 +41,7 @@ function parseRows(text, separator) {
   const format = dsvFormat(separator);
   if (!text.includes('"')) return { rows: format.parseRows(text), hasQuotes: false, isQuoteOpen: false };
   // The appended CR parses as one more, empty row unless a quoted value is still open.
-  const rows = format.parseRows(`${trimAroundQuotes(text, separator)}\r`);
+  const rows = format.parseRows(`${normaliseQuotes(text, separator)}\r`);
   return { rows, hasQuotes: true, isQuoteOpen: rows.pop().join(separator) !== '' };
 }
 

@@ -34,6 +34,7 @@ const EQUIVALENT_TEXTS = {
   'empty rows and rows of separators': '\nhotel_id,name\n\n,\n01,Għadira\n , \n',
   'a title above the header': 'Hotels, summer edition\nsep=;\nhotel_id;name\n01;Għadira\n',
   'trailing separators': 'hotel_id,name\n01,Għadira,,\n',
+  'an end-of-file control character': 'hotel_id,name\r\n01,Għadira\r\n\x1a',
   'a repeated header': 'hotel_id,name\n01,Għadira\nhotel_id,name\n',
 };
 
@@ -45,6 +46,14 @@ for (const [variant, text] of Object.entries(EQUIVALENT_TEXTS)) {
 
 test('reads separators, quotes and line breaks inside a quoted value', () => {
   assert.deepEqual(readRows('hotel_id,name\n1,"Sea, ""View"" ,\nAnnexe"'), [['1', 'Sea, "View" ,\nAnnexe']]);
+});
+
+test('keeps text after a closing quote in the same column', () => {
+  assert.deepEqual(readRows('name,hotel_id,stars\n"Il-Port" Suites,1,'), [['1', '"Il-Port" Suites']]);
+});
+
+test('refuses an unclosed quote that the quote of a later row closes', () => {
+  assert.throws(() => readRows('hotel_id,name\n1,"Sea\n2,"Rock"'), /line 2/);
 });
 
 test('reads the missing values of a short row as blank', () => {

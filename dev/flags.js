@@ -3,11 +3,11 @@ import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
+import { assertWithinLimit, FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
 import { z } from 'zod';
 import { downloadFile } from '../functions/src/operator/downloadFile.js';
 
-const DOWNLOAD_LIMITS = { sizeLimit: FEED_LIMITS.zippedBytes, timeoutMs: 120_000 };
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 const INSTANT_SCHEMA = z.union([
   z.iso.datetime({ offset: true }),
   z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
@@ -54,6 +54,9 @@ export function parseDevFlags(args) {
   };
 }
 
-export function readSourceBytes(source) {
-  return isUrl(source) ? downloadFile(source, DOWNLOAD_LIMITS) : readFile(source);
+/** `sizeLimit` is one of FEED_LIMITS. A file that exceeds it is refused before it is read. */
+export async function readSourceBytes(source, sizeLimit = FEED_LIMITS.zippedBytes) {
+  if (isUrl(source)) return downloadFile(source, { sizeLimit, timeoutMs: DOWNLOAD_TIMEOUT_MS });
+  assertWithinLimit(source, statSync(source).size, sizeLimit);
+  return readFile(source);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { parseDevFlags } from './flags.js';
+import { parseDevFlags, readSourceBytes } from './flags.js';
 
 const FEED_URL = 'http://127.0.0.1:5055/gtfs.zip';
 const FILE_PATH = import.meta.filename;
@@ -31,3 +31,7 @@ const REFUSALS = {
 for (const [description, [args, expectedMessage]] of Object.entries(REFUSALS)) {
   test(`${description} is refused`, () => assert.throws(() => parseDevFlags(args), expectedMessage));
 }
+
+test('a file that exceeds the size limit is refused with the name of the limit', async () => {
+  await assert.rejects(readSourceBytes(FILE_PATH, { max: 10, label: '10 bytes' }), /exceeds the limit of 10 bytes/);
+});

@@ -74,7 +74,7 @@ test('refuses a zip with two feeds', () => {
 });
 
 test('refuses a zip past the zipped size limit', () => {
-  assert.throws(() => importFeed(new Uint8Array(201 * 1024 * 1024)), /limit of 200 MB zipped/);
+  assert.throws(() => importFeed(new Uint8Array(200_000_001)), /limit of 200 MB zipped/);
 });
 
 test('refuses a zip whose declared size is past the unzipped size limit', () => {

@@ -1,10 +1,10 @@
 import { FeedError } from './feedError.js';
 
-const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1_000_000;
 
 export const FEED_LIMITS = {
   zippedBytes: { max: 200 * MEGABYTE, label: '200 MB zipped' },
-  unzippedBytes: { max: 2048 * MEGABYTE, label: '2 GB unzipped' },
+  unzippedBytes: { max: 2000 * MEGABYTE, label: '2 GB unzipped' },
   stopTimeCount: { max: 20_000_000, label: '20 million stop times' },
   runCount: { max: 10_000_000, label: '10 million runs' },
   realtimeBytes: { max: 20 * MEGABYTE, label: '20 MB for a realtime file' },

@@ -20,13 +20,19 @@ function findPeriod(alert, fromMs, toMs) {
   return alert.periods.find(({ startMs, endMs }) => startMs <= toMs && fromMs < endMs);
 }
 
-function formatBound(timeMs) {
-  return Number.isFinite(timeMs) ? new Date(timeMs).toISOString() : null;
+/** `startsAt` is never null: with an open start it is the time of the message that reported the alert. */
+function describeActivePeriod(alert, nowMs) {
+  const { startMs, endMs } = findPeriod(alert, nowMs, nowMs);
+  const hasOpenStart = startMs === -Infinity;
+  return {
+    startsAt: new Date(hasOpenStart ? Math.min(alert.reportedAtMs, nowMs) : startMs).toISOString(),
+    hasOpenStart,
+    endsAt: endMs === Infinity ? null : new Date(endMs).toISOString(),
+  };
 }
 
 function describeAlert({ timetable, nowMs, language }, alert) {
   const { id, severity, effect, cause, routeIds, stopIds, positions } = alert;
-  const { startMs, endMs } = findPeriod(alert, nowMs, nowMs);
   const description = selectText(alert.descriptions, language) ?? '';
   const url = selectText(alert.urls, language);
   return {
@@ -41,18 +47,20 @@ function describeAlert({ timetable, nowMs, language }, alert) {
     stopIds,
     isNetworkWide: alert.selectors.some((selector) => selectsNetwork(timetable, selector)),
     selectors: alert.selectors.map(({ day, startSeconds, ...publicFields }) => publicFields),
-    startsAt: formatBound(startMs),
-    endsAt: formatBound(endMs),
+    ...describeActivePeriod(alert, nowMs),
     positions,
   };
 }
 
-function createMatcher(timetable, { stopIndex, routeIndex }) {
+function createMatcher(timetable, { stopIndex, routeIndex, includeStopAlerts = false }) {
   if (stopIndex !== undefined) return createStopMatcher(timetable, stopIndex);
-  return routeIndex === undefined ? null : createRouteMatcher(timetable, routeIndex);
+  return routeIndex === undefined ? null : createRouteMatcher(timetable, routeIndex, { includeStopAlerts });
 }
 
-/** The alerts that are active now, most severe first: all of them, or those of a `stopIndex` or a `routeIndex`. */
+/**
+ * The alerts that are active now, most severe first: all of them, or those of a `stopIndex` or a `routeIndex`.
+ * `includeStopAlerts` adds the alerts of a route's stops to its own.
+ */
 export function listAlerts(context, filter = {}) {
   const { timetable, realtime, nowMs } = context;
   const matchesSelector = createMatcher(timetable, filter);

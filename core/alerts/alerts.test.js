@@ -47,8 +47,8 @@ const SCOPES = [
   ['a route at each of its stops', [{ routeId: 'r2' }], 'B E hub r2'],
   ['two routes once at a shared stop', [{ routeId: 'r1' }, { routeId: 'r2' }], 'A B C D E hub r1 r2'],
   ['a route at one stop at that stop and route only', [{ routeId: 'r1', stopId: 'B' }], 'B r1'],
-  ['a stop on the routes that call there', [{ stopId: 'C' }], 'C r1'],
-  ['a station at its bays', [{ stopId: 'hub' }], 'E hub r2'],
+  ['a stop at that stop only', [{ stopId: 'C' }], 'C'],
+  ['a station at its bays', [{ stopId: 'hub' }], 'E hub'],
   ['one direction at the stops of that direction', [{ routeId: 'r1', directionId: 0 }], 'A B C r1'],
   ['a trip at the stops of that trip', [{ trip: { tripId: 't2' } }], 'A D r1'],
   ['an agency everywhere', [{ agencyId: 'bus' }], 'A B C D E F G H hub r1 r2'],
@@ -73,14 +73,29 @@ for (const [description, selectors, expected] of SCOPES) {
   });
 }
 
+test('gives a route the alerts of its own stops with includeStopAlerts', () => {
+  const context = buildAlertContext([createAlert('own', [{ stopId: 'C' }]), createAlert('other', [{ stopId: 'E' }])]);
+  const alertIds = listAlerts(context, { routeIndex: 0, includeStopAlerts: true }).map(({ id }) => id);
+  assert.deepEqual(alertIds, ['own']);
+});
+
+test('lists the routes of a selected route type in routeIds', () => {
+  assert.deepEqual(findAlert({ informedEntity: [{ routeType: 3 }] }).routeIds, ['r1', 'r2']);
+});
+
 test('includes the start of a period and excludes its end', () => {
   const isActive = (period) => findAlert({ activePeriod: [period] }) !== undefined;
   const periods = [createPeriod('08:50', '09:00'), createPeriod('08:00', '08:50'), createPeriod('08:50:01')];
   assert.deepEqual(periods.map(isActive), [true, false, false]);
 });
 
-test('treats a missing bound as open', () => {
-  assert.equal(findAlert({ activePeriod: [createPeriod(undefined, '09:00')] }).startsAt, null);
+test('reports the time of the message as an open start', () => {
+  const entity = createAlert('a1', ON_ROUTE, { activePeriod: [createPeriod(undefined, '09:00')] });
+  const [{ startsAt, hasOpenStart }] = listAlerts(buildAlertContext([entity], 60));
+  assert.deepEqual([formatTestTime(startsAt), hasOpenStart], ['08:49', true]);
+});
+
+test('reports an open end as null', () => {
   assert.equal(findAlert({ activePeriod: [createPeriod('08:00')] }).endsAt, null);
 });
 

@@ -50,6 +50,13 @@ export function selectsNetwork(timetable, selector) {
   return selector.agencyId !== null && selector.stopId === null && selectsAllRoutes(timetable, selector);
 }
 
+/** The route that `selector` names, or the routes of its agency or route type. The whole network lists none. */
+export function listSelectedRouteIds(timetable, selector) {
+  if (selector.routeId !== null) return [selector.routeId];
+  if (selector.stopId !== null || selector.tripId !== null || selectsNetwork(timetable, selector)) return [];
+  return timetable.routes.ids.filter((_, routeIndex) => matchesRouteFields(timetable, selector, routeIndex));
+}
+
 /** Returns a predicate on selectors for a stop. A station also shows the alerts of its bays. */
 export function createStopMatcher(timetable, stopIndex) {
   const stopIndexes = [...new Set([stopIndex, ...getBayIndexes(timetable, stopIndex)])];
@@ -63,13 +70,15 @@ export function createStopMatcher(timetable, stopIndex) {
     );
 }
 
-/** Returns a predicate on selectors for a route, which the alerts of its stops concern too. */
-export function createRouteMatcher(timetable, routeIndex) {
+/** Returns a predicate on selectors for a route. One that names only a stop of it matches if `includeStopAlerts`. */
+export function createRouteMatcher(timetable, routeIndex, { includeStopAlerts }) {
   const targets = getRoutePatternIndexes(timetable, routeIndex).map((index) => ({
     index,
     stopIndexes: getPatternStopIndexes(timetable, index),
   }));
   return (selector) => {
+    const isStopAlert = selector.stopId !== null && selectsAllRoutes(timetable, selector);
+    if (isStopAlert && !includeStopAlerts) return false;
     if (!matchesRouteFields(timetable, selector, routeIndex)) return false;
     if (selector.stopId === null && selector.tripId === null && selector.directionId === null) return true;
     return targets.some(

@@ -1,3 +1,4 @@
+import { listSelectedRouteIds } from '../alerts/selectors.js';
 import { getPointAlongLine } from '../geo/line.js';
 import { getPatternLine, slicePatternColumn } from '../timetable/patterns.js';
 import { getStopPoint } from '../timetable/stops.js';
@@ -76,10 +77,9 @@ function listSignPositions(timetable, selectors, stopIds) {
     .map(({ lat, lon }) => ({ lat, lon, stopId: null }));
 }
 
-function resolveAlert(timetable, { id, alert }) {
+function resolveAlert(timetable, { id, alert, reportedAtMs }) {
   const selectors = alert.informedEntity.map((selector) => normaliseSelector(timetable, selector)).filter(hasTarget);
-  const listDistinctIds = (field) => [...new Set(selectors.map((selector) => selector[field]).filter(Boolean))];
-  const stopIds = listDistinctIds('stopId');
+  const stopIds = [...new Set(selectors.flatMap(({ stopId }) => stopId ?? []))];
   return {
     id,
     titles: alert.headerText?.translation ?? [],
@@ -89,15 +89,19 @@ function resolveAlert(timetable, { id, alert }) {
     effect: convertEnumName(alert.effect),
     cause: convertEnumName(alert.cause),
     periods: listPeriods(alert),
+    reportedAtMs,
     selectors,
-    routeIds: listDistinctIds('routeId'),
+    routeIds: [...new Set(selectors.flatMap((selector) => listSelectedRouteIds(timetable, selector)))],
     stopIds,
     positions: listSignPositions(timetable, selectors, stopIds),
   };
 }
 
-/** Resolves alert entities against the timetable. Of two with one id, the later one wins. */
-export function mergeAlerts(timetable, entities) {
+/** Resolves the alerts of `messages` against the timetable. Of two with one id, the later one wins. */
+export function mergeAlerts(timetable, messages) {
+  const entities = messages.flatMap(({ alerts, timeMs }) =>
+    alerts.map((entity) => ({ ...entity, reportedAtMs: timeMs })),
+  );
   const entityById = new Map(entities.map((entity) => [entity.id, entity]));
   return [...entityById.values()].map((entity) => resolveAlert(timetable, entity));
 }

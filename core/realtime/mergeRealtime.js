@@ -17,13 +17,12 @@ export function mergeRealtime(timetable, messages, nowMs) {
   const sortedMessages = [...messages].sort((first, second) => first.timeMs - second.timeMs);
   const freshMessages = sortedMessages.filter(({ timeMs }) => isMessageFresh(timeMs, nowMs));
   const tripUpdates = freshMessages.flatMap((message) => message.tripUpdates);
-  const alerts = sortedMessages.flatMap((message) => message.alerts);
   const { liveRuns, report } = mergeTripUpdates(timetable, tripUpdates, nowMs);
   return {
     timesMs: Object.fromEntries(REALTIME_KINDS.map((kind) => [kind, getKindTimeMs(sortedMessages, kind, nowMs)])),
     liveRuns,
     ...mergeVehicles(timetable, liveRuns, sortedMessages),
-    alerts: mergeAlerts(timetable, alerts),
+    alerts: mergeAlerts(timetable, sortedMessages),
     report,
   };
 }

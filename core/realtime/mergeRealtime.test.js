@@ -73,7 +73,7 @@ test('refuses bytes that are no GTFS-Realtime message', () => {
 });
 
 test('refuses a file past the size limit', () => {
-  assert.throws(() => decodeRealtime(new Uint8Array(21 * 1024 * 1024), { receivedAtMs: nowMs }), /limit of 20 MB/);
+  assert.throws(() => decodeRealtime(new Uint8Array(20_000_001), { receivedAtMs: nowMs }), /limit of 20 MB/);
 });
 
 test('refuses any damaged message, or merges it into answers with valid times', () => {
@@ -102,7 +102,7 @@ test('refuses any damaged message, or merges it into answers with valid times', 
         describeRun(context, row).calls.map((call) => call.scheduledAt),
       ),
       ...listVehicles(context, { stopIndex: 0 }).map((vehicle) => vehicle.updatedAt),
-      ...listAlerts(context, { stopIndex: 0 }).flatMap((alert) => alert.startsAt ?? []),
+      ...listAlerts(context, { stopIndex: 0 }).map((alert) => alert.startsAt),
     ];
     return times.every((time) => Number.isFinite(Date.parse(time)));
   });

@@ -52,12 +52,13 @@ function getTowardsLabel(timetable, stopIndex, language) {
   return towardsStopIndex >= 0 ? translateStopName(timetable, towardsStopIndex, language) : null;
 }
 
+/** `code` is '' when the feed gives none. */
 export function describeStop(timetable, stopIndex, language) {
   const { stops, routes } = timetable;
   const parentIndex = stops.parentIndexes[stopIndex];
   return {
     id: stops.ids[stopIndex],
-    code: stops.codes[stopIndex],
+    code: stops.codes[stopIndex] ?? '',
     name: translateStopName(timetable, stopIndex, language),
     lat: stops.lats[stopIndex],
     lon: stops.lons[stopIndex],

@@ -34,6 +34,10 @@ test('describes a bay, which inherits the wheelchair access of its station', () 
   });
 });
 
+test('gives a stop with no stop_code an empty code', () => {
+  assert.equal(getStop(buildTimetable({ stops: STATION_STOPS, trips: STATION_TRIPS }), 'bay2').code, '');
+});
+
 test('distinguishes no wheelchair access from unknown access', () => {
   const timetable = buildTimetable({ stops: STATION_STOPS, trips: STATION_TRIPS });
   assert.deepEqual([getStop(timetable, 'bay2').wheelchair, getStop(timetable, 'B').wheelchair], [false, null]);

@@ -23,7 +23,8 @@ export const routeEndpoint = {
     const routeIndex = requireRouteIndex(context, routeId);
     const route = describeRoute(context.timetable, routeIndex, context.language);
     const stopIds = [route, ...route.directions].flatMap((listing) => listing.stopIds);
-    return { route, stops: listStopRecords(context, stopIds), alerts: listAlerts(context, { routeIndex }) };
+    const alerts = listAlerts(context, { routeIndex, includeStopAlerts: true });
+    return { route, stops: listStopRecords(context, stopIds), alerts };
   },
 };
 

@@ -69,6 +69,20 @@ describe('matching', () => {
     test(title, () => assert.equal(listNames(text)[0], expectedName));
   }
 
+  test("matches the translation of a route's name", () => {
+    const translation = {
+      field_name: 'route_long_name',
+      language: 'mt',
+      record_id: 'r1',
+      translation: 'Linja tal-Kosta',
+    };
+    const requestTranslatedPath = createTestApi({
+      trips: { t1: 'A 09:00 > B 09:05' },
+      tables: { 'translations.txt': [translation] },
+    });
+    assert.deepEqual(listIds(requestTranslatedPath(getSearchPath('kosta')).body.results), ['r1']);
+  });
+
   test('matches a name after any one substitution, insertion, deletion or transposition', () => {
     const edits = [
       (word, index, letter) => word.slice(0, index) + letter + word.slice(index + 1),

@@ -3,7 +3,7 @@
 // holds words that narrow a query without being part of the name, as in "hotel sliema" or "bus 13".
 import { getPlacesOfKind } from '../places/loadPlaces.js';
 import { getStopPoint, getStopRouteIndexes } from '../timetable/stops.js';
-import { listStopNames } from '../timetable/translations.js';
+import { listRouteLongNames, listStopNames } from '../timetable/translations.js';
 import { listPlaceNames } from './placeNames.js';
 
 const ROUTE_NUMBER_WEIGHT = 30;
@@ -62,12 +62,13 @@ function listStopEntries(network) {
   });
 }
 
-function listRouteEntries({ shortNames, longNames, vehicleKinds }) {
+function listRouteEntries(timetable) {
+  const { shortNames, vehicleKinds } = timetable.routes;
   return shortNames.map((shortName, index) => {
     const context = `route ${vehicleKinds[index]} ${shortName}`;
     const names = [
       ...buildNames([shortName], ROUTE_NUMBER_WEIGHT, context),
-      ...buildNames([longNames[index]], ROUTE_NAME_WEIGHT, context),
+      ...buildNames(listRouteLongNames(timetable, index), ROUTE_NAME_WEIGHT, context),
     ];
     return { kind: 'route', index, point: null, names };
   });
@@ -91,5 +92,5 @@ function listPlaceEntries(network) {
 /** `network` is from createNetwork. */
 export function listSearchEntries(network) {
   const placeEntries = network.places ? listPlaceEntries(network) : [];
-  return listRouteEntries(network.timetable.routes).concat(listStopEntries(network), placeEntries);
+  return listRouteEntries(network.timetable).concat(listStopEntries(network), placeEntries);
 }

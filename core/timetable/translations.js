@@ -36,8 +36,22 @@ export function translateTripHeadsign(timetable, tripIndex, language) {
   return translateField(timetable, language, { field: 'trip_headsign', recordId: ids[tripIndex], value });
 }
 
-/** The distinct names of a stop in all languages, the feed's own first. */
-export function listStopNames(timetable, stopIndex) {
+/** The distinct values of a field in all languages, the feed's own first. */
+function listTranslations(timetable, fieldReference) {
   const languages = [null, ...timetable.translations.keys()];
-  return [...new Set(languages.map((language) => translateStopName(timetable, stopIndex, language)))];
+  return [...new Set(languages.map((language) => translateField(timetable, language, fieldReference)))];
+}
+
+export function listStopNames(timetable, stopIndex) {
+  const { ids, names } = timetable.stops;
+  return listTranslations(timetable, { field: 'stop_name', recordId: ids[stopIndex], value: names[stopIndex] });
+}
+
+export function listRouteLongNames(timetable, routeIndex) {
+  const { ids, longNames } = timetable.routes;
+  return listTranslations(timetable, {
+    field: 'route_long_name',
+    recordId: ids[routeIndex],
+    value: longNames[routeIndex],
+  });
 }

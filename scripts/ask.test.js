@@ -28,6 +28,9 @@ const FEED_ARGS = [
   new Date(NOW_MS).toISOString(),
 ];
 
+const REALTIME_PATH = writeFixture('live.pb', encodeRealtime([createTripUpdate('t1', [createDelay(1, 120)])], NOW_MS));
+const DAMAGED_REALTIME_PATH = writeFixture('damaged.pb', '<html>');
+
 const spawnAsk = (args) => spawn(process.execPath, [path.join(import.meta.dirname, 'ask.js'), ...args]);
 
 async function runAsk(args, input) {
@@ -52,22 +55,25 @@ describe('ask', { concurrency: 2 }, () => {
   });
 
   test('answers a line from the realtime file before the input ends', async (t) => {
-    const realtimePath = writeFixture(
-      'live.pb',
-      encodeRealtime([createTripUpdate('t1', [createDelay(1, 120)])], NOW_MS),
-    );
-    const child = spawnAsk([...FEED_ARGS, '--realtime', realtimePath]);
+    const child = spawnAsk([...FEED_ARGS, '--realtime', REALTIME_PATH]);
     t.after(() => child.stdin.end());
     child.stdin.write('/v1/stops/A/departures\n');
     const [line] = await once(createInterface({ input: child.stdout }), 'line');
     assert.equal(Date.parse(JSON.parse(line).body.departures[0].expectedAt), getTestTimeMs('09:02'));
   });
 
+  test('uses one realtime file although another is damaged', async () => {
+    const args = [...FEED_ARGS, '--realtime', DAMAGED_REALTIME_PATH, '--realtime', REALTIME_PATH];
+    const { stdout, stderr } = await runAsk(args, '/v1/stops/A/departures');
+    assert.equal(JSON.parse(stdout).body.departures[0].live, true);
+    assert.match(stderr, /damaged\.pb/);
+  });
+
   const incompleteFeed = buildFeedZip({ trips: TRIPS, tables: { 'routes.txt': null } });
   const failures = [
     ['a feed with a missing table', ['--feed', writeFixture('incomplete.zip', incompleteFeed)], /routes\.txt/],
     ['a feed that does not exist', ['--feed', path.join(directory, 'absent.zip')], /absent\.zip/],
-    ['a damaged realtime file', [...FEED_ARGS, '--realtime', writeFixture('damaged.pb', '<html>')], /damaged\.pb/],
+    ['a damaged realtime file', [...FEED_ARGS, '--realtime', DAMAGED_REALTIME_PATH], /damaged\.pb/],
     ['an unknown flag', ['--fead', 'gtfs.zip'], /--fead/],
   ];
   for (const [title, args, expectedCause] of failures) {

@@ -16,14 +16,14 @@ const FARE_STEP_CENTS = 100;
 const FARE_STEP_METRES = 3000;
 
 /** Every stop at the hub, and evenly spaced stops around it. */
-function choosePremiumStops({ hub, stops }) {
+export function listPremiumStopIds({ hub, stops }) {
   const listStopsWithin = (radiusMetres) => stops.filter((stop) => getDistanceMetres(stop, hub) <= radiusMetres);
   const premiumStops = listStopsWithin(CENTRE_RADIUS_METRES);
   for (const stop of listStopsWithin(PREMIUM_RADIUS_METRES)) {
     const isSpaced = premiumStops.every((other) => getDistanceMetres(stop, other) >= PREMIUM_STOP_SPACING_METRES);
     if (isSpaced) premiumStops.push(stop);
   }
-  return premiumStops;
+  return premiumStops.map(({ id }) => id);
 }
 
 function listTerminals(places) {
@@ -52,6 +52,6 @@ function generateShuttle(places) {
 }
 
 export function generateOperatorData(network, places) {
-  const stopIds = choosePremiumStops(network).map(({ id }) => id);
+  const stopIds = listPremiumStopIds(network);
   return { onDemand: { ...ON_DEMAND_TERMS, stopIds }, shuttle: generateShuttle(places) };
 }

@@ -3,7 +3,9 @@
 import { readFile } from 'node:fs/promises';
 import { createNetwork } from '@waslet/core/api/network.js';
 import { importFeed } from '@waslet/core/gtfs/importFeed.js';
+import { FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
 import { loadPlaces } from '@waslet/core/places/loadPlaces.js';
+import { REALTIME_KINDS } from '@waslet/core/realtime/freshness.js';
 import { mergeRealtime } from '@waslet/core/realtime/mergeRealtime.js';
 import { loadStreetGraph } from '@waslet/core/streets/loadStreetGraph.js';
 import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
@@ -22,8 +24,36 @@ async function loadRegion({ osmPath, feedSource }) {
   };
 }
 
-async function decodeFile({ name, bytes, kind }, nowMs) {
+/** Returns `{ zipBytes, premiumStopIds, realtimeFeeds }`. A realtime feed is `{ name, kind, readBytes(nowMs) }`. */
+async function openOperator({ osmPath, feedSource, realtimeSources }) {
+  if (feedSource) {
+    return {
+      zipBytes: await readSourceBytes(feedSource),
+      premiumStopIds: [],
+      realtimeFeeds: realtimeSources.map((name) => ({
+        name,
+        readBytes: () => readSourceBytes(name, FEED_LIMITS.realtimeBytes),
+      })),
+    };
+  }
+  const { loadOperatorFeed } = await import('../../dev/operator/loadOperatorFeed.js');
+  const { buildRealtimeFeed } = await import('../../dev/operator/realtime/buildRealtimeFeeds.js');
+  const { listPremiumStopIds } = await import('../../dev/seeds/generateOperatorData.js');
+  const { network, zipBytes } = await loadOperatorFeed(osmPath);
+  return {
+    zipBytes,
+    premiumStopIds: listPremiumStopIds(network),
+    realtimeFeeds: REALTIME_KINDS.map((kind) => ({
+      name: kind,
+      kind,
+      readBytes: (nowMs) => buildRealtimeFeed(kind, network, nowMs),
+    })),
+  };
+}
+
+async function readMessage({ name, kind, readBytes }, nowMs) {
   const { decodeRealtime } = await import('@waslet/core/realtime/decodeRealtime.js');
+  const bytes = await readBytes(nowMs);
   try {
     return decodeRealtime(bytes, { receivedAtMs: nowMs, kind });
   } catch (cause) {
@@ -31,40 +61,35 @@ async function decodeFile({ name, bytes, kind }, nowMs) {
   }
 }
 
-/** Returns `{ zipBytes, readRealtimeFiles(nowMs) }`. A file is `{ name, bytes, kind }`. */
-async function openOperator({ osmPath, feedSource, realtimeSources }) {
-  if (feedSource) {
-    return {
-      zipBytes: await readSourceBytes(feedSource),
-      readRealtimeFiles: () =>
-        Promise.all(realtimeSources.map(async (name) => ({ name, bytes: await readSourceBytes(name) }))),
-    };
-  }
-  const { loadOperatorFeed } = await import('../../dev/operator/loadOperatorFeed.js');
-  const { buildRealtimeFeeds } = await import('../../dev/operator/realtime/buildRealtimeFeeds.js');
-  const { network, zipBytes } = await loadOperatorFeed(osmPath);
-  return {
-    zipBytes,
-    readRealtimeFiles: (nowMs) =>
-      Object.entries(buildRealtimeFeeds(network, nowMs)).map(([kind, bytes]) => ({ name: kind, bytes, kind })),
+/**
+ * Returns `readMessages(nowMs)`, which resolves to the last good message of each of `feeds`. It logs a feed that fails,
+ * and rejects only when no feed has ever been read.
+ */
+function createMessageReader(feeds) {
+  const messageByFeed = new Map();
+  return async function readMessages(nowMs) {
+    const results = await Promise.allSettled(
+      feeds.map(async (feed) => messageByFeed.set(feed, await readMessage(feed, nowMs))),
+    );
+    const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+    if (errors.length > 0 && messageByFeed.size === 0) throw errors[0];
+    for (const error of errors) console.error(error.message);
+    return feeds.flatMap((feed) => messageByFeed.get(feed) ?? []);
   };
 }
 
 /**
- * Loads the sources that `flags` (from parseDevFlags) name, and rejects when one cannot be used. Resolves to
+ * Loads the sources that `flags` (from parseDevFlags) name, and rejects when they cannot be used. Resolves to
  * `loadState()`, which gives the current `{ network, realtime, nowMs }`. Unless the clock is held, it reads the realtime
- * sources again at most every 5 s, and keeps the previous snapshot when that fails.
+ * feeds again at most every 5 s.
  */
 export async function createStateLoader(flags) {
-  const operator = await openOperator(flags);
-  const timetable = loadTimetable(importFeed(operator.zipBytes).bytes);
-  const network = createNetwork({ timetable, ...(await loadRegion(flags)) });
+  const { zipBytes, premiumStopIds, realtimeFeeds } = await openOperator(flags);
+  const timetable = loadTimetable(importFeed(zipBytes).bytes);
+  const network = createNetwork({ timetable, premiumStopIds, ...(await loadRegion(flags)) });
+  const readMessages = createMessageReader(realtimeFeeds);
+  const readRealtime = async (nowMs) => mergeRealtime(timetable, await readMessages(nowMs), nowMs);
   const getNowMs = () => flags.nowMs ?? Date.now();
-
-  async function readRealtime(nowMs) {
-    const files = await operator.readRealtimeFiles(nowMs);
-    return mergeRealtime(timetable, await Promise.all(files.map((file) => decodeFile(file, nowMs))), nowMs);
-  }
 
   let readAtMs = getNowMs();
   let realtime = await readRealtime(readAtMs);
@@ -73,11 +98,7 @@ export async function createStateLoader(flags) {
     const nowMs = getNowMs();
     if (nowMs - readAtMs >= REALTIME_INTERVAL_MS) {
       readAtMs = nowMs;
-      try {
-        realtime = await readRealtime(nowMs);
-      } catch (error) {
-        console.error(error.message);
-      }
+      realtime = await readRealtime(nowMs);
     }
     return { network, realtime, nowMs };
   };

@@ -14,7 +14,7 @@ const ENTITY_LISTERS = {
 };
 
 /** Returns GTFS-Realtime bytes. `kind` is tripUpdates, vehicles or alerts. */
-export function buildRealtimeFeed(kind, network, nowMs, scenario) {
+export function buildRealtimeFeed(kind, network, nowMs, scenario = createScenario()) {
   const nowSeconds = Math.floor(nowMs / 1000);
   const message = FeedMessage.fromObject({
     header: { gtfsRealtimeVersion: '2.0', incrementality: 'FULL_DATASET', timestamp: nowSeconds },
@@ -25,7 +25,5 @@ export function buildRealtimeFeed(kind, network, nowMs, scenario) {
 
 /** Returns `{ tripUpdates, vehicles, alerts }` in the default scenario. */
 export function buildRealtimeFeeds(network, nowMs) {
-  return Object.fromEntries(
-    Object.keys(ENTITY_LISTERS).map((kind) => [kind, buildRealtimeFeed(kind, network, nowMs, createScenario())]),
-  );
+  return Object.fromEntries(Object.keys(ENTITY_LISTERS).map((kind) => [kind, buildRealtimeFeed(kind, network, nowMs)]));
 }

@@ -2,20 +2,34 @@ import { isDeepStrictEqual } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { importFeed } from '@waslet/core/gtfs/importFeed.js';
 import { FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
-import { getServiceDayStartMs, SECONDS_PER_DAY } from '@waslet/core/time/serviceDay.js';
+import { getServiceDayStartMs, MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
 import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
+import { getActiveServices } from '@waslet/core/timetable/services.js';
 import { downloadFile } from '../operator/downloadFile.js';
 import { getActiveEntry, planPointerChange } from './pointer.js';
 import { countChunks, createTimetableStore } from './timetableStore.js';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-function buildEntry({ version, timeZone, firstDay, lastDay, maxTimeSeconds }, gzippedBytes) {
+function findFirstDepartureSeconds(timetable) {
+  const { startSeconds, serviceIndexes } = timetable.runs;
+  const activeServices = getActiveServices(timetable, timetable.firstDay);
+  return startSeconds
+    .filter((_, runIndex) => activeServices[serviceIndexes[runIndex]])
+    .reduce((earliestSeconds, seconds) => Math.min(earliestSeconds, seconds));
+}
+
+function buildEntry(timetable, gzippedBytes) {
+  const { version, timeZone, firstDay, lastDay, maxTimeSeconds } = timetable;
+  const startsAtMs = getServiceDayStartMs(timeZone, firstDay);
+  const overnightMs = Math.max(0, maxTimeSeconds * 1000 - MS_PER_DAY);
   return {
     version,
     chunkCount: countChunks(gzippedBytes),
-    startsAtMs: getServiceDayStartMs(timeZone, firstDay),
-    endsAtMs: getServiceDayStartMs(timeZone, lastDay) + Math.max(SECONDS_PER_DAY, maxTimeSeconds) * 1000,
+    startsAtMs,
+    endsAtMs: getServiceDayStartMs(timeZone, lastDay) + MS_PER_DAY + overnightMs,
+    firstDepartureAtMs: startsAtMs + findFirstDepartureSeconds(timetable) * 1000,
+    overnightMs,
   };
 }
 

@@ -1,16 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { planPointerChange } from './pointer.js';
+import { getActiveEntry, planPointerChange } from './pointer.js';
 
 const NOW_MS = 100;
-const EXPIRED = { version: 'expired', startsAtMs: 0, endsAtMs: 100 };
-const RUNNING = { version: 'running', startsAtMs: 100, endsAtMs: 200 };
-const FUTURE = { version: 'future', startsAtMs: 101, endsAtMs: 300 };
+const EXPIRED = { version: 'expired', startsAtMs: 0, endsAtMs: 100, firstDepartureAtMs: 5, overnightMs: 0 };
+const RUNNING = { version: 'running', startsAtMs: 100, endsAtMs: 200, firstDepartureAtMs: 105, overnightMs: 0 };
+const FUTURE = { version: 'future', startsAtMs: 101, endsAtMs: 300, firstDepartureAtMs: 106, overnightMs: 0 };
+const OVERNIGHT = { ...RUNNING, overnightMs: 3 };
 
 const cases = [
   ['a running feed replaces a running one', RUNNING, { ...RUNNING, version: 'revised' }, 'activated'],
   ['the same version changes nothing', RUNNING, RUNNING, 'unchanged'],
   ['a future feed does not replace a running one', RUNNING, FUTURE, 'deferred'],
+  [
+    'a feed that has just begun does not replace overnight trips',
+    OVERNIGHT,
+    { ...RUNNING, version: 'revised' },
+    'deferred',
+  ],
   ['a future feed replaces an expired one', EXPIRED, FUTURE, 'activated'],
   ['a future feed replaces a future one', FUTURE, { ...FUTURE, version: 'revised' }, 'activated'],
   ['an expired feed does not replace a running one', RUNNING, EXPIRED, 'expired'],
@@ -20,3 +27,14 @@ const cases = [
 for (const [title, activeEntry, entry, expectedOutcome] of cases) {
   test(title, () => assert.equal(planPointerChange(activeEntry, entry, NOW_MS).outcome, expectedOutcome));
 }
+
+const listActiveVersions = (pointer, timesMs) => timesMs.map((timeMs) => getActiveEntry(pointer, timeMs).version);
+
+test('an upcoming feed takes over when the overnight trips of the current one end', () => {
+  assert.deepEqual(listActiveVersions({ current: OVERNIGHT, upcoming: FUTURE }, [103, 104]), ['running', 'future']);
+});
+
+test('an upcoming feed takes over no later than its first departure', () => {
+  const upcoming = { ...FUTURE, firstDepartureAtMs: 102 };
+  assert.deepEqual(listActiveVersions({ current: OVERNIGHT, upcoming }, [101, 102]), ['running', 'future']);
+});

@@ -20,6 +20,16 @@ const OTHER_NAME_KEYS = [
   'iata',
 ];
 
+// Towns, by `name`, whose `name:en` is a literal translation or a spelling that road signs do not use.
+const SIGNED_TOWN_NAMES = new Map([
+  ['Birżebbuġa', 'Birżebbuġa'],
+  ['San Ġiljan', "St Julian's"],
+  ['San Ġwann', 'San Ġwann'],
+  ['San Lawrenz', 'San Lawrenz'],
+  ['San Pawl Il-Baħar', "St Paul's Bay"],
+  ['Wied Il-Għajn', 'Marsaskala'],
+]);
+
 function simplifyRing(ring) {
   const points = ring.map(({ lat, lon }) => ({ x: lon, y: lat }));
   return simplify(points, BOUNDARY_TOLERANCE_DEGREES, true).map(({ x, y }) => ({ lat: y, lon: x }));
@@ -43,9 +53,13 @@ function findTerminalPosition(osm, airport) {
     .find((centre) => centre && isInsideBounds(bounds, centre));
 }
 
-function getOtherNames(tags) {
+function getOtherNames(tags, englishName) {
   const names = OTHER_NAME_KEYS.flatMap((key) => tags[key]?.split(';') ?? []).map((name) => name.trim());
-  return [...new Set(names)].filter((name) => name && name !== getName(tags));
+  return [...new Set([...names, englishName])].filter((name) => name && name !== getName(tags));
+}
+
+function getEnglishName(kind, tags) {
+  return (kind === 'town' ? SIGNED_TOWN_NAMES.get(tags.name) : null) ?? tags['name:en'] ?? null;
 }
 
 function createPlace(osm, element, idPrefix) {
@@ -54,12 +68,13 @@ function createPlace(osm, element, idPrefix) {
   if (!kind) return null;
   const position = (kind === 'airport' && findTerminalPosition(osm, element)) || getCentre(osm, element);
   if (!position || (osm.bounds && !isInsideBounds(osm.bounds, position))) return null;
+  const englishName = getEnglishName(kind, tags);
   return {
     id: `${idPrefix}${element.id}`,
     kind,
     name: getName(tags),
-    names: { mt: tags['name:mt'] ?? null, en: tags['name:en'] ?? null },
-    otherNames: getOtherNames(tags),
+    names: { mt: tags['name:mt'] ?? null, en: englishName },
+    otherNames: getOtherNames(tags, englishName),
     ...position,
     importance: getImportance(tags),
   };

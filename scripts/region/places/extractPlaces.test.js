@@ -42,6 +42,13 @@ test('otherNames holds each alternative name once, without the name itself', () 
   assert.deepEqual(listProperty(osm, 'otherNames'), [['Vittoriosa', 'Il-Birgu']]);
 });
 
+test('a literal translation of a town name is searchable but is not its English name', () => {
+  const { osm, addNode } = createOsmFixture();
+  addNode([0, 0], { place: 'town', name: 'San Ġwann', 'name:en': 'Saint John' });
+  const [{ names, otherNames }] = extractPlaces(osm).list;
+  assert.deepEqual([names.en, otherNames], ['San Ġwann', ['Saint John']]);
+});
+
 test('a street is one place in each council that it passes through', () => {
   const { osm, addWay, addRelation } = createOsmFixture();
   addRelation({ outer: [createSquare([0, 0], 100)] }, { ...COUNCIL_TAGS, name: 'West' });

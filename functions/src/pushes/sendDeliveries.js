@@ -7,13 +7,12 @@
  *   recording it, and a repeated `id` must not be shown again.
  */
 import { readQueryPages } from '../queryPages.js';
+import { updateIfPresent } from '../updateIfPresent.js';
 import { queryPushTokens } from './pushTokens.js';
 
 // A claim that is older belongs to a run that crashed or failed to send.
 const CLAIM_TIMEOUT_MS = 2 * 60_000;
 const MAX_TEXT_LENGTH = 240;
-const GRPC_NOT_FOUND = 5;
-const GRPC_FAILED_PRECONDITION = 9;
 
 function truncateText(text) {
   const characters = [...(text ?? '')];
@@ -26,13 +25,7 @@ function truncateText(text) {
 async function claimDelivery(delivery, nowMs) {
   const claimedAtMs = delivery.get('claimedAtMs');
   if (claimedAtMs !== null && nowMs - claimedAtMs <= CLAIM_TIMEOUT_MS) return false;
-  try {
-    await delivery.ref.update({ claimedAtMs: nowMs }, { lastUpdateTime: delivery.updateTime });
-    return true;
-  } catch (error) {
-    if (error.code === GRPC_FAILED_PRECONDITION || error.code === GRPC_NOT_FOUND) return false;
-    throw error;
-  }
+  return updateIfPresent(delivery.ref, { claimedAtMs: nowMs }, { lastUpdateTime: delivery.updateTime });
 }
 
 async function sendDelivery({ database, clock, pushSender }, delivery, findActiveAlert) {

@@ -22,11 +22,17 @@ function measureCompleteLines(bytes) {
   return (lineFeedIndex >= 0 ? lineFeedIndex : bytes.lastIndexOf(CARRIAGE_RETURN, -2)) + 1;
 }
 
+/** A quick test for a quote beside a space or inside a value, which spares a regular table the rewrite. */
+function hasIrregularQuote(text, separator) {
+  return new RegExp(` "|" |[^${separator}"\r\n]"+[^${separator}"\r\n]`).test(text);
+}
+
 /**
  * The parser expects a quote to be the first character of its value, and starts a new value after the closing quote.
  * Padding around quotes is therefore removed, and a value such as `"A" Street` is quoted as a whole.
  */
 function normaliseQuotes(text, separator) {
+  if (!hasIrregularQuote(text, separator)) return text;
   const pattern = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")(?!")([^${separator}\r\n]*)`, 'gm');
   return text.replace(pattern, (match, prefix, quotedText, suffix) => {
     if (suffix.trim() === '') return prefix + quotedText;

@@ -1,5 +1,6 @@
 import { listSelectedRouteIds } from '../alerts/selectors.js';
 import { getPointAlongLine } from '../geo/line.js';
+import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { getPatternLine, slicePatternColumn } from '../timetable/patterns.js';
 import { getStopPoint } from '../timetable/stops.js';
 import { parseRunStart } from './matchRun.js';
@@ -74,7 +75,7 @@ function listSignPositions(timetable, selectors, stopIds) {
     .filter(([routeId]) => routes.indexById.has(routeId))
     .map(([routeId, directionId]) => getRouteMidpoint(timetable, routes.indexById.get(routeId), directionId))
     .filter((point) => point !== null)
-    .map(({ lat, lon }) => ({ lat, lon, stopId: null }));
+    .map(({ lat, lon }) => ({ lat: roundCoordinate(lat), lon: roundCoordinate(lon), stopId: null }));
 }
 
 function resolveAlert(timetable, { id, alert, reportedAtMs }) {

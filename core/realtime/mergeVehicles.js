@@ -1,3 +1,4 @@
+import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { getRunIdentity, getRunKey } from '../timetable/datedRun.js';
 import { locateVehicle } from './locateVehicle.js';
 import { matchRun, parseRunStart } from './matchRun.js';
@@ -11,11 +12,6 @@ function isValidPosition(position) {
   if (!position) return false;
   const { latitude, longitude } = position;
   return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180 && (latitude !== 0 || longitude !== 0);
-}
-
-/** The wire format is a 32-bit float, whose further digits are noise. */
-function roundCoordinate(degrees) {
-  return Math.round(degrees * 1e6) / 1e6;
 }
 
 function normaliseBearing(bearing) {
@@ -45,6 +41,7 @@ function resolveVehicle(timetable, liveRuns, { id, timeMs, report }) {
   const routeIndex = run?.routeIndex ?? timetable.routes.indexById.get(trip.routeId);
   if (routeIndex === undefined || (run && run.status !== 'running')) return null;
 
+  // The wire format is a 32-bit float, whose further digits are noise.
   const point = { lat: roundCoordinate(position.latitude), lon: roundCoordinate(position.longitude) };
   return {
     id,

@@ -8,21 +8,22 @@ import { buildStopRecord, getValidDates, listStopRouteBadges, resolveFilter } fr
 
 const DEFAULT_DEPARTURE_COUNT = 20;
 const MAX_DEPARTURE_COUNT = 100;
+const SIBLING_DISTANCE_STEP_METRES = 10;
 
+/** A terminus has dozens of bays, so a sibling has `name` only when it has no `towards` for its title. */
 function listSiblings(context, stopIndex) {
   return listSiblingStops(context.timetable, stopIndex).map(({ stopIndex: siblingIndex, relation, distanceMetres }) => {
-    const { id, code, name, lat, lon, towards, platform, routeIds } = buildStopRecord(context, siblingIndex);
+    const { id, code, name, towards, platform, routeIds } = buildStopRecord(context, siblingIndex);
     return {
       id,
       code,
-      name,
-      lat,
-      lon,
+      ...(towards === null && { name }),
       towards,
       platform,
       routeIds,
       relation,
-      distanceMetres: Math.round(distanceMetres),
+      distanceMetres:
+        Math.ceil(Math.round(distanceMetres) / SIBLING_DISTANCE_STEP_METRES) * SIBLING_DISTANCE_STEP_METRES,
     };
   });
 }

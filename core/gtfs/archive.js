@@ -32,9 +32,9 @@ function findFeedDirectory(entries) {
   for (const { directory, fileName } of entries) {
     if (CORE_TABLES.includes(fileName)) countByDirectory.set(directory, (countByDirectory.get(directory) ?? 0) + 1);
   }
-  const [[directory, count], runnerUp] = [...countByDirectory].sort((first, second) => second[1] - first[1]);
-  if (directory !== '' && runnerUp[1] === count) {
-    throw new FeedError(`The zip holds more than one feed, in "${directory}" and "${runnerUp[0]}"`);
+  const [[directory, count], secondEntry] = [...countByDirectory].sort((first, second) => second[1] - first[1]);
+  if (directory !== '' && secondEntry[1] === count) {
+    throw new FeedError(`The zip holds more than one feed, in "${directory}" and "${secondEntry[0]}"`);
   }
   return directory;
 }

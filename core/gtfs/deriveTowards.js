@@ -9,40 +9,40 @@ function createStopLabel(stops, stopIndex) {
   return { text: stops[stopIndex].name, tripIndex: -1, stopIndex };
 }
 
-/** A tally is a Map from a label's text to `{ label, runCount }`. */
-function addToTally(tally, label, runCount) {
-  getOrCreate(tally, label.text, () => ({ label, runCount: 0 })).runCount += runCount;
+/** A counter is a Map from a label's text to `{ label, runCount }`. */
+function addToCounter(counter, label, runCount) {
+  getOrCreate(counter, label.text, () => ({ label, runCount: 0 })).runCount += runCount;
 }
 
-function findMostFrequentLabel(tally) {
-  return [...tally.values()].sort((first, second) => second.runCount - first.runCount)[0]?.label;
+function findMostFrequentLabel(counter) {
+  return [...counter.values()].sort((first, second) => second.runCount - first.runCount)[0]?.label;
 }
 
-function tallyDestinations(pattern, stops, trips) {
-  const tally = new Map();
+function countDestinations(pattern, stops, trips) {
+  const counter = new Map();
   for (const { id, headsign, runStarts } of pattern.trips) {
     const label = headsign
       ? { text: headsign, tripIndex: trips.indexById.get(id), stopIndex: -1 }
       : createStopLabel(stops, pattern.stopIndexes.at(-1));
-    addToTally(tally, label, runStarts.length);
+    addToCounter(counter, label, runStarts.length);
   }
-  return tally;
+  return counter;
 }
 
 /** For each stop, its most frequent `destination` and `nextStop` that differ from its own name. */
 function listCandidateLabels(stops, trips, patterns) {
-  const tallies = stops.map(() => ({ destinations: new Map(), nextStops: new Map() }));
+  const counters = stops.map(() => ({ destinations: new Map(), nextStops: new Map() }));
   for (const pattern of patterns) {
-    for (const { label, runCount } of tallyDestinations(pattern, stops, trips).values()) {
+    for (const { label, runCount } of countDestinations(pattern, stops, trips).values()) {
       pattern.stopIndexes.forEach((stopIndex, position) => {
         if (!(pattern.flags[position] & CAN_BOARD)) return;
         const nextStop = createStopLabel(stops, pattern.stopIndexes[position + 1]);
-        if (label.text !== stops[stopIndex].name) addToTally(tallies[stopIndex].destinations, label, runCount);
-        if (nextStop.text !== stops[stopIndex].name) addToTally(tallies[stopIndex].nextStops, nextStop, runCount);
+        if (label.text !== stops[stopIndex].name) addToCounter(counters[stopIndex].destinations, label, runCount);
+        if (nextStop.text !== stops[stopIndex].name) addToCounter(counters[stopIndex].nextStops, nextStop, runCount);
       });
     }
   }
-  return tallies.map(({ destinations, nextStops }) => ({
+  return counters.map(({ destinations, nextStops }) => ({
     destination: findMostFrequentLabel(destinations),
     nextStop: findMostFrequentLabel(nextStops),
   }));

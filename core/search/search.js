@@ -7,7 +7,7 @@ import {
   scoreWords,
 } from './scoring.js';
 import { getJoinedKey } from './searchIndex.js';
-import { createShortlist } from './shortlist.js';
+import { createTopMatches } from './topMatches.js';
 import { matchTerm, MIN_FUZZY_TERM_LENGTH } from './vocabulary.js';
 import { isStopWord, splitIntoWords } from './words.js';
 
@@ -36,15 +36,15 @@ function listOmissibleTerms(terms) {
   return terms.length > 1 ? terms.filter(({ word }) => word.length < MIN_FUZZY_TERM_LENGTH) : [];
 }
 
-/** Adds those of `documents` that `scoreText` matches to the shortlist. `scoreText` never exceeds `maxTextScore`. */
-function collectMatches({ shortlist, near }, documents, maxTextScore, scoreText) {
+/** Adds those of `documents` that `scoreText` matches to the top matches. `scoreText` never exceeds `maxTextScore`. */
+function collectMatches({ topMatches, near }, documents, maxTextScore, scoreText) {
   for (const document of documents) {
-    const minTextScore = shortlist.getMinScore() - document.weight - MAX_PROXIMITY_POINTS;
-    // Documents are in descending weight, so the rest of the list cannot reach the shortlist either.
+    const minTextScore = topMatches.getMinScore() - document.weight - MAX_PROXIMITY_POINTS;
+    // Documents are in descending weight, so the rest of the list cannot reach the top matches either.
     if (maxTextScore <= minTextScore) return;
     const textScore = scoreText(document);
     if (textScore > Math.max(0, minTextScore)) {
-      shortlist.addMatch(document, textScore + document.weight + scoreProximity(document.entry, near));
+      topMatches.addMatch(document, textScore + document.weight + scoreProximity(document.entry, near));
     }
   }
 }
@@ -76,15 +76,15 @@ export function findMatches(index, text, { near, limit }) {
   const words = splitIntoWords(text).slice(0, MAX_TERM_COUNT);
   if (words.length === 0) return [];
 
-  const shortlist = createShortlist(limit);
-  const search = { index, near, shortlist, terms: words.map((word) => buildTerm(index, word)) };
+  const topMatches = createTopMatches(limit);
+  const search = { index, near, topMatches, terms: words.map((word) => buildTerm(index, word)) };
   const requiredTerms = selectRequiredTerms(search.terms, splitIntoWords(text.split(',')[0]).length);
   collectWordMatches(search, requiredTerms);
   collectJoinedMatches(search, words.join(''));
 
-  for (const omittedTerm of shortlist.isEmpty() ? listOmissibleTerms(requiredTerms) : []) {
+  for (const omittedTerm of topMatches.isEmpty() ? listOmissibleTerms(requiredTerms) : []) {
     const remainingTerms = requiredTerms.filter((term) => term !== omittedTerm);
     collectWordMatches(search, remainingTerms);
   }
-  return shortlist.listDocuments().map(({ entry, name }) => ({ entry, matchedName: name.text }));
+  return topMatches.listDocuments().map(({ entry, name }) => ({ entry, matchedName: name.text }));
 }

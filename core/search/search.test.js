@@ -154,7 +154,7 @@ describe('ranking', () => {
     assert.deepEqual(listIds(searchFor('knisja', { near: getTestPoint(8100) })), ['E', 'D']);
   });
 
-  test('finds the nearest among more namesakes than the shortlist holds', () => {
+  test('finds the nearest when more entries share a name than createTopMatches retains', () => {
     const places = Array.from({ length: 200 }, (_, index) => ({
       kind: 'street',
       name: 'Triq il-Kbira',

@@ -4,7 +4,7 @@ import { memoizePerTimetable } from './memoize.js';
 import { getBayIndexes, getStopCallIndexes, getStopPoint, getStopRouteIndexes } from './stops.js';
 
 const CACHED_STOP_COUNT = 10_000;
-const NAMESAKE_RADIUS_METRES = 250;
+const SAME_NAME_RADIUS_METRES = 250;
 const OPPOSITE_RADIUS_METRES = 150;
 const MIN_OPPOSITE_ANGLE_DEGREES = 120;
 // The end of "Valletta A3", "Valletta Bay 12" or "Valletta (Platform B)".
@@ -45,15 +45,15 @@ function listNeighbours(timetable, stopIndex) {
   const point = getStopPoint(timetable, stopIndex);
   const neighbourIndexes = [];
   for (let index = 0; index < count; index++) {
-    if (Math.abs(lats[index] - point.lat) * METRES_PER_DEGREE > NAMESAKE_RADIUS_METRES) continue;
-    if (getDistanceMetres(point, getStopPoint(timetable, index)) <= NAMESAKE_RADIUS_METRES)
+    if (Math.abs(lats[index] - point.lat) * METRES_PER_DEGREE > SAME_NAME_RADIUS_METRES) continue;
+    if (getDistanceMetres(point, getStopPoint(timetable, index)) <= SAME_NAME_RADIUS_METRES)
       neighbourIndexes.push(index);
   }
   return measureStops(timetable, stopIndex, neighbourIndexes);
 }
 
 /** The neighbours with the stop's name, except those just before or after it on a route: they lie along the road. */
-function listNamesakes(timetable, stopIndex, neighbours) {
+function listSameNameStops(timetable, stopIndex, neighbours) {
   const { stopIndexes, patternIndexes } = timetable.calls;
   const adjacentStopIndexes = Array.from(getStopCallIndexes(timetable, stopIndex))
     .flatMap((call) => [call - 1, call + 1].filter((other) => patternIndexes[other] === patternIndexes[call]))
@@ -82,13 +82,13 @@ function findSiblingStops(timetable, stopIndex) {
   if (bays.length > 0) return addRelation(bays, 'bay');
 
   const neighbours = listNeighbours(timetable, stopIndex);
-  const namesakes = listNamesakes(timetable, stopIndex, neighbours);
-  if (namesakes.length > 1) return addRelation(namesakes, 'bay');
-  if (namesakes.length === 1) {
-    const otherIndex = namesakes[0].stopIndex;
+  const sameNameStops = listSameNameStops(timetable, stopIndex, neighbours);
+  if (sameNameStops.length > 1) return addRelation(sameNameStops, 'bay');
+  if (sameNameStops.length === 1) {
+    const otherIndex = sameNameStops[0].stopIndex;
     const isPair =
       names[otherIndex] === names[stopIndex] || departsInOppositeDirection(timetable, stopIndex, otherIndex);
-    return addRelation(namesakes, isPair && platforms[stopIndex] === null ? 'opposite' : 'bay');
+    return addRelation(sameNameStops, isPair && platforms[stopIndex] === null ? 'opposite' : 'bay');
   }
   const opposite = findOppositeStop(timetable, stopIndex, neighbours);
   return opposite ? addRelation([opposite], 'opposite') : [];

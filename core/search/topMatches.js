@@ -18,7 +18,7 @@ function penaliseDuplicates(sortedMatches) {
 }
 
 /** Collects the best-scoring documents, at most one per entry. */
-export function createShortlist(limit) {
+export function createTopMatches(limit) {
   const capacity = limit * CAPACITY_FACTOR;
   let matchByEntry = new Map();
   let minScore = 0;

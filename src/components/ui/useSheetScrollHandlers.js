@@ -16,22 +16,25 @@ export function useSheetScrollHandlers(scrollableRef, contentOffsetY) {
       handleOnBeginDrag: (event, context) => {
         'worklet';
         context.isDragging = true;
+        context.hasMomentum = false;
         handleOnBeginDrag(event, context);
       },
       handleOnScroll: (event, context) => {
         'worklet';
-        if (context.isDragging) handleOnScroll(event, context);
+        if (context.isDragging || context.hasMomentum) handleOnScroll(event, context);
       },
       handleOnEndDrag: (event, context) => {
         'worklet';
         handleOnEndDrag(event, context);
-        // A drag that is released at speed lasts until its momentum ends.
-        context.isDragging = Boolean(event.velocity?.y);
+        context.isDragging = false;
+        context.hasMomentum = Boolean(event.velocity?.y);
       },
+      // iOS also sends this event during a drag, after each `scrollTo` of the lock, so it must not end the drag.
       handleOnMomentumEnd: (event, context) => {
         'worklet';
-        if (context.isDragging) handleOnMomentumEnd(event, context);
-        context.isDragging = false;
+        if (!context.hasMomentum) return;
+        context.hasMomentum = false;
+        handleOnMomentumEnd(event, context);
       },
     }),
     [handleOnBeginDrag, handleOnScroll, handleOnEndDrag, handleOnMomentumEnd],

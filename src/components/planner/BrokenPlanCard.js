@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
 import {
   describeOptionAloud,
@@ -54,13 +55,15 @@ function Replacement({ replacement: { option, fromName, isLoading, error }, nowM
 export function BrokenPlanCard({ problem, legs, ...replacementProps }) {
   const format = useTextFormat();
   const styles = useStyles();
+  const explanation = describeProblem(problem, legs, format);
+  useVoiceOverAnnouncement(explanation);
   return (
     <View style={styles.card}>
       <View style={styles.explanation}>
         <Icon name="alert" size={22} tone="red" />
         <View accessible role="alert" aria-live="assertive" style={styles.texts}>
           <Text variant="rowTitle">{format.t('planner.problem.title')}</Text>
-          <Text variant="detail">{describeProblem(problem, legs, format)}</Text>
+          <Text variant="detail">{explanation}</Text>
         </View>
       </View>
       <Replacement {...replacementProps} />

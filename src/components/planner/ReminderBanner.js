@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -11,6 +12,7 @@ import { ListRow } from '../ui/ListRow';
 export function ReminderBanner({ reminder, onOpen, onDismiss }) {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + spacing.sm;
+  useVoiceOverAnnouncement(reminder.title);
   return (
     <View style={[styles.layer, { top }]}>
       <Card isFloating isPadded={false} role="alert" aria-live="assertive" style={styles.card}>

@@ -23,7 +23,7 @@ export function MapPill({ icon, label, onPress, children, ...props }) {
       {content}
     </Touchable>
   ) : (
-    <View role="status" aria-live="polite" style={styles.target}>
+    <View role="status" aria-live="polite" collapsable={false} style={styles.target}>
       {content}
     </View>
   );

@@ -11,7 +11,8 @@ export function Banner({ tone = 'amber', icon = 'info', title, message, actionLa
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} size={20} tone={tone} />
-      <View role="status" aria-live="polite" style={styles.texts}>
+      {/* Android would flatten this view, and lose its live region. */}
+      <View role="status" aria-live="polite" collapsable={false} style={styles.texts}>
         {Boolean(title) && <Text variant="detailStrong">{title}</Text>}
         {Boolean(message) && <Text variant="detail">{message}</Text>}
       </View>

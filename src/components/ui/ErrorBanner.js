@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
 import { Banner } from './Banner';
 
 /** Names the cause of `error` (`{ code }`), if there is one. */
 export function ErrorBanner({ error, ...props }) {
   const { t } = useTranslation();
+  const title = error && getErrorMessage(t, error);
+  useVoiceOverAnnouncement(title);
   if (!error) return null;
   const icon = error.code === 'offline' ? 'offline' : 'alert';
-  return <Banner tone="red" icon={icon} title={getErrorMessage(t, error)} {...props} />;
+  return <Banner tone="red" icon={icon} title={title} {...props} />;
 }

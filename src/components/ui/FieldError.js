@@ -1,11 +1,17 @@
+import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Text } from './Text';
 
 /** The error under a form field. Screen readers announce it when it appears. */
-export function FieldError({ message, style }) {
+export function FieldError({ message }) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
+  // React Native's Text ignores `aria-live`.
   return (
-    <Text variant="detail" tone="red" role="alert" aria-live="polite" style={style}>
-      {message}
-    </Text>
+    <View aria-live="polite" collapsable={false}>
+      <Text variant="detail" tone="red" role="alert">
+        {message}
+      </Text>
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -17,6 +18,8 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
   const { background, foreground } = getStageAppearance(guidance);
   const textStyle = { color: foreground };
   const showsArrival = guidance.stage !== 'arrived' && !guidance.problem && !isLargeText;
+  const stageLabel = t(`planner.go.stage.${guidance.stage}`);
+  useVoiceOverAnnouncement(`${stageLabel} ${targetName}`);
 
   return (
     <View testID={`stage-${guidance.stage}`} style={[styles.band, { backgroundColor: background }]}>
@@ -25,7 +28,7 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
       </Touchable>
       <View accessible role="heading" aria-live="polite" style={styles.titles}>
         <Text variant="label" style={textStyle}>
-          {t(`planner.go.stage.${guidance.stage}`)}
+          {stageLabel}
         </Text>
         <Text variant={isLargeText ? 'bodyStrong' : 'tabTitle'} style={textStyle}>
           {targetName}

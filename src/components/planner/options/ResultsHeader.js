@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
 import { useTextFormat } from '../../../hooks/useTextFormat';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { joinDetails } from '../../../utils/journey/describeJourney';
 import { Text } from '../../ui/Text';
 
@@ -19,12 +20,14 @@ function describeSearchTime({ timeMode, timeMs }, { t, formatClock, formatDay })
 /** The title of the results and the time of `search`, or the day of a turned `page`, beside `children`. */
 export function ResultsHeader({ search, children, ...results }) {
   const format = useTextFormat();
+  const title = describeResults(results, format.t);
+  useVoiceOverAnnouncement(title);
   const time = results.page ? format.formatDay(results.page.timeMs) : describeSearchTime(search, format);
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text variant="sheetTitle" role="heading" aria-live="polite">
-          {describeResults(results, format.t)}
+      <View aria-live="polite" collapsable={false} style={styles.titles}>
+        <Text variant="sheetTitle" role="heading">
+          {title}
         </Text>
         <Text variant="detail" tone="secondary">
           {joinDetails([time, format.zoneNote])}

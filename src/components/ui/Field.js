@@ -30,6 +30,8 @@ export function Field({ label, isLabelHidden = false, icon, hint, error, trailin
         <TextInput
           aria-label={label}
           placeholderTextColor={theme.colours.secondary}
+          // The default blurs the input, which would close the keyboard on the way to the next field.
+          submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={styles.input}

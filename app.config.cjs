@@ -24,6 +24,8 @@ module.exports = function createExpoConfig({ projectRoot }) {
     icon: getImagePath('icon'),
     primaryColor: BRAND_COLOUR,
     userInterfaceStyle: 'automatic',
+    // The phone layout has no side insets for a notch, and a Modal on iPhone is portrait. An iPad still rotates.
+    orientation: 'portrait',
     locales: {
       en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.en } },
       mt: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.mt } },
@@ -38,6 +40,8 @@ module.exports = function createExpoConfig({ projectRoot }) {
         monochromeImage: getImagePath('adaptiveIcon'),
         backgroundColor: BRAND_COLOUR,
       },
+      // Without it, expo-notifications sets inexact alarms from Android 12, so a reminder can arrive after the bus.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { bundler: 'metro', output: 'single', favicon: getImagePath('logo'), themeColor: BRAND_COLOUR },

@@ -15,7 +15,7 @@ export function ReminderBanner({ reminder, onOpen, onDismiss }) {
   useVoiceOverAnnouncement(reminder.title);
   return (
     <View style={[styles.layer, { top }]}>
-      <Card isFloating isPadded={false} role="alert" aria-live="assertive" style={styles.card}>
+      <Card isFloating isPadded={false} role="alert" aria-live="assertive" collapsable={false} style={styles.card}>
         <ListRow
           icon="bell"
           title={reminder.title}

@@ -7,6 +7,8 @@ export const cardGradients = {
   bank: ['#1B2438', '#47546E'],
 };
 
+export const invalidTicketColour = '#47546E';
+
 export const brandColours = { visa: '#1A1F71', amex: '#0A6CB2', mastercardLeft: '#EB001B', mastercardRight: '#F79E1B' };
 
 export const dayScenePalette = {

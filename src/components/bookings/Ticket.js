@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
+import { invalidTicketColour } from '../../config/artwork';
 import { radii, spacing } from '../../config/theme';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
@@ -67,13 +68,14 @@ function TicketStub({ booking }) {
 }
 
 export function Ticket({ booking }) {
-  const { t, formatClock, formatWithPattern, zoneNote } = useTextFormat();
+  const { t, formatClock, formatDay, formatWithPattern, getDayOffset, zoneNote } = useTextFormat();
   const styles = useStyles();
   const { name, icon } = describeService(booking, t);
   const { service, travelAt } = booking;
+  const dayName = Math.abs(getDayOffset(travelAt)) <= 1 ? formatDay(travelAt) : formatWithPattern(travelAt, 'EEEE');
   return (
     <View testID="ticket" style={styles.ticket}>
-      <View style={styles.band}>
+      <View style={[styles.band, booking.status !== 'confirmed' && styles.invalidBand]}>
         <View style={styles.service}>
           <Icon name={icon} size={22} tone="white" />
           <Text variant="rowTitle" tone="white" role="heading" aria-level={2} style={styles.shrinking}>
@@ -83,11 +85,7 @@ export function Ticket({ booking }) {
         <BookingStatusPill status={booking.status} />
       </View>
       <View style={[styles.facts, styles.schedule]}>
-        <Fact
-          label={formatWithPattern(travelAt, 'EEEE')}
-          value={formatWithPattern(travelAt, 'd MMM yyyy')}
-          variant="tabTitle"
-        />
+        <Fact label={dayName} value={formatWithPattern(travelAt, 'd MMM yyyy')} variant="tabTitle" />
         <Fact label={zoneNote ?? t('bookings.ticket.time')} value={formatClock(travelAt)} variant="tabTitle" />
       </View>
       {['pickup', 'dropoff'].map((end) => (
@@ -122,6 +120,7 @@ const useStyles = createStyles((theme) => ({
     paddingVertical: spacing.md,
     backgroundColor: theme.colours.navy,
   },
+  invalidBand: { backgroundColor: invalidTicketColour },
   service: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   facts: {
     flexDirection: 'row',

@@ -47,7 +47,8 @@ function CheckoutNotice({ checkout, priceCents, previousPriceCents, isOffline, o
  * A booking form: its fields (`children`), the payment source, the fare, and the pinned price and button.
  *
  * @param {object} props.form The value of useSchemaForm(), whose `onSubmit` calls `checkout.advance`.
- * @param {{ priceCents: number, fareItems: object[] }} props.fare The lowest possible fare while not `isComplete`.
+ * @param {{ priceCents: number, fareItems: object[] }} props.fare
+ * @param {boolean} [props.isLowestFare] Whether a choice that is still to be made can raise `fare`.
  * @param {boolean} props.isComplete Whether the fields are valid. Until then the button reveals their errors.
  * @param {boolean} [props.isQuoteMissing] Whether paying must wait for a quote.
  * @param {number} [props.previousPriceCents] The price that the rider saw before the current quote.
@@ -57,6 +58,7 @@ export function CheckoutPage({
   form,
   checkout,
   fare,
+  isLowestFare = false,
   travelAt,
   isComplete,
   isQuoteMissing = false,
@@ -74,7 +76,7 @@ export function CheckoutPage({
   const isCancellable = nowMs <= getCancelDeadlineMs({ service, travelAt });
   const isPayStep = isComplete && step === 'pay';
   const isBlocked = isOffline || Boolean(unsettledBooking) || (isPayStep && (isQuoteMissing || !payment.source));
-  const totalCaption = payment.source ? describeSource(payment.source, t).name : t('bookings.fare.total');
+  const totalCaption = isComplete && payment.source ? describeSource(payment.source, t).name : t('bookings.fare.total');
   const cancellationNote = isCancellable
     ? t('bookings.cancel.freeUntil', { deadline: formatCancelDeadline({ service, travelAt }, format) })
     : t(`bookings.${service}.cancellationRule`);
@@ -96,7 +98,7 @@ export function CheckoutPage({
       {isPayStep && !isBlocked && !isCancellable && <Banner title={t('bookings.checkout.notCancellable')} />}
       <PriceBar
         priceCents={priceCents}
-        caption={isComplete ? totalCaption : t('bookings.fare.estimate')}
+        caption={isLowestFare ? t('bookings.fare.estimate') : totalCaption}
         label={t(`bookings.checkout.${isComplete ? step : 'continue'}`)}
         icon={isPayStep ? 'lock' : undefined}
         isBusy={isPaying || payment.isAdding}

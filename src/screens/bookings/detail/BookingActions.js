@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isCancellable } from '@waslet/core/bookings/rules.js';
+import { isCancellable, isQuoteExpired } from '@waslet/core/bookings/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,13 @@ function ReturnButton({ booking, ...props }) {
   const navigation = useNavigation();
   const openForm = () => navigation.push(FORM_ROUTE_NAMES[booking.service], getReturnParams(booking));
   return <Button label={t('bookings.ticket.bookReturn')} icon="swap" onPress={openForm} {...props} />;
+}
+
+/** Once the quote has expired, resending the request can no longer charge: it only reveals the outcome. */
+function RetryButton({ booking, retry }) {
+  const { t } = useTranslation();
+  const labelKey = isQuoteExpired(booking, useNowMs()) ? 'bookings.unsettled.check' : 'bookings.unsettled.retry';
+  return <Button label={t(labelKey)} icon="refresh" isBusy={retry.isBusy} onPress={retry.resendPayment} />;
 }
 
 function ConfirmedActions({ booking, isOffline }) {
@@ -55,14 +62,7 @@ export function BookingActions({ booking, retry, isOffline }) {
 
   switch (booking.status) {
     case 'unknown':
-      return (
-        <Button
-          label={t('bookings.unsettled.retry')}
-          icon="refresh"
-          isBusy={retry.isBusy}
-          onPress={retry.resendPayment}
-        />
-      );
+      return <RetryButton booking={booking} retry={retry} />;
     case 'pending_payment':
       return <Button label={t('bookings.unsettled.waiting')} variant="tinted" isBusy />;
     case 'confirmed':

@@ -14,6 +14,7 @@ export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [selectedStop, setSelectedStop] = useState(initialStop);
+  const choices = useMemo(() => stops.map((stop) => ({ ...stop, isChoice: true })), [stops]);
   const waypoints = useMemo(
     () => otherStop && [{ ...otherStop, kind: end === 'pickup' ? 'destination' : 'origin' }],
     [end, otherStop],
@@ -21,7 +22,12 @@ export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
   return (
     <>
       <EmbeddedMap
-        scene={{ stops, selectedStop, waypoints, onPressStop: (stopId) => setSelectedStop(findById(stops, stopId)) }}
+        scene={{
+          stops: choices,
+          selectedStop,
+          waypoints,
+          onPressStop: (stopId) => setSelectedStop(findById(stops, stopId)),
+        }}
         framedPoints={stops}
         accessibilityLabel={t('bookings.stops.mapLabel')}
         style={styles.map}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { useGetOnDemandQuotesQuery } from '../../../store/bookingsApi';
+import { probeServer } from '../../../store/transitApi';
 
 const DEBOUNCE_MS = 300;
 
@@ -10,6 +11,7 @@ const DEBOUNCE_MS = 300;
  * for earlier values can never be paid. The selected pickup time survives `renew()`.
  */
 export function useOnDemandQuotes(request) {
+  const dispatch = useDispatch();
   const [debouncedRequest] = useDebounce(request, DEBOUNCE_MS, { equalityFn: shallowEqual });
   const { currentData, error, isFetching, refetch } = useGetOnDemandQuotesQuery(debouncedRequest, {
     skip: debouncedRequest === null,
@@ -17,6 +19,11 @@ export function useOnDemandQuotes(request) {
   const [selectedTravelAt, setSelectedTravelAt] = useState(null);
   const [expiredQuotes, setExpiredQuotes] = useState(null);
   const [renewal, setRenewal] = useState(null);
+
+  // The probe updates the offline state and the clock offset, either of which can be the cause of an error.
+  useEffect(() => {
+    if (error) dispatch(probeServer());
+  }, [dispatch, error]);
 
   const isSettled = request !== null && shallowEqual(request, debouncedRequest) && !isFetching;
   const quotes = isSettled && !error ? currentData : undefined;

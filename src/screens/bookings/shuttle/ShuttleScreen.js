@@ -72,6 +72,7 @@ function ShuttleForm({ catalogue: { shuttle }, params }) {
       form={form}
       checkout={checkout}
       fare={fare}
+      isLowestFare={!values.hotelId}
       travelAt={values.travelAt}
       isComplete={isComplete}
       previousPriceCents={estimatedFare.priceCents}

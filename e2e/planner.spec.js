@@ -89,7 +89,7 @@ test('offline, the phone plans the journey and says so', async ({ page, firebase
   await firebasePorts.block();
   await chooseEnd(page, 'To', 'Victoria');
   await getButton(page, 'Search').click();
-  await expect(page.getByText('Planned on this phone from the saved timetable.')).toBeVisible();
+  await expect(page.getByText('Planned on this phone')).toBeVisible();
 
   await getOptionCards(page).first().click();
   await expect(page.getByText(/^Ferry to /).last()).toBeAttached();

@@ -12,7 +12,7 @@ export const activeJourneySlice = createSlice({
     startJourney(_state, { payload: { link, option } }) {
       return { ...initialState, link, option, confirmed: getLegStart(option.legs, 0) };
     },
-    /** Replaces the journey with one that has the same legs up to the current ride, so progress is kept. */
+    /** Replaces the journey with one that has the same legs up to the current ride, so the progress is kept. */
     rerouteJourney(state, { payload: { link, option } }) {
       return { ...state, link, option };
     },

@@ -7,7 +7,7 @@ const SPARE_TIME_TOLERANCE_SECONDS = 20;
 
 function describeWalk({ remainingMetres, remainingSeconds, spareSeconds }, _nowMs, { t }) {
   const distance = t('planner.go.distanceLeft', { distance: formatDistance(remainingMetres, t) });
-  const walkTime = t('stop.walkTime', { minutes: Math.max(1, Math.ceil(remainingSeconds / 60)) });
+  const walkTime = t('stop.walkTime', { minutes: Math.max(1, Math.round(remainingSeconds / 60)) });
   if (spareSeconds === null) return { headline: distance, detail: walkTime };
 
   const detail = joinDetails([distance, walkTime]);

@@ -17,6 +17,8 @@ export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, on
     <Card isFloating isPadded={false} style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
+      </ScrollView>
+      <View style={styles.footer}>
         {stage === 'arrived' ? (
           <Button label={t('planner.done')} onPress={onDone} />
         ) : (
@@ -38,14 +40,15 @@ export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, on
             </View>
           </>
         )}
-      </ScrollView>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, borderRadius: radii.sheet },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 0 },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   confirm: { flexGrow: 1, maxWidth: '100%' },

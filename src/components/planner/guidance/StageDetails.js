@@ -24,6 +24,7 @@ function NextRide({ ride, guidance, isFresh, nowMs }) {
   const format = useTextFormat();
   const styles = useStyles();
   const description = describeBoarding(ride, nowMs, format);
+  const isLargeText = useIsLargeText();
   const isLastKnown = description.isLive && !isFresh;
   return (
     <View accessible role="group" aria-label={isLastKnown ? undefined : description.spoken} style={styles.nextRide}>
@@ -38,6 +39,7 @@ function NextRide({ ride, guidance, isFresh, nowMs }) {
         <DepartureDetails description={description} />
       </View>
       {!isLastKnown &&
+        !isLargeText &&
         (guidance.stage === 'wait' ? (
           <LiveMark isLive={description.isLive} />
         ) : (

@@ -107,6 +107,19 @@ test('a long press drops a pin with the routes that reach it and a way to plan t
   await expect(page).toHaveURL(/\/plan\?.*to=35\.\d+%2C14\.\d+/);
 });
 
+test('a route chosen on the search page is framed above its sheet', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openHome(page);
+  await page.getByRole('button', { name: 'Where to?' }).click();
+  await page.getByRole('searchbox').fill('13');
+  await page.getByRole('button', { name: /Route 13$/ }).click();
+
+  await expect.poll(() => getDrawnMarks(page, 'line')).not.toEqual([]);
+  await expect
+    .poll(async () => (await getDrawnMarks(page, 'stop')).filter(({ isUncovered }) => !isUncovered))
+    .toEqual([]);
+});
+
 test('after one visit, the map and search work offline across a reload', async ({ page, firebasePorts }) => {
   await openHome(page);
   await waitForSavedTimetable(page);

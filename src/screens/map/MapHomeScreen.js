@@ -107,7 +107,7 @@ export function MapHomeScreen() {
         header={!isLargeText && header}
         floatingControls={controls}
       >
-        <SheetScrollView>
+        <SheetScrollView scrollEnabled={Boolean(nearby.data || nearby.error)}>
           {isLargeText && header}
           <NearbyList nearby={nearby} showsWalkTimes={origin.isRider} />
         </SheetScrollView>

@@ -1,3 +1,5 @@
+const { join } = require('node:path');
 const { createMetroConfig } = require('../../metro.shared.cjs');
 
-module.exports = createMetroConfig(__dirname);
+// Expo watches only the workspaces by default, and the app's source is in the root package.
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [join(__dirname, '../..')] };

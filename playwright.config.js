@@ -21,7 +21,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
-    { name: 'screens', testDir: 'e2e/screens', testMatch: '*.screens.js', use: screensVariant.contextOptions },
+    {
+      name: 'screens',
+      testDir: 'e2e/screens',
+      testMatch: '*.screens.js',
+      fullyParallel: true,
+      use: screensVariant.contextOptions,
+    },
   ],
   webServer: {
     command: 'npm run dev',

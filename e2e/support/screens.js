@@ -30,7 +30,8 @@ export function defineScreen(name, openState, { changesOperator = false } = {}) 
   }
 
   if (changesOperator) {
-    test(name, ({ page, context, t, firebasePorts, operator }) =>
+    // The tag lets a run with several workers leave out the pictures that would disturb the others.
+    test(name, { tag: '@operator' }, ({ page, context, t, firebasePorts, operator }) =>
       captureScreen({ page, context, t, firebasePorts, operator }),
     );
   } else {

@@ -22,7 +22,7 @@ export function FavouriteStopRow({ label, board, answer, nowMs, isLoading, ...ro
     );
   }
   const { stop } = board;
-  const spokenLabel = `${describeStop(stop, t)}. ${spokenBuses}`;
+  const spokenLabel = `${stop.name}, ${describeStop(stop, t)}. ${spokenBuses}`;
   return (
     <FavouriteRow icon="bus" name={stop.name} title={stop.name} aria-label={spokenLabel} {...rowProps}>
       <StopSubtitle stop={stop} />

@@ -104,7 +104,9 @@ export function AccountScreen({ navigation }) {
       </Section>
       <CustomerCareSection />
       {user && <SessionSection onDeleteAccount={() => navigation.navigate('DeleteAccount')} />}
-      {user && isEditingName && <EditNameDialog displayName={displayName} onClose={() => setIsEditingName(false)} />}
+      {user && isEditingName && (
+        <EditNameDialog key={displayName} displayName={displayName} onClose={() => setIsEditingName(false)} />
+      )}
     </Page>
   );
 }

@@ -40,6 +40,11 @@ const getLastCameraStop = () => setStop.mock.lastCall[1];
 const openDetail = (params) => act(() => navigation.navigate('Detail', params));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
+function emitLayout() {
+  const layoutEvent = { nativeEvent: { layout: { width: 390, height: 780 } } };
+  act(() => listNativeViews('View').forEach(({ props }) => props.onLayout?.(layoutEvent)));
+}
+
 function emitMapEvent(name, nativeEvent) {
   act(() => listNativeViews('MLRNMapView')[0].props[name]({ nativeEvent }));
 }
@@ -72,8 +77,9 @@ beforeEach(async () => {
     </NavigationContainer>,
   );
   await act(() => jest.advanceTimersByTimeAsync(0));
-  const layoutEvent = { nativeEvent: { layout: { width: 390, height: 780 } } };
-  act(() => listNativeViews('View').forEach(({ props }) => props.onLayout?.(layoutEvent)));
+  // The first layout mounts MapLibre's Map, and the second its native view.
+  emitLayout();
+  emitLayout();
   emitMapEvent('onDidFinishLoadingStyle');
 });
 

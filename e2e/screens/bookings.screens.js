@@ -87,9 +87,10 @@ defineScreen('book-error', async ({ page, t }) => {
   await getButton(page, t('common.retry')).waitFor();
 });
 
-defineScreen('book-offline', async ({ page, context, t }) => {
+defineScreen('book-offline', async ({ page, t, firebasePorts }) => {
   await openBookings({ page, t });
-  await context.setOffline(true);
+  await firebasePorts.block();
+  await page.reload();
   await page.getByText(t('bookings.offline')).waitFor();
 });
 
@@ -171,9 +172,10 @@ defineScreen('ticket-unknown', async ({ page, t }) => {
   await expectTicketStatus({ page, t }, 'unknown');
 });
 
-defineScreen('ticket-offline', async ({ page, context, t }) => {
+defineScreen('ticket-offline', async ({ page, t, firebasePorts }) => {
   await openShuttleTicket({ page, t });
-  await context.setOffline(true);
+  await firebasePorts.block();
+  await page.reload();
   await page.getByText(t('bookings.ticket.offline')).waitFor();
 });
 

@@ -45,9 +45,10 @@ defineScreen('cards-error', async ({ page, t }) => {
   await getButton(page, t('common.retry')).waitFor();
 });
 
-defineScreen('cards-offline', async ({ page, context, t }) => {
+defineScreen('cards-offline', async ({ page, t, firebasePorts }) => {
   await openFilledCards({ page, t });
-  await context.setOffline(true);
+  await firebasePorts.block();
+  await page.reload();
   await page.getByText(t('cards.offline')).waitFor();
 });
 

@@ -125,7 +125,7 @@ const useStyles = createStyles((theme) => ({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xxl,
+    columnGap: spacing.xl,
     rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { BookingRow } from '../../components/bookings/BookingRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
@@ -12,9 +13,22 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { selectBookingLists } from '../../store/bookingsSlice';
 import { useBookingList } from './useBookingList';
 
 const ICONS_BY_LIST = { upcoming: 'ticket', past: 'history' };
+
+/** `[list, setList]`. A new upcoming booking selects its list, so that the rider sees it on return. */
+function useSelectedList() {
+  const upcomingCount = useSelector(selectBookingLists).upcoming.length;
+  const [list, setList] = useState('upcoming');
+  const [previousCount, setPreviousCount] = useState(upcomingCount);
+  if (upcomingCount !== previousCount) {
+    setPreviousCount(upcomingCount);
+    if (upcomingCount > previousCount) setList('upcoming');
+  }
+  return [list, setList];
+}
 
 function NoBookings({ list, query, isGuest }) {
   const { t } = useTranslation();
@@ -44,7 +58,7 @@ export function MyBookings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { zoneNote } = useTimeFormat();
-  const [list, setList] = useState('upcoming');
+  const [list, setList] = useSelectedList();
   const { bookings, isGuest, query } = useBookingList(list);
   return (
     <View style={styles.section}>

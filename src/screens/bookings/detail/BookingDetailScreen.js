@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FareSection } from '../../../components/bookings/FareSection';
 import { Ticket } from '../../../components/bookings/Ticket';
@@ -29,6 +29,8 @@ import { usePaymentRetry } from './usePaymentRetry';
 
 const PAYMENT_POLL_INTERVAL_MS = 3000;
 const REFUND_POLL_INTERVAL_MS = 15_000;
+// The window height from which the header, a ticket down to its QR, and the footer all fit.
+const PINNED_ACTIONS_MIN_HEIGHT = 800;
 
 function getPollIntervalMs(booking) {
   if (isUnsettled(booking)) return PAYMENT_POLL_INTERVAL_MS;
@@ -76,6 +78,7 @@ export function BookingDetailScreen({ navigation, route }) {
   const isOffline = useIsOffline();
   const isWatched = useIsWatched();
   const isLargeText = useIsLargeText();
+  const { height: windowHeight } = useWindowDimensions();
   const isGuest = useSelector(selectUser) === null;
   const savedBooking = useSelector((state) => findById(selectBookings(state), bookingId));
   const pollingInterval = savedBooking && isWatched ? getPollIntervalMs(savedBooking) : 0;
@@ -91,14 +94,15 @@ export function BookingDetailScreen({ navigation, route }) {
       </Page>
     );
   }
-  // With large text a pinned footer would cover the QR, so the actions scroll.
+  const wouldCoverQr = booking.status === 'confirmed' && (isLargeText || windowHeight < PINNED_ACTIONS_MIN_HEIGHT);
   const actions = <BookingActions booking={booking} retry={retry} isOffline={isOffline} />;
   return (
-    <Page footer={!isLargeText && actions} tabIndex={0}>
+    // A new status starts at the top, where its notice is.
+    <Page key={booking.status} footer={!wouldCoverQr && actions} tabIndex={0}>
       {isOffline && <Banner icon="offline" title={t('bookings.ticket.offline')} />}
       <BookingNotice booking={booking} />
       <Ticket booking={booking} />
-      {isLargeText && actions}
+      {wouldCoverQr && actions}
       <DirectionsSection booking={booking} />
       <FareSection fare={booking} sourceName={booking.paymentLabel && formatPaymentLabel(booking.paymentLabel, t)} />
     </Page>

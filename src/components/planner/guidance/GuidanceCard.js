@@ -15,7 +15,7 @@ export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, on
   const { stage, source } = guidance;
   return (
     <Card isFloating isPadded={false} style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       <View style={styles.footer}>

@@ -69,7 +69,7 @@ export function ItineraryScreen({ navigation, route }) {
             onPlanAgain={handlePlanAgain}
           />
         ) : (
-          <SheetScrollView>
+          <SheetScrollView scrollEnabled={Boolean(error)}>
             {error ? (
               <ErrorState isCompact error={error} onRetry={refetch} {...planAgainProps} />
             ) : (

@@ -65,7 +65,7 @@ export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
         header={!isLargeText && header}
         accessibilityLabel={t('planner.results.label')}
       >
-        <SheetScrollView key={pages.length} contentContainerStyle={styles.content}>
+        <SheetScrollView key={pages.length} scrollEnabled={!result.isLoading} contentContainerStyle={styles.content}>
           {isLargeText && header}
           <OptionList
             result={result}

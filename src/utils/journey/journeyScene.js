@@ -16,7 +16,7 @@ function listRideStops({ from, stops, to, route }) {
   }));
 }
 
-export function createWaypoint(kind, { lat, lon }) {
+function createWaypoint(kind, { lat, lon }) {
   return { kind, lat, lon };
 }
 

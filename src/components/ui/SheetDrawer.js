@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { motionMs, radii, spacing } from '../../config/theme';
@@ -11,6 +11,7 @@ import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { useSnapHeights } from './useSnapHeights';
 
 const ANIMATION_CONFIG = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
+const MOUNT_ANIMATION_CONFIG = { duration: 0 };
 /** A sheet above this fraction of the map's height hides the map: the camera ignores it and the controls fade out. */
 const MAX_MAP_COVER = 0.66;
 /** The gap beneath the floating controls, which leaves the data credit visible. */
@@ -34,15 +35,18 @@ export function SheetDrawer({
 }) {
   const styles = useStyles();
   const sheetRef = useRef(null);
-  const sheetTop = useSharedValue(mapHeight);
   const snapHeights = useSnapHeights(snapPoints, mapHeight);
-  const [settledIndex, setSettledIndex] = useState(null);
+  const sheetTop = useSharedValue(mapHeight - snapHeights[initialIndex]);
+  const containerLayout = useSharedValue({ height: mapHeight, offset: { top: 0, bottom: 0, left: 0, right: 0 } });
+  const [settledIndex, setSettledIndex] = useState(initialIndex);
+  // With a known container height, BottomSheet snaps to `index` on mount, and would animate that snap.
+  const animationConfig = useDeferredValue(ANIMATION_CONFIG, MOUNT_ANIMATION_CONFIG);
   const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
 
-  const index = Math.min(settledIndex ?? initialIndex, snapHeights.length - 1);
+  const index = Math.min(settledIndex, snapHeights.length - 1);
   const isExpanded = index === snapHeights.length - 1;
   const maxCoverHeight = snapHeights.findLast((height) => height <= mapHeight * MAX_MAP_COVER) ?? snapHeights[0];
-  const minContentHeight = snapHeights[settledIndex === null ? index : 0];
+  const minContentHeight = snapHeights[0];
 
   useMapInset('bottom', Math.min(snapHeights[index], maxCoverHeight));
   useMapInset('controls', controlsHeight);
@@ -76,8 +80,11 @@ export function SheetDrawer({
         ref={sheetRef}
         index={initialIndex}
         snapPoints={snapHeights}
+        // With a known height and no entrance, the content is on screen without waiting for a layout pass or a slide.
+        containerLayoutState={containerLayout}
+        animateOnMount={false}
         animatedPosition={sheetTop}
-        animationConfigs={ANIMATION_CONFIG}
+        animationConfigs={animationConfig}
         enableDynamicSizing={false}
         handleComponent={null}
         backgroundComponent={SheetBackground}

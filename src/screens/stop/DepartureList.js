@@ -15,7 +15,7 @@ import { listRowsByRoute, listRowsByTime } from './boardRows';
 const ROW_TRANSITION = LinearTransition.duration(motionMs.normal);
 
 /** The rows of `board`, ticking between fetches. A row slides to its new position when the order changes. */
-export function DepartureList({ board, walk, onPressDeparture, onOpenTimetable }) {
+export function DepartureList({ board, walk, maxRowCount, onPressDeparture, onOpenTimetable }) {
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { stop, routes, departures, nextDeparture, now: answeredAt } = board.answer;
   const currentDepartures = getCurrentDepartures(departures, { answeredAt, nowMs });
@@ -31,7 +31,7 @@ export function DepartureList({ board, walk, onPressDeparture, onOpenTimetable }
       ? listRowsByRoute(currentDepartures, routes, board.perRoute)
       : listRowsByTime(currentDepartures, walk && nowMs + walk.seconds * 1000);
 
-  return rows.map(({ key, departure, following, isUnreachable }, index) => (
+  return rows.slice(0, maxRowCount).map(({ key, departure, following, isUnreachable }, index) => (
     <Animated.View key={key} layout={ROW_TRANSITION}>
       <DepartureRow
         departure={departure}

@@ -1,5 +1,5 @@
 import { getRoutesPath } from '@waslet/core/api/paths.js';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertLine } from '../../components/alerts/AlertLine';
 import { BoardControls } from '../../components/stop/BoardControls';
@@ -17,6 +17,9 @@ import { getRunParams } from '../route/runParams';
 import { BoardFooter } from './BoardFooter';
 import { DepartureList } from './DepartureList';
 
+const FIRST_RENDER_CHIP_COUNT = 6;
+const FIRST_RENDER_ROW_COUNT = 5;
+
 function Siblings({ siblings, stationId, onOpenStop }) {
   const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });
   return (
@@ -24,12 +27,21 @@ function Siblings({ siblings, stationId, onOpenStop }) {
   );
 }
 
-/** The scrolling content of Stop Detail. `board` is the result of `useBoard`. */
-export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenStop, onSiblingsOffsetChange }) {
+/**
+ * The scrolling content of Stop Detail. `board` is the result of `useBoard`.
+ * While `isFirstRender`, it omits what starts off screen.
+ */
+export function StopBoard({
+  board,
+  isFirstRender,
+  walk,
+  showsBuses,
+  onShowBusesChange,
+  onOpenStop,
+  onSiblingsOffsetChange,
+}) {
   const openScreen = useOpenScreen();
   const isLargeText = useIsLargeText();
-  // What lies below the rows is off screen at first, so it mounts after they are drawn.
-  const hasDrawnRows = useDeferredValue(true, false);
   const openRun = useCallback((departure) => openScreen('RouteDetail', getRunParams(departure)), [openScreen]);
 
   if (board.error) return <ErrorState isCompact error={board.error} onRetry={board.refetch} />;
@@ -63,17 +75,27 @@ export function StopBoard({ board, walk, showsBuses, onShowBusesChange, onOpenSt
           onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
           style={styles.inset}
         />
-        <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
+        <RouteChips
+          routes={isFirstRender ? routes.slice(0, FIRST_RENDER_CHIP_COUNT) : routes}
+          selectedRouteId={board.routeId}
+          onSelect={board.selectRoute}
+        />
         <BoardControls
           showsBuses={showsBuses}
           onShowBusesChange={onShowBusesChange}
           grouping={board.grouping}
           onGroupingChange={board.selectGrouping}
         />
-        <DepartureList board={board} walk={walk} onPressDeparture={openRun} onOpenTimetable={openTimetable} />
-        {hasDrawnRows && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
+        <DepartureList
+          board={board}
+          walk={walk}
+          maxRowCount={isFirstRender ? FIRST_RENDER_ROW_COUNT : undefined}
+          onPressDeparture={openRun}
+          onOpenTimetable={openTimetable}
+        />
+        {!isFirstRender && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
       </View>
-      {hasDrawnRows && siblings.length > 0 && (
+      {!isFirstRender && siblings.length > 0 && (
         <Siblings siblings={siblings} stationId={stop.stationId} onOpenStop={onOpenStop} />
       )}
     </>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StopHeader } from '../../components/stop/StopHeader';
@@ -15,6 +15,8 @@ import { useStopWalk } from './useStopWalk';
 function StopDetail({ stopId, navigation }) {
   const { t } = useTranslation();
   const board = useBoard(stopId);
+  // The first render has only what the rider sees at once. The rest follows in a background render.
+  const isFirstRender = useDeferredValue(false, true);
   const walk = useStopWalk(stopId);
   const snapPoints = useSnapPoints();
   const [showsBuses, setShowsBuses] = useState(false);
@@ -59,7 +61,8 @@ function StopDetail({ stopId, navigation }) {
         </>
       }
       floatingControls={
-        stop && (
+        stop &&
+        !isFirstRender && (
           <StopMapLayer
             answer={board.answer}
             routeId={board.routeId}
@@ -80,6 +83,7 @@ function StopDetail({ stopId, navigation }) {
       >
         <StopBoard
           board={board}
+          isFirstRender={isFirstRender}
           walk={walk}
           showsBuses={showsBuses}
           onShowBusesChange={handleShowBusesChange}

@@ -37,7 +37,6 @@ export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, o
 
   useMapScene({
     selectedStop: stop,
-    stops: siblings,
     showsNetworkStops: true,
     alerts,
     lines,

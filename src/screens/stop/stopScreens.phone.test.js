@@ -5,6 +5,12 @@ import { StopDetailScreen } from './StopDetailScreen';
 import { advanceTimers, renderTransitScreen } from './testing/renderTransitScreen';
 import { TimetableScreen } from './TimetableScreen';
 
+// The heart imports this module, whose Android half jest-expo does not mock.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+}));
+
 afterEach(() => AsyncStorage.clear());
 
 async function showBuses() {

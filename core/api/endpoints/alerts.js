@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { listAlerts } from '../../alerts/alerts.js';
+import { getRealtimeState } from '../../realtime/freshness.js';
 import { allowAtMostOne, ID } from '../parameters.js';
 import { listRouteSummaries, listStopRecords, resolveFilter } from '../records.js';
-import { createNotFoundError } from '../RequestError.js';
+import { createNotFoundError, RequestError } from '../RequestError.js';
 
 export const alertsEndpoint = {
   pattern: '/v1/alerts',
@@ -20,6 +21,10 @@ export const alertEndpoint = {
   realtimeKind: 'alerts',
   querySchema: z.object({}),
   answer(context, _query, alertId) {
+    // Without the feed, an active alert would look as if it had ended.
+    if (getRealtimeState(context.realtime, 'alerts', context.nowMs) === 'none') {
+      throw new RequestError(503, 'alerts_unavailable', "The operator's alert feed is unavailable.");
+    }
     const alert = listAlerts(context, {}).find(({ id }) => id === alertId);
     if (!alert) throw createNotFoundError('alert', alertId);
     return {

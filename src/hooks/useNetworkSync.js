@@ -9,6 +9,7 @@ import { useServices } from './useServices';
 
 const ONLINE_POLL_INTERVAL_MS = 15 * 60_000;
 const OFFLINE_POLL_INTERVAL_MS = 10_000;
+const SECOND_PROBE_DELAY_MS = 2000;
 const DOWNLOAD_RETRY_MS = 30_000;
 
 // NetInfo only signals that the connection changed. Its own reachability test would contact a third party.
@@ -27,8 +28,18 @@ export function useNetworkSync() {
 
   useEffect(() => {
     if (!isInForeground) return undefined;
+    let secondProbeTimer;
     // NetInfo also calls a new listener once, which covers the return to the foreground.
-    return NetInfo.addEventListener(() => dispatch(probeServer()));
+    const unsubscribe = NetInfo.addEventListener(() => {
+      dispatch(probeServer());
+      // The event can precede the change that it reports, or arrive while an earlier probe is in flight.
+      clearTimeout(secondProbeTimer);
+      secondProbeTimer = setTimeout(() => dispatch(probeServer()), SECOND_PROBE_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(secondProbeTimer);
+    };
   }, [dispatch, isInForeground]);
 
   useEffect(() => {

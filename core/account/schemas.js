@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 
 // firestore.rules enforces the same limit.
-export const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_DISPLAY_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 
 const displayName = z

@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 import { MAX_LUGGAGE, MAX_REFERENCE_LENGTH, SERVICE_RULES, TERMINAL_IDS } from './rules.js';
 
-export const MAX_ID_LENGTH = 200;
+const MAX_ID_LENGTH = 200;
 
 const defineId = (code) => z.string(code).check(z.minLength(1, code), z.maxLength(MAX_ID_LENGTH, code));
 const defineCount = (min, max, code) => z.int(code).check(z.minimum(min, code), z.maximum(max, code));

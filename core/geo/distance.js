@@ -1,5 +1,5 @@
 // A point is `{ lat, lon }` in degrees.
-export const EARTH_RADIUS_METRES = 6_371_000;
+const EARTH_RADIUS_METRES = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
 

@@ -1,7 +1,7 @@
 // The token that the device half of the local PaymentService gives to its server half. It omits the full card number.
 const TOKEN_PATTERN = /^local:([a-z]{1,20}):(\d{4}):(0?[1-9]|1[0-2]):(\d{4}):([\w-]{1,64})$/;
 
-export function getCardBrand(cardNumber) {
+function getCardBrand(cardNumber) {
   if (/^4/.test(cardNumber)) return 'visa';
   if (/^(5[1-5]|2[2-7])/.test(cardNumber)) return 'mastercard';
   if (/^3[47]/.test(cardNumber)) return 'amex';

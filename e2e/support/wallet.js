@@ -53,7 +53,7 @@ export function expectTicketStatus({ page, t }, status) {
 }
 
 /** `end` is 'pickup' or 'dropoff'; `location` is a stop or a hotel of the catalogue. */
-export async function chooseLocation({ page, t }, end, location) {
+async function chooseLocation({ page, t }, end, location) {
   await getRow(page, `${t(`bookings.${end}`)},`).click();
   const picker = page.getByRole('dialog');
   await picker.getByRole('textbox').fill(location.code ?? location.name);

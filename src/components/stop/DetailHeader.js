@@ -11,7 +11,7 @@ export function DetailHeader({ leading, title, favouriteButton, onClose, childre
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <Text variant="sheetTitle" role="heading">
+        <Text variant="sheetTitle" role="heading" numberOfLines={4}>
           {title}
         </Text>
         {children}

@@ -25,7 +25,7 @@ import { playLightHaptic } from '../../services/haptics';
 import { FavouriteButton } from '../favourites/FavouriteButton';
 import { createPlaceParams, parsePlacePoint } from './placeParams';
 
-const SNAP_POINTS = [134, 0.48, 0.9];
+const SNAP_POINTS = [152, 0.48, 0.9];
 const MIN_FRAMED_RADIUS_METRES = 250;
 
 function usePlaceScene({ point, reachingRoutes, onMovePin }) {

@@ -156,7 +156,7 @@ defineScreen('timetable', async ({ page }) => {
 });
 
 defineScreen('timetable-empty', async ({ page, t }) => {
-  const url = `${getStopUrl(await findBusyStop())}/timetable?date=2001-01-01`;
+  const url = `${getStopUrl(await findBusyStop())}/timetable?date=1990-01-01`;
   await openAndWaitForText(page, url, t('stop.timetable.emptyTitle'));
 });
 

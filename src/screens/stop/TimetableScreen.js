@@ -10,6 +10,7 @@ import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { RouteChips } from '../../components/stop/RouteChips';
 import { StopSubtitle } from '../../components/stop/StopSubtitle';
 import { TimetableHour, TimetableService } from '../../components/stop/TimetableRows';
+import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
@@ -61,7 +62,13 @@ export function TimetableScreen({ route, navigation }) {
 
   function renderPlaceholder() {
     if (error) return <ErrorState error={error} onRetry={result.refetch} />;
-    if (!data) return <SkeletonRows rowCount={8} />;
+    if (!data) {
+      return (
+        <Card isPadded={false} style={styles.skeleton}>
+          <SkeletonRows rowCount={8} />
+        </Card>
+      );
+    }
     return (
       <EmptyState
         icon="calendar"
@@ -113,5 +120,6 @@ export function TimetableScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
   pickers: { gap: spacing.xs, paddingTop: spacing.md },
+  skeleton: { margin: spacing.lg },
   inset: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -29,7 +29,9 @@ async function saveAnsweredList(list, lifecycle) {
   const answer = await waitForUserAnswer(lifecycle);
   if (!answer) return;
   const bookings = answer.pages.flatMap((page) => page.bookings);
-  lifecycle.dispatch(saveBookingList({ uid: answer.uid, list, bookings, idsAtRequest }));
+  // A saved ticket may be on a page that has not arrived, so none is removed before the last page.
+  const isPartial = list === 'upcoming' && answer.pages.every((page) => page.nextCursor);
+  lifecycle.dispatch(saveBookingList({ uid: answer.uid, list, bookings, idsAtRequest: isPartial ? [] : idsAtRequest }));
 }
 
 export const bookingsApi = accountApi.injectEndpoints({

@@ -56,6 +56,15 @@ describe('a list response', () => {
     expect(getBookings()).toEqual([]);
   });
 
+  test('keeps a saved ticket until the last page has arrived', async () => {
+    storeBooking();
+    mockAccountServer({
+      'GET /v1/bookings': () => ({ bookings: [createBooking({ id: 'sooner' })], nextCursor: 'next' }),
+    });
+    await refreshUpcoming();
+    expect(getBookings()).toMatchObject([{ id: 'quote' }, { id: 'sooner' }]);
+  });
+
   test('keeps a booking that was confirmed while it was in flight', async () => {
     mockUpcoming([createBooking({ id: 'older' })]);
     await refreshUpcoming(storeBooking);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
 import { useGetBookingListInfiniteQuery } from '../../store/bookingsApi';
@@ -11,7 +12,13 @@ export function useBookingList(list) {
   return { bookings: useSelector(selectBookingLists)[list], isGuest, query };
 }
 
-/** Saves the upcoming tickets for offline use, even if the rider never opens the Book tab. Mounted once, at the root. */
+/** Saves all upcoming tickets for offline use, even if the rider never opens the Book tab. Mounted once, at the root. */
 export function useTicketSync() {
-  useBookingList('upcoming');
+  const { isGuest, query } = useBookingList('upcoming');
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const canFetchNextPage = !isGuest && hasNextPage && !isFetching && !isError;
+  const pageCount = data?.pages.length;
+  useEffect(() => {
+    if (canFetchNextPage) fetchNextPage();
+  }, [canFetchNextPage, fetchNextPage, pageCount]);
 }

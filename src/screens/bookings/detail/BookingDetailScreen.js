@@ -83,7 +83,7 @@ export function BookingDetailScreen({ navigation, route }) {
   const savedBooking = useSelector((state) => findById(selectBookings(state), bookingId));
   const pollingInterval = savedBooking && isWatched ? getPollIntervalMs(savedBooking) : 0;
   const query = useFreshQuery(useGetBookingQuery(bookingId, { skip: isGuest, pollingInterval }));
-  // A list refresh drops the saved bookings that lie beyond its loaded pages.
+  // A refresh of the past list drops the saved bookings that lie beyond its loaded pages.
   const booking = savedBooking ?? query.currentData?.booking;
   const retry = usePaymentRetry(booking);
 

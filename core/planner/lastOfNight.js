@@ -13,8 +13,11 @@ function getNightEndMs(timeZone, timeMs) {
   return getEpochMs(timeZone, { year, month, day: hour < NIGHT_END_HOUR ? day : day + 1, hour: NIGHT_END_HOUR });
 }
 
-/** Whether a rider who misses `option`, one of the ride `options` of `query`, cannot arrive until the morning. */
-export function isLastOfNight(timeZone, query, option, options) {
+/**
+ * Whether a rider who misses `option`, one of the ride `options` of `query`, cannot arrive until the morning. `journey`
+ * is the search result that `option` describes.
+ */
+export function isLastOfNight(timeZone, query, { option, journey }, options) {
   const departMs = Date.parse(option.departAt);
   const arriveMs = Date.parse(option.arriveAt);
   const nightEndMs = getNightEndMs(timeZone, departMs);
@@ -24,5 +27,5 @@ export function isLastOfNight(timeZone, query, option, options) {
   const hasLaterOption = options.some(
     (other) => other.departAt > option.departAt && Date.parse(other.arriveAt) <= morningMs,
   );
-  return !hasLaterOption && !hasJourneyBetween(query, departMs + 1000, morningMs);
+  return !hasLaterOption && !hasJourneyBetween(query, departMs + 1000, morningMs, journey);
 }

@@ -25,10 +25,11 @@ function listRideOptions(plan, criteria) {
     ? nearResult
     : searchRides(plan, criteria, MAX_WIDENED_END_WALK_METRES);
 
-  const options = rankJourneys(candidates)
-    .slice(0, MAX_OPTIONS)
-    .map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, query, journey)));
-  for (const option of options) option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, option, options);
+  const journeys = rankJourneys(candidates).slice(0, MAX_OPTIONS);
+  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, query, journey)));
+  options.forEach((option, index) => {
+    option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, journey: journeys[index] }, options);
+  });
   return options;
 }
 

@@ -5,6 +5,7 @@ import { listWalksToStops } from './network/stopWalks.js';
 import { getTransfers } from './network/transfers.js';
 import { computeLowerBounds } from './raptor/lowerBounds.js';
 import { createRangeSearch, getNextDepartureTime, searchNextDeparture } from './raptor/rangeSearch.js';
+import { replayPath } from './raptor/replayPath.js';
 import { getCallPosition, getSearchNetwork, UNREACHED } from './raptor/searchNetwork.js';
 import { getWalkSeconds, SEARCH_WINDOW_SECONDS } from './rules.js';
 import { collectCandidates } from './selection.js';
@@ -57,11 +58,17 @@ export function findCandidates(query, { timeMs, earliestMs, savesWalking }) {
   });
 }
 
-/** Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. */
-export function hasJourneyBetween(query, fromMs, toMs) {
+/**
+ * Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. The path of
+ * `knownJourney`, a result of `query`, is tried first, which usually saves the search.
+ */
+export function hasJourneyBetween(query, fromMs, toMs, knownJourney) {
   const times = [convertToSearchTime(query, fromMs), convertToSearchTime(query, toMs)];
-  const search = createRangeSearch(query, Math.max(...times));
   const earliestDepartureTime = Math.min(...times);
+  const latestArrivalTime = Math.max(...times);
+  if (replayPath(query, knownJourney.rides, earliestDepartureTime) <= latestArrivalTime) return true;
+
+  const search = createRangeSearch(query, latestArrivalTime);
   while (getNextDepartureTime(search) >= earliestDepartureTime) {
     if (searchNextDeparture(search).length > 0) return true;
   }

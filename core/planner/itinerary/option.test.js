@@ -101,6 +101,12 @@ describe('last journey of the night', () => {
     assert.deepEqual(listLastTrips(evening, { arriveBy: '22:00' }), []);
   });
 
+  test('later runs of the same routes count only when their change is long enough', () => {
+    const trips = { t1: 'A 21:00 > B 21:15', t2: 'B 21:20 > C 21:30', t3: 'A 23:00 > B 23:15' };
+    assert.deepEqual(listLastTrips({ ...trips, t4: 'B 23:16 > C 23:26' }, { arriveBy: '22:00' }), []);
+    assert.deepEqual(listLastTrips({ ...trips, t4: 'B 23:15 > C 23:25' }, { arriveBy: '22:00' }), ['t1+t2']);
+  });
+
   test('a service that runs through the night has none', () => {
     assert.deepEqual(listLastTrips({ t1: 'A 27:20 > C 27:50', t2: 'A 28:20 > C 28:50' }), []);
   });

@@ -5,7 +5,6 @@
 // remaining ride (null at a target) and `walkMetres` the walk to it. A bag is a node's Pareto set in time and cost.
 // A ride is `{ run, fromCall, toCall, nextRide, nextLabel }`, with `nextRide` when the rider stays aboard.
 import { CAN_BOARD } from '../../timetable/callFlags.js';
-import { getLabel } from './labels.js';
 import { getArrivalTime, getDepartureTime, HAS_PREVIOUS_RUN } from './searchNetwork.js';
 
 // Cost is walked metres. To break ties, each second that a change's wait is short of comfortable adds a micrometre.
@@ -34,7 +33,7 @@ function addBoardingLabels(state, round, ride, cost) {
   const { run, toCall, nextRide, nextLabel } = ride;
 
   // No run arrives at a route's first call, so the loop ends there at the latest.
-  for (let call = toCall - 1; getLabel(search.earliestRuns, call + 1, round) <= run; call--) {
+  for (let call = toCall - 1; search.earliestRuns[round][call + 1] <= run; call--) {
     const node = callNodes[call];
     const latestTime = getDepartureTime(network, run, call);
     if (callFlags[call] & CAN_BOARD && state.getReadyTime(round, node) <= latestTime) {
@@ -67,7 +66,7 @@ function prependRides(search, getReadyTime, round, alightingLabels) {
     for (let offset = offsets[label.node]; offset < offsets[label.node + 1]; offset++) {
       const call = calls[offset];
       const endRun = network.routeRunOffsets[network.callRoutes[call] + 1];
-      for (let run = getLabel(search.earliestRuns, call, round); run < endRun; run++) {
+      for (let run = search.earliestRuns[round][call]; run < endRun; run++) {
         const waitSeconds = label.latestTime - getArrivalTime(network, run, call);
         if (waitSeconds < 0) break;
         const cost = label.cost + COST_PER_SHORT_SECOND * Math.max(0, COMFORTABLE_WAIT_SECONDS - waitSeconds);
@@ -86,7 +85,7 @@ function prependTransfers(search, round, boardingLabels) {
     for (let offset = offsets[label.node]; offset < offsets[label.node + 1]; offset++) {
       const node = neighbours[offset];
       const latestTime = label.latestTime - seconds[offset];
-      if (getLabel(search.arrivalTimes, node, round) > latestTime) continue;
+      if (search.arrivalTimes[round][node] > latestTime) continue;
       addToBag(bags, {
         node,
         latestTime,
@@ -119,9 +118,7 @@ function unrollPath(firstRide, firstWalkMetres) {
 export function findLeastWalkingPath(search, { departureTime, arrivalTime, boardingCount }) {
   const sourcesByNode = new Map(search.sources.map((source) => [source.node, source]));
   const getReadyTime = (round, node) =>
-    round === 1
-      ? departureTime + (sourcesByNode.get(node)?.seconds ?? Infinity)
-      : getLabel(search.readyTimes, node, round);
+    round === 1 ? departureTime + (sourcesByNode.get(node)?.seconds ?? Infinity) : search.readyTimes[round][node];
 
   let labels = search.targets.map(({ node, seconds, metres }) => ({
     node,

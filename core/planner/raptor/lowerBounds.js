@@ -1,65 +1,65 @@
 // Lower bounds on what remains of a journey: RAPTOR's rounds, run backwards from the targets on a network where nobody
 // waits and every hop takes its least time.
-import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
 import { MAX_BOARDINGS } from '../rules.js';
-import { NodeSet } from './NodeSet.js';
 import { HAS_PREVIOUS_RUN, UNREACHED } from './searchNetwork.js';
 
-/**
- * Scans a route backwards from an arrival at `lastCall` with `lastSeconds` to go, for as long as the bounds improve.
- */
-function scanRouteBackwards(state, round, lastCall, lastSeconds) {
-  const { callRoutes, routeCallOffsets, callNodes, callFlags, callMinHopSeconds } = state.network;
-  const { callSeconds, callBoardings, nodeSeconds, nodeBoardings } = state.bounds;
-  const { alightingSeconds, markedNodes } = state;
-  const firstCall = routeCallOffsets[callRoutes[lastCall]];
-  let seconds = lastSeconds;
-  let call = lastCall;
+/** Math.min for integers that differ by less than 2^31. It has no branch, which the CPU would mispredict here. */
+function getMinInteger(first, second) {
+  const difference = (first - second) | 0;
+  return (second + (difference & (difference >> 31))) | 0;
+}
 
-  while (call > firstCall && seconds < callSeconds[call]) {
+/**
+ * Scans from an arrival at `lastCall` with `lastSeconds` to go, back to `firstCall`. The range may span routes, because
+ * the hop from a route's last call takes UNREACHED seconds.
+ */
+function scanCallsBackwards(state, round, firstCall, lastCall, lastSeconds) {
+  const { callAlightingNodes, callBoardingNodes, callFlags, callMinHopSeconds } = state.network;
+  const { callSeconds, callBoardings, nodeSeconds, nodeBoardings } = state.bounds;
+  const { alightingSeconds, isNodeMarked } = state;
+  let seconds = lastSeconds;
+
+  for (let call = lastCall; call > firstCall; call--) {
+    seconds = getMinInteger(seconds, alightingSeconds[callAlightingNodes[call]]);
+    if (seconds >= callSeconds[call]) {
+      seconds = UNREACHED;
+      continue;
+    }
     if (callSeconds[call] === UNREACHED) callBoardings[call] = round - 1;
     callSeconds[call] = seconds;
 
-    call--;
-    seconds += callMinHopSeconds[call];
-    const node = callNodes[call];
-    const flags = callFlags[call];
-    if (flags & CAN_BOARD && seconds < nodeSeconds[node]) {
+    seconds += callMinHopSeconds[call - 1];
+    const node = callBoardingNodes[call - 1];
+    if (seconds < nodeSeconds[node]) {
       if (nodeSeconds[node] === UNREACHED) nodeBoardings[node] = round;
       nodeSeconds[node] = seconds;
-      markedNodes.add(node);
+      isNodeMarked[node] = 1;
     }
-    if (flags & HAS_PREVIOUS_RUN) scanPreviousRuns(state, round, call, seconds);
-    if (flags & CAN_ALIGHT && alightingSeconds[node] < seconds) seconds = alightingSeconds[node];
-  }
-}
-
-function scanRoutesBackwards(state, round) {
-  const { callCount, callNodes, callFlags } = state.network;
-  const { callSeconds } = state.bounds;
-  const { alightingSeconds } = state;
-  for (let call = callCount - 1; call >= 0; call--) {
-    const seconds = alightingSeconds[callNodes[call]];
-    if (seconds < callSeconds[call] && callFlags[call] & CAN_ALIGHT) scanRouteBackwards(state, round, call, seconds);
+    if (callFlags[call - 1] & HAS_PREVIOUS_RUN) scanPreviousRuns(state, round, call - 1, seconds);
   }
 }
 
 function scanPreviousRuns(state, round, call, seconds) {
-  for (const linkedCall of state.network.previousCallsByCall.get(call))
-    scanRouteBackwards(state, round, linkedCall, seconds);
+  const { previousCallsByCall, routeCallOffsets, callRoutes } = state.network;
+  for (const linkedCall of previousCallsByCall.get(call)) {
+    scanCallsBackwards(state, round, routeCallOffsets[callRoutes[linkedCall]], linkedCall, seconds);
+  }
 }
 
-function relaxTransfersBackwards({ bounds, alightingSeconds, markedNodes }, { offsets, neighbours, seconds }) {
-  for (let index = 0; index < markedNodes.size; index++) {
-    const node = markedNodes.nodes[index];
-    const remainingSeconds = bounds.nodeSeconds[node];
+function relaxTransfersBackwards(state, { offsets, neighbours, seconds }) {
+  const { alightingSeconds, isNodeMarked } = state;
+  const { nodeCount } = state.network;
+  const { nodeSeconds } = state.bounds;
+  for (let node = 0; node < nodeCount; node++) {
+    if (!isNodeMarked[node]) continue;
+    const remainingSeconds = nodeSeconds[node];
     const endOffset = offsets[node + 1];
     for (let offset = offsets[node]; offset < endOffset; offset++) {
-      const totalSeconds = remainingSeconds + seconds[offset];
-      if (totalSeconds < alightingSeconds[neighbours[offset]]) alightingSeconds[neighbours[offset]] = totalSeconds;
+      const neighbour = neighbours[offset];
+      alightingSeconds[neighbour] = getMinInteger(remainingSeconds + seconds[offset], alightingSeconds[neighbour]);
     }
   }
-  markedNodes.clear();
+  isNodeMarked.fill(0);
 }
 
 /**
@@ -68,19 +68,21 @@ function relaxTransfersBackwards({ bounds, alightingSeconds, markedNodes }, { of
  * aboard. The seconds are UNREACHED where the targets cannot be reached.
  */
 export function computeLowerBounds({ network, transfers, targets }) {
-  const { nodeCount, callCount } = network;
+  const { callCount } = network;
+  // One more entry is for the sentinel node (see searchNetwork.js).
+  const nodeEntryCount = network.nodeCount + 1;
   const bounds = {
-    nodeSeconds: new Int32Array(nodeCount).fill(UNREACHED),
-    nodeBoardings: new Uint8Array(nodeCount),
+    nodeSeconds: new Int32Array(nodeEntryCount).fill(UNREACHED),
+    nodeBoardings: new Uint8Array(nodeEntryCount),
     callSeconds: new Int32Array(callCount).fill(UNREACHED),
     callBoardings: new Uint8Array(callCount),
   };
-  const alightingSeconds = new Int32Array(nodeCount).fill(UNREACHED);
+  const alightingSeconds = new Int32Array(nodeEntryCount).fill(UNREACHED);
   for (const target of targets) alightingSeconds[target.node] = target.seconds;
 
-  const state = { network, bounds, alightingSeconds, markedNodes: new NodeSet(nodeCount) };
+  const state = { network, bounds, alightingSeconds, isNodeMarked: new Uint8Array(nodeEntryCount) };
   for (let round = 1; round <= MAX_BOARDINGS; round++) {
-    scanRoutesBackwards(state, round);
+    scanCallsBackwards(state, round, 0, callCount - 1, UNREACHED);
     if (round < MAX_BOARDINGS) relaxTransfersBackwards(state, transfers.incoming);
   }
   return bounds;

@@ -2,11 +2,12 @@
 // improves a target time is a Pareto-optimal journey in departure, arrival and boardings.
 import FlatQueue from 'flatqueue';
 import { MAX_BOARDINGS } from '../rules.js';
-import { createLabels, getLabel } from './labels.js';
+import { createLabels } from './labels.js';
 import { findLeastWalkingPath } from './leastWalking.js';
 import { NodeSet } from './NodeSet.js';
 import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
 import { getDepartureTime, UNREACHED } from './searchNetwork.js';
+import { findEarliestEndTime, lowerTargetTimes } from './targetTimes.js';
 
 /** Queues `departure` at the time when the rider must set out, unless its route has no such run. */
 function queueDeparture({ network, departureQueue }, departure) {
@@ -16,13 +17,13 @@ function queueDeparture({ network, departureQueue }, departure) {
   departureQueue.push(departure, walkSeconds - getDepartureTime(network, run, call));
 }
 
-/** Queues, for each call at a source, the last run that could end the journey by `latestArrivalTime`. */
-function queueLastDepartures(search, latestArrivalTime) {
+/** Queues, for each call at a source, the last run that could end the journey before the target time. */
+function queueLastDepartures(search) {
   const { boardings, callRoutes, routeRunOffsets } = search.network;
   for (const { node, seconds } of search.sources) {
     for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
       const call = boardings.indexes[offset];
-      const tooLateTime = latestArrivalTime - search.bounds.callSeconds[call + 1] + 1;
+      const tooLateTime = search.targetTimes[1] - search.bounds.callSeconds[call + 1];
       const run = findEarliestRun(search, call, tooLateTime, routeRunOffsets[callRoutes[call] + 1]) - 1;
       queueDeparture(search, { call, run, walkSeconds: seconds });
     }
@@ -51,7 +52,8 @@ export function createRangeSearch({ network, transfers, sources, targets, bounds
     readyNodes: new NodeSet(network.nodeCount),
     departureQueue: new FlatQueue(),
   };
-  queueLastDepartures(search, latestArrivalTime);
+  lowerTargetTimes(search, 1, latestArrivalTime + 1);
+  queueLastDepartures(search);
   return search;
 }
 
@@ -77,17 +79,6 @@ function boardFirstRuns(search, departureTime) {
   }
 }
 
-/** Lowers the target times by the arrivals of `round`. Returns whether that round's time improved. */
-function updateTargetTimes({ targets, targetTimes, arrivalTimes }, round) {
-  let time = UNREACHED;
-  for (let index = 0; index < targets.length; index++) {
-    time = Math.min(time, getLabel(arrivalTimes, targets[index].node, round) + targets[index].seconds);
-  }
-  if (time >= targetTimes[round]) return false;
-  for (let laterRound = round; time < targetTimes[laterRound]; laterRound++) targetTimes[laterRound] = time;
-  return true;
-}
-
 /**
  * Searches the next departure time. Returns the Pareto-optimal journeys that set out then, fewest boardings first:
  * `{ departureTime, arrivalTime, boardingCount }` with the fields of findLeastWalkingPath.
@@ -98,8 +89,10 @@ export function searchNextDeparture(search) {
   boardFirstRuns(search, departureTime);
 
   for (let round = 1; search.alightedNodes.size > 0; round++) {
-    if (updateTargetTimes(search, round)) {
-      const times = { departureTime, arrivalTime: search.targetTimes[round], boardingCount: round };
+    const arrivalTime = findEarliestEndTime(search, round);
+    if (arrivalTime < search.targetTimes[round]) {
+      lowerTargetTimes(search, round, arrivalTime);
+      const times = { departureTime, arrivalTime, boardingCount: round };
       journeys.push({ ...times, ...findLeastWalkingPath(search, times) });
     }
     const hasNextRound = round < search.maxBoardings;

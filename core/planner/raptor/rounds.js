@@ -2,7 +2,7 @@
 // `targetTimes[k]` is the earliest end of the journey with at most `k` boardings. A label is pruned when, with its
 // lower bounds (see lowerBounds.js), it cannot improve a target time.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
-import { getLabel, lowerLabel } from './labels.js';
+import { lowerLabel } from './labels.js';
 import { getDepartureTime, HAS_NEXT_RUN } from './searchNetwork.js';
 
 /**
@@ -31,14 +31,16 @@ export function scanRun(search, round, run, boardingCall) {
   const endCall = network.routeCallOffsets[network.callRoutes[boardingCall] + 1];
   const runStart = network.runStarts[run];
   const timeOffset = network.runTimeOffsets[run];
+  const roundRuns = earliestRuns[round];
+  const roundArrivalTimes = arrivalTimes[round];
 
-  for (let call = boardingCall + 1; call < endCall && run < getLabel(earliestRuns, call, round); call++) {
+  for (let call = boardingCall + 1; call < endCall && run < roundRuns[call]; call++) {
     const time = runStart + arrivals[timeOffset + call];
     if (time + callSeconds[call] >= targetTimes[round + callBoardings[call]]) return;
     lowerLabel(earliestRuns, call, round, run);
 
     const node = callNodes[call];
-    if (callFlags[call] & CAN_ALIGHT && time < getLabel(arrivalTimes, node, round)) {
+    if (callFlags[call] & CAN_ALIGHT && time < roundArrivalTimes[node]) {
       lowerLabel(arrivalTimes, node, round, time);
       alightedNodes.add(node);
     }
@@ -59,15 +61,16 @@ export function relaxTransfers(search, round) {
   const { arrivalTimes, readyTimes, targetTimes, alightedNodes, readyNodes } = search;
   const { offsets, neighbours, seconds } = search.transfers.outgoing;
   const { nodeSeconds, nodeBoardings } = search.bounds;
+  const nextReadyTimes = readyTimes[round + 1];
 
   for (let index = 0; index < alightedNodes.size; index++) {
     const fromNode = alightedNodes.nodes[index];
-    const arrivalTime = getLabel(arrivalTimes, fromNode, round);
+    const arrivalTime = arrivalTimes[round][fromNode];
     const endOffset = offsets[fromNode + 1];
     for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
       const node = neighbours[offset];
       const time = arrivalTime + seconds[offset];
-      if (time >= getLabel(readyTimes, node, round + 1)) continue;
+      if (time >= nextReadyTimes[node]) continue;
       if (time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]) continue;
       lowerLabel(readyTimes, node, round + 1, time);
       readyNodes.add(node);
@@ -81,16 +84,17 @@ export function scanRoutes(search, round) {
   const { callRoutes, routeRunOffsets } = network;
   const { offsets, indexes: calls } = network.boardings;
   const { callSeconds, callBoardings } = search.bounds;
+  const roundRuns = earliestRuns[round];
 
   for (let index = 0; index < readyNodes.size; index++) {
     const node = readyNodes.nodes[index];
-    const time = getLabel(readyTimes, node, round);
+    const time = readyTimes[round][node];
     const endOffset = offsets[node + 1];
     for (let offset = offsets[node]; offset < endOffset; offset++) {
       const call = calls[offset];
       const prunedTime = targetTimes[round + callBoardings[call + 1]] - callSeconds[call + 1];
       if (time >= prunedTime) continue;
-      const endRun = Math.min(getLabel(earliestRuns, call + 1, round), routeRunOffsets[callRoutes[call] + 1]);
+      const endRun = Math.min(roundRuns[call + 1], routeRunOffsets[callRoutes[call] + 1]);
       const run = findEarliestRun(search, call, time, endRun);
       if (run < endRun && getDepartureTime(network, run, call) < prunedTime) scanRun(search, round, run, call);
     }

@@ -49,7 +49,7 @@ function flattenCalls(routes, isMirrored) {
   const callRoutes = new Int32Array(callCount);
   const callNodes = new Int32Array(callCount);
   const callFlags = new Uint8Array(callCount);
-  const callMinHopSeconds = new Int32Array(callCount);
+  const callMinHopSeconds = new Int32Array(callCount).fill(UNREACHED);
 
   routes.forEach(({ nodes, flags, minHopSeconds }, route) => {
     const lastPosition = nodes.length - 1;
@@ -115,10 +115,9 @@ function flattenRuns(routes, routeCallOffsets, timetableTimes, isMirrored) {
   };
 }
 
-/** Groups the calls with `flag` by node (see timetable/groups.js). The other calls form one last, unused group. */
-function indexCallsByNode({ callNodes, callFlags }, nodeCount, flag) {
-  const keys = callNodes.map((node, call) => (callFlags[call] & flag ? node : nodeCount));
-  return groupIndexesByKey(keys, nodeCount + 1);
+/** Returns the node of each call with `flag`. The other calls get the sentinel node `nodeCount`, which leads nowhere. */
+function maskCallNodes({ callNodes, callFlags }, nodeCount, flag) {
+  return callNodes.map((node, call) => (callFlags[call] & flag ? node : nodeCount));
 }
 
 /**
@@ -146,13 +145,17 @@ function addInSeatLinks(network, { routes, inSeatLinks }) {
 function buildSearchNetwork(timetable, schedule, isMirrored) {
   const nodeCount = schedule.nodes.count;
   const calls = flattenCalls(schedule.routes, isMirrored);
+  const callBoardingNodes = maskCallNodes(calls, nodeCount, CAN_BOARD);
+  const callAlightingNodes = maskCallNodes(calls, nodeCount, CAN_ALIGHT);
   const network = {
     isMirrored,
     nodeCount,
     ...calls,
     ...flattenRuns(schedule.routes, calls.routeCallOffsets, timetable.times, isMirrored),
-    boardings: indexCallsByNode(calls, nodeCount, CAN_BOARD),
-    alightings: indexCallsByNode(calls, nodeCount, CAN_ALIGHT),
+    callBoardingNodes,
+    callAlightingNodes,
+    boardings: groupIndexesByKey(callBoardingNodes, nodeCount + 1),
+    alightings: groupIndexesByKey(callAlightingNodes, nodeCount + 1),
     nextCallsByCall: new Map(),
     previousCallsByCall: new Map(),
   };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { SheetTitle } from '../ui/SheetTitle';
 
 /** The pinned header of a stop's or a route's sheet: `leading`, `title` over `children`, the heart and Close. */
 export function DetailHeader({ leading, title, favouriteButton, onClose, children }) {
@@ -11,9 +11,7 @@ export function DetailHeader({ leading, title, favouriteButton, onClose, childre
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <Text variant="sheetTitle" role="heading" numberOfLines={4}>
-          {title}
-        </Text>
+        <SheetTitle numberOfLines={4}>{title}</SheetTitle>
         {children}
       </View>
       <View style={styles.actions}>

@@ -4,6 +4,7 @@ import { spacing } from '../../../config/theme';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { joinDetails } from '../../../utils/journey/describeJourney';
+import { SheetTitle } from '../../ui/SheetTitle';
 import { Text } from '../../ui/Text';
 
 function describeResults({ page, optionCount, isLoading }, t) {
@@ -26,9 +27,7 @@ export function ResultsHeader({ search, children, ...results }) {
   return (
     <View style={styles.header}>
       <View aria-live="polite" collapsable={false} style={styles.titles}>
-        <Text variant="sheetTitle" role="heading">
-          {title}
-        </Text>
+        <SheetTitle>{title}</SheetTitle>
         <Text variant="detail" tone="secondary">
           {joinDetails([time, format.zoneNote])}
         </Text>

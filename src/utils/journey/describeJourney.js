@@ -22,11 +22,21 @@ export function formatDuration(totalMinutes, t) {
   return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
-/** The minutes of `leg`, at least 1. A ride's are the difference of the clock times shown at its ends. */
+/** The difference of the clock times shown for an option or a leg, at least 1. An option's `totalMin` can be 1 more. */
+export function getClockMinutes({ departAt, arriveAt }) {
+  const getEpochMinute = (time) => Math.floor(Date.parse(time) / MS_PER_MINUTE);
+  return Math.max(1, getEpochMinute(arriveAt) - getEpochMinute(departAt));
+}
+
+/** The minutes shown for `leg`, at least 1. */
 export function getLegMinutes(leg) {
-  const start = Date.parse(leg.departAt) / MS_PER_MINUTE;
-  const end = Date.parse(leg.arriveAt) / MS_PER_MINUTE;
-  return Math.max(1, isRide(leg) ? Math.floor(end) - Math.floor(start) : Math.round(end - start));
+  if (isRide(leg)) return getClockMinutes(leg);
+  return Math.max(1, Math.round((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MS_PER_MINUTE));
+}
+
+/** The sum of the minutes shown for the walks of an option. Its `walkMin` is rounded once, and so can differ. */
+function getWalkMinutes({ legs }) {
+  return legs.filter((leg) => !isRide(leg)).reduce((sum, leg) => sum + getLegMinutes(leg), 0);
 }
 
 export function formatTimeRange({ departAt, arriveAt }, { formatClock }) {
@@ -53,7 +63,7 @@ export function describeBoarding(ride, nowMs, format) {
 /** "6 min walk · 1 change" */
 export function describeEffort(option, t) {
   if (!option.legs.some(isRide)) return t('planner.option.walkOnly');
-  return joinDetails([t('stop.walkTime', { minutes: option.walkMin }), describeChanges(option, t)]);
+  return joinDetails([t('stop.walkTime', { minutes: getWalkMinutes(option) }), describeChanges(option, t)]);
 }
 
 function describeChanges({ changes }, t) {
@@ -77,10 +87,10 @@ export function describeOptionAloud(option, nowMs, format) {
   const formatMinutes = (count) => t('stop.spokenMinutes', { count });
   return [
     t('planner.option.spokenTimes', { depart: formatClock(option.departAt), arrive: formatClock(option.arriveAt) }),
-    formatMinutes(option.totalMin),
+    formatMinutes(getClockMinutes(option)),
     firstRide ? describeBoarding(firstRide, nowMs, format).spoken : t('planner.option.walkOnly'),
     ...laterRides.map((ride) => describeService(ride.route, ride.headsign, t)),
-    firstRide && t('planner.option.spokenWalk', { duration: formatMinutes(option.walkMin) }),
+    firstRide && t('planner.option.spokenWalk', { duration: formatMinutes(getWalkMinutes(option)) }),
     firstRide && describeChanges(option, t),
   ]
     .filter(Boolean)

@@ -3,7 +3,14 @@ import { createDirectOption, getTimeMs } from '@waslet/core/guidance/testing/jou
 import { createI18n } from '../../locales/i18n';
 import { createTimeFormat } from '../timeFormat';
 import { describeGuidance } from './describeGuidance';
-import { describeLeaveTime, describeOptionAloud, describeRideDirection, formatDuration } from './describeJourney';
+import {
+  describeEffort,
+  describeLeaveTime,
+  describeOptionAloud,
+  describeRideDirection,
+  formatDuration,
+  getClockMinutes,
+} from './describeJourney';
 import { formatJourneyText } from './formatJourneyText';
 
 const OPTION = createDirectOption();
@@ -17,6 +24,21 @@ test.each([
   [132, '2 h 12 min'],
 ])('%i minutes are formatted as "%s"', (minutes, expected) => {
   expect(formatDuration(minutes, t)).toBe(expected);
+});
+
+const createSpan = (startMinute, endMinute) => ({
+  departAt: new Date(getTimeMs(startMinute)).toISOString(),
+  arriveAt: new Date(getTimeMs(endMinute)).toISOString(),
+});
+
+test('the total minutes equal the difference of the clock times', () => {
+  expect(getClockMinutes(createSpan(0.25, 36.5))).toBe(36);
+});
+
+test('the walk minutes equal the sum of the minutes of each walk', () => {
+  const [walk, ride] = OPTION.legs;
+  const legs = [{ ...walk, ...createSpan(0, 5.25) }, ride, { ...walk, ...createSpan(30, 32) }];
+  expect(describeEffort({ ...OPTION, legs, walkMin: 8 }, t)).toBe('7 min walk · No changes');
 });
 
 test.each([

@@ -14,8 +14,17 @@ import { Text } from '../../ui/Text';
 const LINK_HEIGHT = 26;
 // A longer chain omits the walks at its changes, so that it fits one line.
 const MAX_FULL_CHAIN_LENGTH = 5;
+// A chain with more rides omits the walks at its ends too.
+const MAX_RIDE_COUNT_WITH_WALKS = 4;
 
-/** A walk of about a minute or less has no number, because several rounded-up minutes would exceed the option's total. */
+function listShownLegs(legs) {
+  if (legs.length <= MAX_FULL_CHAIN_LENGTH) return legs;
+  const rides = legs.filter(isRide);
+  if (rides.length > MAX_RIDE_COUNT_WITH_WALKS) return rides;
+  return legs.filter((leg, index) => isRide(leg) || index === 0 || index === legs.length - 1);
+}
+
+/** A walk of about a minute or less has no number, which keeps the chain short. */
 function WalkDisc({ leg }) {
   const styles = useStyles();
   const minutes = getLegMinutes(leg);
@@ -51,9 +60,7 @@ function RideBadge({ leg, alerts }) {
 /** The legs of a journey as walk discs and route badges. A ride shows the sign of its first alert among `alerts`. */
 export function LegChain({ legs, alerts = [] }) {
   const styles = useStyles();
-  const isEndLeg = (index) => index === 0 || index === legs.length - 1;
-  const shownLegs =
-    legs.length > MAX_FULL_CHAIN_LENGTH ? legs.filter((leg, index) => isRide(leg) || isEndLeg(index)) : legs;
+  const shownLegs = listShownLegs(legs);
   return (
     <View style={styles.chain}>
       {shownLegs.map((leg, index) => (

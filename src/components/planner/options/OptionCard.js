@@ -11,6 +11,7 @@ import {
   describeOptionAloud,
   formatDuration,
   formatTimeRange,
+  getClockMinutes,
 } from '../../../utils/journey/describeJourney';
 import { LiveMark } from '../../stop/LiveMark';
 import { Pill } from '../../ui/Pill';
@@ -56,7 +57,7 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
           <Text variant="countdown">{formatTimeRange(option, format)}</Text>
           {boarding && <LiveState boarding={boarding} />}
         </View>
-        <Text variant="countdown">{formatDuration(option.totalMin, t)}</Text>
+        <Text variant="countdown">{formatDuration(getClockMinutes(option), t)}</Text>
       </View>
       <View style={styles.tier}>
         <LegChain legs={option.legs} alerts={alerts} />

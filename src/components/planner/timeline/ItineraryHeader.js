@@ -7,8 +7,10 @@ import {
   describeLeaveTime,
   formatDuration,
   formatTimeRange,
+  getClockMinutes,
   joinDetails,
 } from '../../../utils/journey/describeJourney';
+import { SheetTitle } from '../../ui/SheetTitle';
 import { Text } from '../../ui/Text';
 
 /** The summary of an itinerary. A broken one has its times struck through and no time to leave. */
@@ -25,10 +27,8 @@ export function ItineraryHeader({ option, isBroken, nowMs }) {
   return (
     <View style={styles.header}>
       <View style={styles.line}>
-        <Text role="heading" {...titleProps}>
-          {formatTimeRange(option, format)}
-        </Text>
-        <Text {...titleProps}>{formatDuration(option.totalMin, t)}</Text>
+        <SheetTitle {...titleProps}>{formatTimeRange(option, format)}</SheetTitle>
+        <Text {...titleProps}>{formatDuration(getClockMinutes(option), t)}</Text>
       </View>
       <View style={styles.line}>
         <Text variant="detail" tone="secondary">

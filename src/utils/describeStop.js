@@ -1,9 +1,14 @@
 const SEPARATOR = ' · ';
 
 /** "Bay A3 · Sliema · towards Valletta": the parts that `stop` has, without its code. */
-export function describeStopLocation({ name, platform, locality, towards }, t) {
+export function describeStopLocation({ name, platform, locality, towards, isStation }, t) {
   const hasUnnamedBay = platform && !name.endsWith(` ${platform}`);
-  return [hasUnnamedBay && t('stop.bay', { platform }), locality, towards && t('stop.towards', { towards })]
+  return [
+    isStation && t('stop.siblings.allBays'),
+    hasUnnamedBay && t('stop.bay', { platform }),
+    locality,
+    towards && t('stop.towards', { towards }),
+  ]
     .filter(Boolean)
     .join(SEPARATOR);
 }

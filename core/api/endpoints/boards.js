@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { findNextDeparture, listDepartures } from '../../departures/board.js';
 import { getWalkMetresToStops } from '../../planner/planner.js';
+import { getBayIndexes } from '../../timetable/stops.js';
 import { findNearbyStops } from '../nearbyStops.js';
 import { createIdListSchema, createLimitSchema, POINT, requireExactlyOne, WALKING_PREFERENCES } from '../parameters.js';
 import { buildStopRecord, buildWalkRecord, findIndexes, listRouteSummaries } from '../records.js';
@@ -11,6 +12,8 @@ const DEPARTURES_PER_BOARD = 3;
 const MAX_WALK_METRES = 2500;
 // The cost of a street search grows with the square of its radius, so a shorter one is tried first.
 const INITIAL_WALK_METRES = 900;
+// The bays of a larger station would fill the nearby list, and still leave most of its routes out.
+const MAX_LISTED_BAY_COUNT = 6;
 
 function buildBoard(context, stopIndex, walk) {
   const departures = listDepartures(context, stopIndex, { limit: DEPARTURES_PER_BOARD, runningOnly: true });
@@ -33,9 +36,22 @@ function* generateStopWalks({ network }, point, stepFree) {
   yield* remainingIndexes.map((stopIndex) => ({ stopIndex, metres: null }));
 }
 
+/** Passes `walks` on. After the nearest bay of a large station, its other bays become one walk to the station. */
+function* mergeBayWalks({ timetable }, walks) {
+  const bayCountByStationIndex = new Map();
+  for (const walk of walks) {
+    const stationIndex = timetable.stops.parentIndexes[walk.stopIndex];
+    const isLargeStation = stationIndex >= 0 && getBayIndexes(timetable, stationIndex).length > MAX_LISTED_BAY_COUNT;
+    const nearerBayCount = bayCountByStationIndex.get(stationIndex) ?? 0;
+    bayCountByStationIndex.set(stationIndex, nearerBayCount + 1);
+    if (!isLargeStation || nearerBayCount === 0) yield walk;
+    else if (nearerBayCount === 1) yield { ...walk, stopIndex: stationIndex };
+  }
+}
+
 function listNearbyBoards(context, { near, limit, pace, stepFree }) {
   const boards = [];
-  for (const { stopIndex, metres } of generateStopWalks(context, near, stepFree)) {
+  for (const { stopIndex, metres } of mergeBayWalks(context, generateStopWalks(context, near, stepFree))) {
     const board = buildBoard(context, stopIndex, metres === null ? null : buildWalkRecord(metres, pace));
     if (board.departures.length > 0 || board.nextDeparture) boards.push(board);
     if (boards.length === limit) break;

@@ -87,6 +87,24 @@ describe('boards', () => {
     assert.deepEqual(listStopIds(getNearbyBoardsPath(getTestPoint(-300), { limit: 1 })), ['A']);
   });
 
+  function listNearbyIdsAtStation(bayCount) {
+    const bayIds = Array.from({ length: bayCount }, (_, index) => `bay${index}`);
+    const bays = bayIds.map((id, index) => [id, { east: index * 10, parent: 'station' }]);
+    const requestStationPath = createTestApi({
+      stops: { station: { east: 0, isStation: true }, ...Object.fromEntries(bays), roadside: 300, end: 5000 },
+      trips: Object.fromEntries(bayIds.map((id) => [id, `${id} 09:00 > roadside 09:02 > end 09:20`])),
+    });
+    return requestStationPath(getNearbyBoardsPath(getTestPoint(0))).body.boards.map(({ stop }) => stop.id);
+  }
+
+  test('a large station has a board for its nearest bay and one for all bays', () => {
+    assert.deepEqual(listNearbyIdsAtStation(7), ['bay0', 'station', 'roadside']);
+  });
+
+  test('a small station has a board for each bay', () => {
+    assert.deepEqual(listNearbyIdsAtStation(3), ['bay0', 'bay1', 'bay2', 'roadside']);
+  });
+
   test('a nearby board has the walk to its stop', () => {
     const [{ walk }] = requestPath(getNearbyBoardsPath(getTestPoint(99))).body.boards;
     assert.deepEqual(walk, { metres: 129, seconds: 103, minutes: 2 });

@@ -77,6 +77,17 @@ describe('shapes', () => {
 });
 
 describe('stops', () => {
+  test('are named without a town prefix', () => {
+    const { stops } = buildStraightNetwork([
+      [SOUTH_WEST, 'Il-Mosta - Rotunda'],
+      [SOUTH_EAST, 'Il-Pjazza'],
+    ]);
+    assert.deepEqual(
+      stops.map(({ name }) => name),
+      ['Rotunda', 'Il-Pjazza'],
+    );
+  });
+
   test('are left out when no road reaches them', () => {
     const { stops } = buildStraightNetwork([
       [SOUTH_WEST, 'West'],

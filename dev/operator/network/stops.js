@@ -8,6 +8,9 @@ const STATION_RADIUS_METRES = 300;
 /** Matches "Valletta A5", "Buġibba Bay 6" and "Bay C1". */
 const BAY_SUFFIX = /(?:^|\s)(?:Bay ([A-Z]?\d+)|([A-Z]\d+))\b.*$/;
 
+/** Matches the town that mappers put before some names, as in "Il-Mosta - Rotunda". The app shows the locality itself. */
+const TOWN_PREFIX = /^.+? - (?=\p{L}{2})/u;
+
 function getPlatformCode(tags) {
   const match = BAY_SUFFIX.exec(tags.name);
   return tags.local_ref ?? match?.[1] ?? match?.[2] ?? null;
@@ -33,7 +36,8 @@ function createStop({ id, lat, lon, tags }, code, isTerminus) {
   const isRoadside = !isTerminus && platformCode === null;
   const hasHighKerb = isRoadside && getRandomFraction(`kerb/${id}`) < INACCESSIBLE_PROBABILITY;
   const isAccessible = tags.wheelchair ? tags.wheelchair !== 'no' : !hasHighKerb;
-  return { id: code, code, name: tags.name, lat, lon, platformCode, stationId: null, isAccessible };
+  const name = tags.name.replace(TOWN_PREFIX, '');
+  return { id: code, code, name, lat, lon, platformCode, stationId: null, isAccessible };
 }
 
 function clusterBays(bays) {

@@ -46,7 +46,7 @@ function CheckoutNotice({ checkout, priceCents, previousPriceCents, isOffline, o
 /**
  * A booking form: its fields (`children`), the payment source, the fare, and the pinned price and button.
  *
- * @param {object} props.form The value of useSchemaForm(), whose `onSubmit` calls `checkout.advance`.
+ * @param {object} props.form The value of useSchemaForm(), whose `onSubmit` calls `checkout.submitStep`.
  * @param {{ priceCents: number, fareItems: object[] }} props.fare
  * @param {boolean} [props.isLowestFare] Whether a choice that is still to be made can raise `fare`.
  * @param {boolean} props.isComplete Whether the fields are valid. Until then the button reveals their errors.

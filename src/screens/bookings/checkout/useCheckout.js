@@ -13,7 +13,7 @@ function getNextStep({ isGuest, isLoaded, source, canAddMethod }) {
 }
 
 /**
- * Takes a valid form to its booking. `step` is what `advance` does next: 'signIn', 'addMethod', 'linkCard' or 'pay'.
+ * Takes a valid form to its booking. `step` is what `submitStep` does next: 'signIn', 'addMethod', 'linkCard' or 'pay'.
  * While `unsettledBooking` is set, an earlier payment may have succeeded, and the form must neither quote nor pay.
  */
 export function useCheckout(service) {
@@ -53,7 +53,7 @@ export function useCheckout(service) {
   }
 
   /** `getQuote()` resolves to the quote to pay for. `onError({ code })` runs when the rider stays on the form. */
-  function advance(handlers) {
+  function submitStep(handlers) {
     if (step === 'signIn') navigation.navigate('SignIn');
     else if (step === 'addMethod') payment.addMethod();
     else if (step === 'linkCard') payment.linkCard();
@@ -67,6 +67,6 @@ export function useCheckout(service) {
     isPaying,
     error,
     unsettledBooking: isPaying ? undefined : unsettledBooking,
-    advance,
+    submitStep,
   };
 }

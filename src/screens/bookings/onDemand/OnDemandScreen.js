@@ -68,7 +68,7 @@ function OnDemandForm({ catalogue: { onDemand }, params }) {
   }
 
   function submitForm() {
-    if (isComplete) checkout.advance({ getQuote: () => quoting.quote, onError: handlePaymentError });
+    if (isComplete) checkout.submitStep({ getQuote: () => quoting.quote, onError: handlePaymentError });
   }
 
   return (

@@ -64,7 +64,7 @@ function ShuttleForm({ catalogue: { shuttle }, params }) {
   }
 
   function submitForm(request) {
-    if (isComplete) checkout.advance({ getQuote: () => fetchQuote(request) });
+    if (isComplete) checkout.submitStep({ getQuote: () => fetchQuote(request) });
   }
 
   return (

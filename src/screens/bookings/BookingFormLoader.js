@@ -1,13 +1,23 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useSavedNetwork } from '../../hooks/useSavedNetwork';
+import { translateCatalogue } from './translateCatalogue';
 
 /** Renders `Form` once the catalogue says that `service` can be booked. New `params` start a new form. */
 export function BookingFormLoader({ service, params = {}, Form }) {
   const { catalogue, configurationErrors, error, refetch } = useCatalogue();
+  const { language } = useTranslation().i18n;
+  const network = useSavedNetwork();
+  const translatedCatalogue = useMemo(
+    () => catalogue && translateCatalogue(catalogue, { network, language }),
+    [catalogue, network, language],
+  );
   const blockingError = catalogue ? configurationErrors[service] : error;
 
   if (blockingError) {
@@ -29,7 +39,7 @@ export function BookingFormLoader({ service, params = {}, Form }) {
       </Page>
     );
   }
-  return <Form key={JSON.stringify(params)} catalogue={catalogue} params={params} />;
+  return <Form key={JSON.stringify(params)} catalogue={translatedCatalogue} params={params} />;
 }
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -4,8 +4,8 @@ import { listSignificantWords, splitIntoWords } from '@waslet/core/search/words.
 export function filterLocations(locations, query) {
   const significantWords = listSignificantWords(query);
   const queryWords = significantWords.length > 0 ? significantWords : splitIntoWords(query);
-  return locations.filter(({ name, locality, code }) => {
-    const words = splitIntoWords([name, locality, code].join(' '));
+  return locations.filter(({ name, locality, originalLocality, code }) => {
+    const words = splitIntoWords([name, locality, originalLocality, code].join(' '));
     return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
   });
 }

@@ -1,4 +1,5 @@
 import { getRoutesPath, getStopBoardsPath } from '@waslet/core/api/paths.js';
+import { translateLocality } from '@waslet/core/api/records.js';
 import { findLocality } from '@waslet/core/places/locality.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -29,19 +30,19 @@ const COUNTDOWN_TICK_MS = 5000;
 
 /** `items` come from `useFavourites`. */
 export function FavouriteList({ items, isEditing }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const openScreen = useOpenScreen();
   const showError = useErrorToast();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const isOffline = useIsOffline();
-  const places = useSavedNetwork()?.places;
+  const network = useSavedNetwork();
   const profile = useSelector(selectProfile);
   const { blocker, isGranted } = usePushPermission();
   const { removeFavourite, setNotify, enablePushes } = useFavouriteActions();
 
   const listItems = (kind) => items.filter(({ favourite }) => favourite.kind === kind);
   const stopIds = listItems('stop').flatMap(({ currentId }) => currentId ?? []);
-  const boards = useTransit(stopIds.length > 0 ? getStopBoardsPath(stopIds) : null, {
+  const boards = useTransit(stopIds.length > 0 ? getStopBoardsPath(stopIds, { lang: i18n.language }) : null, {
     pollIntervalMs: BOARDS_POLL_INTERVAL_MS,
     showSavedFirst: true,
   });
@@ -62,7 +63,9 @@ export function FavouriteList({ items, isEditing }) {
     const openPosition = () => openScreen('Place', { lat, lon, name: label });
 
     if (kind === 'place') {
-      const locality = places && findLocality(places, favourite);
+      const locality =
+        network?.places &&
+        translateLocality({ network, language: i18n.language }, findLocality(network.places, favourite), favourite);
       return <FavouritePlaceRow key={key} locality={locality} onOpen={openPosition} {...rowProps} />;
     }
     if (currentId === null) {

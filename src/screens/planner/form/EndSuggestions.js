@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SectionLabel } from '../../../components/ui/Section';
+import { useToast } from '../../../components/ui/Toast';
 import { spacing } from '../../../config/theme';
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
 import { useFavouriteEnds } from '../../favourites/useFavouriteEnds';
@@ -20,10 +21,13 @@ function SuggestionRow({ icon, tone, ...props }) {
 export function EndSuggestions({ query, locationProblem, onSelect, onChooseOnMap }) {
   const { t } = useTranslation();
   const { requestPermission } = useRiderLocation();
+  const showToast = useToast();
   const favourites = useFavouriteEnds();
 
   async function handleSelectLocation() {
-    if (!locationProblem || (await requestPermission()) === 'granted') onSelect(RIDER_LOCATION);
+    const status = locationProblem ? await requestPermission() : 'granted';
+    if (status === 'granted') onSelect(RIDER_LOCATION);
+    else if (status === 'denied') showToast({ message: t('map.location.stillDenied') });
   }
 
   const header = (
@@ -42,6 +46,7 @@ export function EndSuggestions({ query, locationProblem, onSelect, onChooseOnMap
           icon="heart"
           tone="red"
           title={favourite.name}
+          subtitle={favourite.code && t('stop.code', { code: favourite.code })}
           onPress={() => onSelect(createEnd(favourite))}
         />
       ))}

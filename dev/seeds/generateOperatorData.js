@@ -11,6 +11,8 @@ const PREMIUM_RADIUS_METRES = 4500;
 const PREMIUM_STOP_SPACING_METRES = 600;
 
 const PLACE_KIND_BY_TERMINAL = { airport: 'airport', cruise: 'cruise_terminal' };
+/** Matches a mapped lodging that has no name of its own: a door number, or the site that lets it. */
+const UNNAMED_LODGING = /^(\d+|airbnb)$/i;
 const MIN_FARE_CENTS = 500;
 const FARE_STEP_CENTS = 100;
 const FARE_STEP_METRES = 3000;
@@ -40,7 +42,8 @@ function estimateBaseCents(terminal, hotel) {
 /** Each locality is one fare zone. Returns null for a region without hotels or terminals. */
 function generateShuttle(places) {
   const terminals = listTerminals(places);
-  const hotels = getPlacesOfKind(places, 'hotel').map(({ id, name, locality, lat, lon }) => {
+  const namedPlaces = getPlacesOfKind(places, 'hotel').filter(({ name }) => !UNNAMED_LODGING.test(name));
+  const hotels = namedPlaces.map(({ id, name, locality, lat, lon }) => {
     return { id, name, locality, lat, lon, zone: locality ?? name };
   });
   if (terminals.length === 0 || hotels.length === 0) return null;

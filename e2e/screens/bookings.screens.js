@@ -19,6 +19,7 @@ import {
 } from '../support/wallet.js';
 
 const LIST_URL = /\/account\/v1\/bookings\?/;
+const TICKET_URL = /\/account\/v1\/bookings\/[^/]+$/;
 
 async function openBookings({ page, t }) {
   const login = await createRider();
@@ -38,6 +39,24 @@ async function openPastBookings({ page, t }) {
 async function openShuttleTicket({ page, t }) {
   await openBookings({ page, t });
   await getRow(page, t('bookings.kinds.airport')).click();
+}
+
+/** The ticket's answer is edited to have `status`, which would otherwise need the shared clock or a stalled charge. */
+async function openTicketWithStatus({ page, t }, status) {
+  await editResponses(page, LIST_URL, (body) => ({ ...body, bookings: [] }));
+  await editResponses(page, TICKET_URL, (body) => ({ ...body, booking: { ...body.booking, status } }));
+  const login = await createRider();
+  const { id } = await createBooking(login);
+  await openSignedIn({ page, t }, login, 'book');
+  await page.goto(`/bookings/${id}`);
+  await expectTicketStatus({ page, t }, status);
+}
+
+/** Opens `path` with no answer to the requests that match `pendingUrl`. */
+async function openLoading(page, path, pendingUrl) {
+  await page.route(pendingUrl, () => {});
+  await page.goto(path);
+  await page.getByRole('progressbar').first().waitFor();
 }
 
 async function openPayableForm({ page, t }, service) {
@@ -94,6 +113,8 @@ defineScreen('book-offline', async ({ page, t, firebasePorts }) => {
   await page.getByText(t('bookings.offline')).waitFor();
 });
 
+defineScreen('on-demand-loading', ({ page }) => openLoading(page, '/book/on-demand', CATALOGUE_URL));
+
 defineScreen('on-demand-invalid', async ({ page, t }) => {
   await page.goto('/book/on-demand');
   await getButton(page, t('bookings.checkout.continue')).click();
@@ -129,6 +150,7 @@ defineScreen('on-demand-new-price', async ({ page, t }) => {
 });
 
 defineScreen('shuttle', (fixtures) => openPayableForm(fixtures, 'shuttle'));
+defineScreen('shuttle-loading', ({ page }) => openLoading(page, '/book/shuttle', CATALOGUE_URL));
 defineScreen('shuttle-hotels', (fixtures) => openPicker(fixtures, '/book/shuttle', 'dropoff'));
 
 defineScreen('shuttle-fare', async ({ page, t }) => {
@@ -149,6 +171,13 @@ defineScreen('shuttle-not-configured', async ({ page, t }) => {
 });
 
 defineScreen('ticket', openShuttleTicket);
+defineScreen('ticket-pending', (fixtures) => openTicketWithStatus(fixtures, 'pending_payment'));
+defineScreen('ticket-completed', (fixtures) => openTicketWithStatus(fixtures, 'completed'));
+
+defineScreen('ticket-loading', async ({ page, t }) => {
+  await openSignedIn({ page, t }, await createRider(), 'book');
+  await openLoading(page, '/bookings/unanswered', TICKET_URL);
+});
 
 defineScreen('ticket-cancel-closed', async ({ page, t }) => {
   await openBookings({ page, t });

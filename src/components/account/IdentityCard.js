@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,7 +14,27 @@ const AVATAR_SIZE = 56;
 export function IdentityCard({ displayName, email, onEditName }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [initial] = displayName || email;
+  const nameText = <Text variant="sheetTitle">{displayName || t('account.unnamed')}</Text>;
+  const emailText = (
+    <Text variant="detail" tone="secondary">
+      {email}
+    </Text>
+  );
+  const editButton = <IconButton icon="pencil" label={t('account.editName')} variant="tinted" onPress={onEditName} />;
+
+  if (isLargeText) {
+    return (
+      <Card>
+        <View style={styles.row}>
+          <View style={styles.texts}>{nameText}</View>
+          {editButton}
+        </View>
+        {emailText}
+      </Card>
+    );
+  }
   return (
     <Card style={styles.row}>
       <View aria-hidden style={styles.avatar}>
@@ -22,12 +43,10 @@ export function IdentityCard({ displayName, email, onEditName }) {
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="sheetTitle">{displayName || t('account.unnamed')}</Text>
-        <Text variant="detail" tone="secondary">
-          {email}
-        </Text>
+        {nameText}
+        {emailText}
       </View>
-      <IconButton icon="pencil" label={t('account.editName')} variant="tinted" onPress={onEditName} />
+      {editButton}
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -11,12 +12,15 @@ import { Toggle } from '../ui/Toggle';
 
 const DELETE_AREA_WIDTH = 160;
 const DELETE_THRESHOLD = 100;
+// Below this window width, two next buses fit on one line only without the icon disc.
+const REGULAR_LAYOUT_MIN_WIDTH = 360;
 
 /**
  * A favourite with its notify switch. A swipe to the left, the screen reader's action, or the button that `isEditing`
  * shows removes it. Other props go to the ListRow.
  */
 export function FavouriteRow({
+  icon,
   name,
   notify,
   isNotifyDisabled,
@@ -28,6 +32,8 @@ export function FavouriteRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const isCompact = useIsLargeText() || windowWidth < REGULAR_LAYOUT_MIN_WIDTH;
   const swipeable = useRef(null);
   const isSwiping = useRef(false);
   const removeLabel = t('favourites.removeNamed', { name });
@@ -53,6 +59,7 @@ export function FavouriteRow({
     >
       <View style={styles.row}>
         <ListRow
+          icon={isCompact ? undefined : icon}
           accessibilityActions={[{ name: 'delete', label: removeLabel }]}
           onAccessibilityAction={onRemove}
           onPress={() => !isSwiping.current && onOpen()}
@@ -63,7 +70,7 @@ export function FavouriteRow({
         {isEditing ? (
           <IconButton icon="trash" tone="red" variant="tinted" label={removeLabel} onPress={onRemove} />
         ) : (
-          <View style={styles.notify}>
+          <View style={isCompact ? styles.stackedNotify : styles.notify}>
             <Icon
               name={notify ? 'bell' : 'bellOff'}
               size={16}
@@ -86,6 +93,7 @@ const useStyles = createStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md, backgroundColor: theme.colours.surface },
   content: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.md },
   notify: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stackedNotify: { alignItems: 'center', paddingTop: spacing.sm },
   deleteArea: {
     width: DELETE_AREA_WIDTH,
     alignItems: 'flex-end',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -8,11 +9,14 @@ import { Touchable } from './Touchable';
 /**
  * A row of `leading` (or an `icon` disc), `title` over `subtitle` and `children`, and `trailing`.
  * With `onPress` it is a button, and `trailing` defaults to a chevron; pass null for none.
+ * With large text, the `icon` disc is omitted so that words fit on a line.
  */
 export function ListRow({ icon, tone, leading, title, subtitle, trailing, children, onPress, style, ...props }) {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.largeTextRow, style];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
+      {icon && !isLargeText ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
       <View style={styles.texts}>
         <Text variant="rowTitle" tone={tone === 'red' ? 'red' : 'ink'}>
           {title}
@@ -30,13 +34,13 @@ export function ListRow({ icon, tone, leading, title, subtitle, trailing, childr
 
   if (!onPress) {
     return (
-      <View style={[styles.row, style]} {...props}>
+      <View style={rowStyle} {...props}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable feedback="highlight" onPress={onPress} style={[styles.row, style]} {...props}>
+    <Touchable feedback="highlight" onPress={onPress} style={rowStyle} {...props}>
       {content}
     </Touchable>
   );
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  largeTextRow: { paddingVertical: spacing.md },
   texts: { flex: 1, gap: 1 },
 });

@@ -2,6 +2,7 @@ import { isRide } from '@waslet/core/guidance/track.js';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../../config/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import {
@@ -33,6 +34,7 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
   const format = useTextFormat();
   const { t } = format;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const firstRide = option.legs.find(isRide);
   const boarding = firstRide && describeBoarding(firstRide, nowMs, format);
   const alertsLabel = alerts.length > 0 && t('alerts.count', { count: alerts.length });
@@ -52,7 +54,7 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
       onPress={onPress}
       style={[styles.card, isDrawn && styles.drawn]}
     >
-      <View style={styles.tier}>
+      <View style={[styles.tier, !isLargeText && styles.timesTier]}>
         <View style={styles.group}>
           <Text variant="countdown">{formatTimeRange(option, format)}</Text>
           {boarding && <LiveState boarding={boarding} />}
@@ -116,6 +118,8 @@ const useStyles = createStyles((theme) => ({
     columnGap: spacing.sm,
     rowGap: 6,
   },
+  // A long status pill wraps under the times, and the duration keeps its corner.
+  timesTier: { flexWrap: 'nowrap', alignItems: 'flex-start' },
   group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   skeletons: { gap: spacing.sm },
 }));

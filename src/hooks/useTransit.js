@@ -13,6 +13,19 @@ import { useSavedNetwork } from './useSavedNetwork';
 // The cached answer of a polled path is not shown when its refresh starts later than this.
 const MAX_POLLED_ANSWER_AGE_MS = 120_000;
 
+/** Omits the request's id and timestamps, so that the start of the first request does not render the caller again. */
+function selectQueryState(query) {
+  const hasFailed = Boolean(query.error) && isRetryableError(query.error);
+  return {
+    currentData: query.currentData,
+    error: query.error,
+    isPending: query.isUninitialized || query.isFetching,
+    isStale: query.startedTimeStamp - query.fulfilledTimeStamp > MAX_POLLED_ANSWER_AGE_MS,
+    hasFailed,
+    requestIdSinceFailure: hasFailed ? query.requestId : null,
+  };
+}
+
 /** Answers `path` on the phone. It is computed again when `requestId` changes or the clock is corrected. */
 function useSavedAnswer(path, requestId) {
   const network = useSavedNetwork();
@@ -43,14 +56,15 @@ export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } 
   const query = useGetAnswerQuery(path ?? skipToken, {
     pollingInterval: isWatched ? pollIntervalMs : 0,
     refetchOnMountOrArgChange: true,
+    selectFromResult: selectQueryState,
   });
 
-  const { isUninitialized, refetch: refetchQuery } = query;
+  const hasPath = Boolean(path);
+  const { hasFailed, refetch: refetchQuery } = query;
   const refetch = useCallback(() => {
-    if (!isUninitialized) refetchQuery();
-  }, [isUninitialized, refetchQuery]);
+    if (hasPath) refetchQuery();
+  }, [hasPath, refetchQuery]);
 
-  const hasFailed = Boolean(query.error) && isRetryableError(query.error);
   const refetchIfOutdated = useEffectEvent(() => {
     if (pollIntervalMs > 0 || hasFailed) refetch();
   });
@@ -58,21 +72,21 @@ export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } 
     if (isWatched) refetchIfOutdated();
   }, [isWatched, isServerOffline]);
 
-  const isExpired = pollIntervalMs > 0 && query.startedTimeStamp - query.fulfilledTimeStamp > MAX_POLLED_ANSWER_AGE_MS;
+  const isExpired = pollIntervalMs > 0 && query.isStale;
   const serverData = hasTimeZone && !query.error && !isExpired ? query.currentData : undefined;
-  const isAwaitingServer = Boolean(path) && !serverData && !query.error;
+  const isAwaitingServer = hasPath && !serverData && !query.error;
   const isOffline = hasFailed || (isAwaitingServer && isServerOffline);
 
   const needsSavedAnswer = isOffline || (isAwaitingServer && showSavedFirst);
-  const savedAnswer = useSavedAnswer(needsSavedAnswer ? path : null, hasFailed ? query.requestId : null);
+  const savedAnswer = useSavedAnswer(needsSavedAnswer ? path : null, query.requestIdSinceFailure);
 
   const data = serverData ?? savedAnswer?.data;
   const error = data ? undefined : (isOffline && savedAnswer?.error) || query.error;
   return {
     data,
     error,
-    isLoading: Boolean(path) && !data && !error,
-    isFetching: query.isFetching,
+    isLoading: hasPath && !data && !error,
+    isFetching: hasPath && query.isPending,
     isOffline,
     isFromTimetable: Boolean(savedAnswer?.data),
     refetch,

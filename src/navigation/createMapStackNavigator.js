@@ -1,5 +1,5 @@
 import { createNavigatorFactory, StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,8 @@ function MapStackNavigator(props) {
   const { operator } = useServices();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
   const [activeScope, setActiveScope] = useState(() => createMapScope(createViewport(operator.capital)));
+  // The map redraws after a new screen's first frame, by which time that screen has declared its scene.
+  const drawnScope = useDeferredValue(activeScope);
 
   useEffect(
     () =>
@@ -53,7 +55,7 @@ function MapStackNavigator(props) {
   return (
     <NavigationContent>
       <View style={styles.navigator}>
-        <ScopedMap scope={activeScope} label={t('map.label')} style={StyleSheet.absoluteFill} />
+        <ScopedMap scope={drawnScope} label={t('map.label')} style={StyleSheet.absoluteFill} />
         {state.routes.map((route, index) => (
           <MapOverlay
             key={route.key}

@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import { useMapScope } from '../map/mapScope';
-import { useObservable } from '../map/observable';
 
 /** An expanded sheet stops beneath the top bar only if that leaves it this fraction of the map's height. */
 const MIN_EXPANDED_FRACTION = 0.75;
@@ -25,7 +24,9 @@ export function resolveSnapHeights(snapPoints, { mapHeight, safeTop, topBarBotto
 /** The sheet's snap heights. The array keeps its identity while the values stay the same. */
 export function useSnapHeights(snapPoints, mapHeight) {
   const safeTop = useSafeAreaInsets().top;
-  const topBarBottom = useObservable(useMapScope().insets).top;
+  const { insets } = useMapScope();
+  // The sheet writes other insets itself, and must not render again for them.
+  const topBarBottom = useSyncExternalStore(insets.subscribe, () => insets.get().top);
   const heightsKey = resolveSnapHeights(snapPoints, { mapHeight, safeTop, topBarBottom }).join();
   return useMemo(() => heightsKey.split(',').map(Number), [heightsKey]);
 }

@@ -1,6 +1,7 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMapScene } from '../../components/map/useMapScene';
 import { StopHeader } from '../../components/stop/StopHeader';
 import { Divider } from '../../components/ui/Divider';
 import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
@@ -26,6 +27,9 @@ function StopDetail({ stopId, navigation }) {
   const scrollRef = useRef(null);
   const siblingsOffsetRef = useRef(0);
   const stop = board.answer?.stop;
+
+  // Declared from the first render, so that the map keeps its thousands of stops instead of tiling them again.
+  useMapScene({ showsNetworkStops: true });
 
   const snapSheet = (index) => sheetRef.current?.snapToIndex(index);
   const openStop = (otherStopId) => navigation.setParams({ stopId: otherStopId });

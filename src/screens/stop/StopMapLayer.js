@@ -12,7 +12,7 @@ import { useBusSelection } from './useBusSelection';
 import { useRouteLines } from './useRouteLines';
 
 /**
- * Everything that Stop Detail draws on the map or floats over it. It polls the vehicles itself, so that the board does
+ * What Stop Detail draws on the map for its stop or floats over it. It polls the vehicles itself, so that the board does
  * not render when they move. `answer` is the departures answer, and `routeId` the board's filter or null.
  */
 export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, onOpenStop, onShowBays }) {
@@ -37,7 +37,6 @@ export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, o
 
   useMapScene({
     selectedStop: stop,
-    showsNetworkStops: true,
     alerts,
     lines,
     onPressStop: onOpenStop,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useNowMs } from '../../hooks/useNowMs';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const WARNING_SECONDS = 60;
@@ -26,7 +26,7 @@ export function QuoteCountdown({ quote, onExpire }) {
   const tone = seconds <= WARNING_SECONDS ? 'amber' : 'secondary';
   return (
     <View role="timer" style={styles.countdown}>
-      <Icon name="clock" size={15} tone={tone} />
+      <InlineIcon name="clock" size={15} tone={tone} />
       <Text variant="detailStrong" tone={tone} isTabular style={styles.text}>
         {t('bookings.quotes.heldFor', { time })}
       </Text>

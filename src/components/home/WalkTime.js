@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function WalkTime({ minutes }) {
   const { t } = useTranslation();
   return (
     <View style={styles.walkTime}>
-      <Icon name="walk" size={16} tone="secondary" />
+      <InlineIcon name="walk" size={16} tone="secondary" />
       <Text variant="detailStrong" tone="secondary" isTabular>
         {t('stop.minutes', { minutes })}
       </Text>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { fonts, spacing } from '../../config/theme';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** A short coloured remark after a small icon. */
 export function Note({ label, tone = 'secondary', icon }) {
   return (
     <View style={styles.note}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <InlineIcon name={icon} size={14} tone={tone} />}
       <Text variant="detail" tone={tone} style={styles.noteLabel}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -11,7 +11,7 @@ export function MapPill({ icon, label, onPress, children, ...props }) {
   const tone = onPress ? 'blue' : 'secondary';
   const content = (
     <View style={styles.pill}>
-      <Icon name={icon} size={16} tone={tone} />
+      <InlineIcon name={icon} size={16} tone={tone} />
       <Text variant="detailStrong" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Note } from './DepartureDetails';
 import { DetailHeader } from './DetailHeader';
@@ -15,7 +15,7 @@ export function StopFacts({ stop, walk }) {
       {walk && <Note icon="walk" label={t('stop.walkTime', { minutes: walk.minutes })} />}
       {stop.wheelchair && (
         <View accessible role="img" aria-label={t('stop.stepFree')}>
-          <Icon name="wheelchair" size={14} tone="secondary" />
+          <InlineIcon name="wheelchair" size={14} tone="secondary" />
         </View>
       )}
     </StopSubtitle>

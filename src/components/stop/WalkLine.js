@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, useTheme } from '../../hooks/useTheme';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const LINE_HEIGHT = 18;
@@ -32,7 +32,7 @@ export function WalkLine({ minutes }) {
     <View aria-hidden testID="walk-line" style={[styles.line, !isLargeText && styles.overlapping]}>
       <Dashes />
       <View style={styles.label}>
-        <Icon name="walk" size={13} tone="blue" />
+        <InlineIcon name="walk" size={13} tone="blue" />
         <Text variant="caption" tone="blue">
           {t('stop.walkTime', { minutes })}
         </Text>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,7 +17,7 @@ export function Chip({ label, icon, isSelected, ...props }) {
       {...props}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} tone={tone} />}
+        {icon && <InlineIcon name={icon} size={16} tone={tone} />}
         <Text variant="detailStrong" tone={tone} style={styles.label}>
           {label}
         </Text>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { fonts, radii, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 
 /** A status or tag: a word on a tint, after `icon` or a dot. */
@@ -10,7 +10,7 @@ export function Pill({ label, tone = 'neutral', icon, hasDot = !icon, style }) {
   return (
     <View style={[styles.pill, { backgroundColor: colours.tint }, style]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colours.text }]} />}
-      {icon && <Icon name={icon} size={13} tone={tone} />}
+      {icon && <InlineIcon name={icon} size={13} tone={tone} />}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>

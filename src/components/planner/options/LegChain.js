@@ -6,7 +6,7 @@ import { radii, spacing } from '../../../config/theme';
 import { createStyles } from '../../../hooks/useTheme';
 import { describeAlert } from '../../../utils/describeAlert';
 import { getLegMinutes } from '../../../utils/journey/describeJourney';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { RouteBadge } from '../../ui/RouteBadge';
 import { Text } from '../../ui/Text';
@@ -30,7 +30,7 @@ function WalkDisc({ leg }) {
   const minutes = getLegMinutes(leg);
   return (
     <View style={styles.walk}>
-      <Icon name="walk" size={16} tone="secondary" />
+      <InlineIcon name="walk" size={16} tone="secondary" />
       {minutes > 1 && (
         <Text variant="caption" tone="secondary" isTabular style={styles.minutes}>
           {minutes}
@@ -66,7 +66,7 @@ export function LegChain({ legs, alerts = [] }) {
       {shownLegs.map((leg, index) => (
         <View key={index} style={styles.link}>
           {isRide(leg) ? <RideBadge leg={leg} alerts={alerts} /> : <WalkDisc leg={leg} />}
-          {index < shownLegs.length - 1 && <Icon name="chevronRight" size={14} tone="outline" />}
+          {index < shownLegs.length - 1 && <InlineIcon name="chevronRight" size={14} tone="outline" />}
         </View>
       ))}
     </View>

@@ -5,7 +5,7 @@ import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import { formatDuration, getLegMinutes, joinDetails } from '../../../utils/journey/describeJourney';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { TimelineRow } from './TimelineRow';
@@ -54,7 +54,7 @@ export function PassedStops({ ride }) {
           <Text variant="detailStrong" tone="blue" style={styles.label}>
             {joinDetails([t('planner.itinerary.stops', { count: stopCount }), duration])}
           </Text>
-          <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={16} tone="blue" />
+          <InlineIcon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={16} tone="blue" />
         </Touchable>
       </TimelineRow>
       {isExpanded && (

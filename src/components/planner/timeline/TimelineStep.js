@@ -8,7 +8,7 @@ import { describeStop } from '../../../utils/describeStop';
 import { formatDistance } from '../../../utils/formatDistance';
 import { formatDuration, getLegMinutes, joinDetails } from '../../../utils/journey/describeJourney';
 import { AlertLine } from '../../alerts/AlertLine';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { DottedRail } from '../DottedRail';
@@ -92,7 +92,7 @@ export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, on
           )}
           {(kind === 'walk' || kind === 'wait') && (
             <View style={styles.transfer}>
-              <Icon name={kind === 'walk' ? 'walk' : 'clock'} size={18} tone="secondary" />
+              <InlineIcon name={kind === 'walk' ? 'walk' : 'clock'} size={18} tone="secondary" />
               <Text variant="detail" tone="secondary" style={styles.transferText}>
                 {describeTransfer(step, t)}
               </Text>

@@ -1,9 +1,11 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './src/AppProviders';
+import { preloadMapResources } from './src/components/map/view/useMapResources';
 import { fontAssets } from './src/config/fonts';
 import { useNetworkSync } from './src/hooks/useNetworkSync';
 import { createI18n } from './src/locales/i18n';
@@ -46,6 +48,7 @@ export function createApp(entryServices) {
 
   return function App() {
     const [areFontsLoaded, fontError] = useFonts(fontAssets);
+    useEffect(() => preloadMapResources(services.region), []);
     return (
       <AppProviders services={services} store={store} i18n={i18n}>
         <StatusBar style="auto" />

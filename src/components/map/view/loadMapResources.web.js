@@ -1,4 +1,4 @@
-import { addProtocol } from 'maplibre-gl';
+import { addProtocol, prewarm } from 'maplibre-gl';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { MARK_IMAGES } from '../../../config/mapStyle/markImages';
 import { readAssetBytes } from '../../../services/assets';
@@ -38,6 +38,8 @@ async function decodeImages() {
 
 /** Serves the region's bundled files to maplibre-gl from memory. Resolves to `{ tilesUrl, glyphsUrl, images }`. */
 export async function loadMapResources(region) {
+  // The worker starts while the files download.
+  prewarm();
   const [tilesUrl, glyphsUrl, images] = await Promise.all([
     region.tiles ? registerTiles(region.tiles) : null,
     registerGlyphs(region),

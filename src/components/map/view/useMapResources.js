@@ -4,17 +4,22 @@ import { loadMapResources } from './loadMapResources';
 
 const loadsByRegion = new WeakMap();
 
+/** Starts to load the map's files unless a load exists. A failed load is discarded, so the next call retries. */
+export function preloadMapResources(region) {
+  if (loadsByRegion.has(region)) return;
+  const load = loadMapResources(region);
+  loadsByRegion.set(region, load);
+  load.catch(() => loadsByRegion.delete(region));
+}
+
 /** The result of loadMapResources, shared by all maps, or null while loading. A failure goes to the error boundary. */
 export function useMapResources(region) {
   const [resources, setResources] = useState(null);
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    if (!loadsByRegion.has(region)) loadsByRegion.set(region, loadMapResources(region));
-    loadsByRegion.get(region).then(setResources, (error) => {
-      loadsByRegion.delete(region);
-      showBoundary(error);
-    });
+    preloadMapResources(region);
+    loadsByRegion.get(region).then(setResources, showBoundary);
   }, [region, showBoundary]);
 
   return resources;

@@ -27,7 +27,7 @@ export function FareSection({ fare, sourceName, note }) {
         {fare.fareItems.map(({ kind, quantity, unitCents, totalCents }) => (
           <FareLine
             key={kind}
-            label={`${t(`bookings.fare.${kind}`, { count: quantity })} × ${formatMoney(unitCents)}`}
+            label={`${t(`bookings.fare.${kind}`, { count: quantity })} ×\u00A0${formatMoney(unitCents)}`}
             cents={totalCents}
           />
         ))}

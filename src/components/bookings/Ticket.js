@@ -5,6 +5,7 @@ import { invalidTicketColour } from '../../config/artwork';
 import { radii, spacing } from '../../config/theme';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslateLocality } from '../../hooks/useTranslateLocality';
 import { describeService, formatBookingReference } from '../../utils/describeBooking';
 import { describeStop } from '../../utils/describeStop';
 import { formatMoney } from '../../utils/formatMoney';
@@ -27,6 +28,13 @@ function Fact({ label, value, variant = 'rowTitle' }) {
       <Text variant={variant}>{value}</Text>
     </View>
   );
+}
+
+function TicketEnd({ end, location }) {
+  const { t } = useTextFormat();
+  const translateLocality = useTranslateLocality();
+  const locality = translateLocality(location.locality, location);
+  return <TripEnd end={end} name={location.name} detail={describeStop({ ...location, locality }, t)} />;
 }
 
 function Perforation() {
@@ -89,7 +97,7 @@ export function Ticket({ booking }) {
         <Fact label={zoneNote ?? t('bookings.ticket.time')} value={formatClock(travelAt)} variant="tabTitle" />
       </View>
       {['pickup', 'dropoff'].map((end) => (
-        <TripEnd key={end} end={end} name={booking[end].name} detail={describeStop(booking[end], t)} />
+        <TicketEnd key={end} end={end} location={booking[end]} />
       ))}
       <View style={styles.facts}>
         <Fact label={t(`bookings.${service}.seats`)} value={booking.seats} />

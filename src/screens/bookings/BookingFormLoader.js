@@ -1,22 +1,20 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useSavedNetwork } from '../../hooks/useSavedNetwork';
+import { useTranslateLocality } from '../../hooks/useTranslateLocality';
 import { translateCatalogue } from './translateCatalogue';
 
 /** Renders `Form` once the catalogue says that `service` can be booked. New `params` start a new form. */
 export function BookingFormLoader({ service, params = {}, Form }) {
   const { catalogue, configurationErrors, error, refetch } = useCatalogue();
-  const { language } = useTranslation().i18n;
-  const network = useSavedNetwork();
+  const translateLocality = useTranslateLocality();
   const translatedCatalogue = useMemo(
-    () => catalogue && translateCatalogue(catalogue, { network, language }),
-    [catalogue, network, language],
+    () => catalogue && translateCatalogue(catalogue, translateLocality),
+    [catalogue, translateLocality],
   );
   const blockingError = catalogue ? configurationErrors[service] : error;
 

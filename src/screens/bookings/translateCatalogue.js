@@ -1,14 +1,8 @@
-import { translateLocality } from '@waslet/core/api/records.js';
-
-/**
- * `catalogue` with the `locality` of its stops and hotels in `language`, as the map shows it. Each keeps the
- * catalogue's spelling as `originalLocality`. `network` is the saved network, or null.
- */
-export function translateCatalogue(catalogue, { network, language }) {
-  if (!network?.places) return catalogue;
+/** `catalogue` with each stop's and hotel's `locality` translated. The catalogue's spelling stays as `originalLocality`. */
+export function translateCatalogue(catalogue, translateLocality) {
   const translateLocation = (location) => ({
     ...location,
-    locality: translateLocality({ network, language }, location.locality, location),
+    locality: translateLocality(location.locality, location),
     originalLocality: location.locality,
   });
   const { onDemand, shuttle } = catalogue;

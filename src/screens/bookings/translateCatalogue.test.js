@@ -1,3 +1,4 @@
+import { translateLocality } from '@waslet/core/api/records.js';
 import { encodePlaces } from '@waslet/core/places/encodePlaces.js';
 import { loadPlaces } from '@waslet/core/places/loadPlaces.js';
 import { createLocalityTownFinder } from '@waslet/core/search/placeNames.js';
@@ -17,9 +18,11 @@ const TOWN = {
 const places = loadPlaces(encodePlaces({ list: [TOWN], boundaries: [] }));
 const network = { places, findLocalityTown: createLocalityTownFinder(places) };
 
+const translateToEnglish = (locality, point) => translateLocality({ network, language: 'en' }, locality, point);
+
 function translateHotel(locality) {
   const catalogue = { onDemand: null, shuttle: { hotels: [{ name: 'Portside', locality, ...POINT }] } };
-  return translateCatalogue(catalogue, { network, language: 'en' }).shuttle.hotels[0];
+  return translateCatalogue(catalogue, translateToEnglish).shuttle.hotels[0];
 }
 
 test.each([

@@ -1,5 +1,4 @@
 import { getRoutesPath, getStopBoardsPath } from '@waslet/core/api/paths.js';
-import { translateLocality } from '@waslet/core/api/records.js';
 import { findLocality } from '@waslet/core/places/locality.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -18,6 +17,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSavedNetwork } from '../../hooks/useSavedNetwork';
 import { useTransit } from '../../hooks/useTransit';
+import { useTranslateLocality } from '../../hooks/useTranslateLocality';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { selectProfile } from '../../store/sessionSlice';
 import { findById } from '../../utils/findById';
@@ -35,7 +35,8 @@ export function FavouriteList({ items, isEditing }) {
   const showError = useErrorToast();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const isOffline = useIsOffline();
-  const network = useSavedNetwork();
+  const places = useSavedNetwork()?.places;
+  const translateLocality = useTranslateLocality();
   const profile = useSelector(selectProfile);
   const { blocker, isGranted } = usePushPermission();
   const { removeFavourite, setNotify, enablePushes } = useFavouriteActions();
@@ -63,9 +64,7 @@ export function FavouriteList({ items, isEditing }) {
     const openPosition = () => openScreen('Place', { lat, lon, name: label });
 
     if (kind === 'place') {
-      const locality =
-        network?.places &&
-        translateLocality({ network, language: i18n.language }, findLocality(network.places, favourite), favourite);
+      const locality = places && translateLocality(findLocality(places, favourite), favourite);
       return <FavouritePlaceRow key={key} locality={locality} onOpen={openPosition} {...rowProps} />;
     }
     if (currentId === null) {

@@ -1,0 +1,15 @@
+import { translateLocality } from '@waslet/core/api/records.js';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedNetwork } from './useSavedNetwork';
+
+/** Returns `translateLocality(locality, point)`: the name in the rider's language, once the saved places have loaded. */
+export function useTranslateLocality() {
+  const { language } = useTranslation().i18n;
+  const network = useSavedNetwork();
+  return useCallback(
+    (locality, point) =>
+      locality && network?.places ? translateLocality({ network, language }, locality, point) : locality,
+    [network, language],
+  );
+}

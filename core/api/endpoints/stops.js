@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
+import { getDistanceMetres } from '../../geo/distance.js';
 import { encodePolyline } from '../../geo/polyline.js';
 import { findWalkToStop } from '../../planner/planner.js';
+import { getBayIndexes, getStopPoint } from '../../timetable/stops.js';
 import { findNearbyStops } from '../nearbyStops.js';
 import { createIdListSchema, POINT, requireExactlyOne, WALKING_PREFERENCES } from '../parameters.js';
 import { buildStopRecord, buildWalkRecord, listStopRecords, requireStopIndex } from '../records.js';
@@ -23,11 +25,19 @@ export const stopsEndpoint = {
   }),
 };
 
+/** The index of the bay of a station that is nearest to `point`. Any other stop is its own bay. */
+function findNearestBayIndex(timetable, stopIndex, point) {
+  const measureMetres = (bayIndex) => getDistanceMetres(point, getStopPoint(timetable, bayIndex));
+  const bayIndexes = getBayIndexes(timetable, stopIndex);
+  return bayIndexes.sort((first, second) => measureMetres(first) - measureMetres(second))[0] ?? stopIndex;
+}
+
 export const stopWalkEndpoint = {
   pattern: '/v1/stops/:id/walk',
   querySchema: z.object({ from: POINT, ...WALKING_PREFERENCES }),
   answer(context, { from, pace, stepFree }, stopId) {
-    const walk = findWalkToStop(context.network.planner, from, requireStopIndex(context, stopId), { stepFree });
+    const bayIndex = findNearestBayIndex(context.timetable, requireStopIndex(context, stopId), from);
+    const walk = findWalkToStop(context.network.planner, from, bayIndex, { stepFree });
     return { walk: walk && { ...buildWalkRecord(walk.metres, pace), polyline: encodePolyline(walk.points) } };
   },
 };

@@ -41,6 +41,19 @@ test('the walk to a stop is timed at the requested pace', () => {
   assert.deepEqual([walk.metres, walk.seconds, walk.minutes], [129, 129, 3]);
 });
 
+test('the walk to a station ends at its nearest bay', () => {
+  const requestStationPath = createTestApi({
+    stops: {
+      station: { east: 300, isStation: true },
+      far: { east: 400, parent: 'station' },
+      near: { east: 200, parent: 'station' },
+    },
+    trips: { t1: 'far 09:00 > near 09:01' },
+  });
+  const requestWalk = (stopId) => requestStationPath(getStopWalkPath(stopId, getTestPoint(0))).body.walk;
+  assert.equal(requestWalk('station').metres, requestWalk('near').metres);
+});
+
 test('there is no walk to a stop beyond the walking limit', () => {
   assert.equal(requestPath(getStopWalkPath('A', getTestPoint(-3000))).body.walk, null);
 });

@@ -35,7 +35,7 @@ export function getLegMinutes(leg) {
 }
 
 /** The sum of the minutes shown for the walks of an option. Its `walkMin` is rounded once, and so can differ. */
-function getWalkMinutes({ legs }) {
+export function getWalkMinutes({ legs }) {
   return legs.filter((leg) => !isRide(leg)).reduce((sum, leg) => sum + getLegMinutes(leg), 0);
 }
 

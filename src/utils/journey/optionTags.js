@@ -1,11 +1,13 @@
 import { isRide } from '@waslet/core/guidance/track.js';
 
+import { getClockMinutes, getWalkMinutes } from './describeJourney';
+
 // A smaller difference is rounding, and no reason to choose one option over another.
 const MIN_ADVANTAGE_MINUTES = 2;
 
-/** The first of `options` with the least `field`, or null when the options hardly differ in it. */
-function findBestOption(options, field) {
-  const values = options.map((option) => option[field]);
+/** The first of `options` with the least `getMinutes(option)`, or null when the options hardly differ in it. */
+function findBestOption(options, getMinutes) {
+  const values = options.map(getMinutes);
   const minimum = Math.min(...values);
   return Math.max(...values) - minimum >= MIN_ADVANTAGE_MINUTES ? options[values.indexOf(minimum)] : null;
 }
@@ -16,9 +18,9 @@ export function listOptionTags(option, options, { getDayOffset }) {
     tomorrow: getDayOffset(option.departAt) === 1,
     lastOfNight: option.lastOfNight,
     tightChange: option.tight,
-    fastest: option === findBestOption(options, 'totalMin'),
+    fastest: option === findBestOption(options, getClockMinutes),
     direct: option.changes === 0 && option.legs.some(isRide) && options.some(({ changes }) => changes > 0),
-    leastWalking: option === findBestOption(options, 'walkMin'),
+    leastWalking: option === findBestOption(options, getWalkMinutes),
   };
   return Object.keys(tags).filter((name) => tags[name]);
 }

@@ -1,6 +1,15 @@
-import { createDirectOption } from '@waslet/core/guidance/testing/journeyFixture.js';
+import { createDirectOption, getTimeMs } from '@waslet/core/guidance/testing/journeyFixture.js';
 
 import { listOptionTags } from './optionTags';
+
+function createDuration(minutes) {
+  return { departAt: new Date(getTimeMs(0)).toISOString(), arriveAt: new Date(getTimeMs(minutes)).toISOString() };
+}
+
+function createLegsWithWalk(minutes) {
+  const [walk, ride] = createDirectOption().legs;
+  return { legs: [{ ...walk, ...createDuration(minutes) }, ride] };
+}
 
 function listTagsOfOptions(overridesList, dayOffset = 0) {
   const options = overridesList.map((overrides) => ({ ...createDirectOption(), ...overrides }));
@@ -8,15 +17,15 @@ function listTagsOfOptions(overridesList, dayOffset = 0) {
 }
 
 test('the first of the shortest options is fastest', () => {
-  expect(listTagsOfOptions([{ totalMin: 30 }, { totalMin: 20 }, { totalMin: 20 }])).toEqual([[], ['fastest'], []]);
+  expect(listTagsOfOptions([30, 20, 20].map(createDuration))).toEqual([[], ['fastest'], []]);
 });
 
 test('a difference of one minute gives no tag', () => {
-  expect(listTagsOfOptions([{ totalMin: 21 }, { totalMin: 20 }])).toEqual([[], []]);
+  expect(listTagsOfOptions([21, 20].map(createDuration))).toEqual([[], []]);
 });
 
 test('the option with the fewest walk minutes is least walking', () => {
-  expect(listTagsOfOptions([{ walkMin: 9 }, { walkMin: 3 }])).toEqual([[], ['leastWalking']]);
+  expect(listTagsOfOptions([9, 3].map(createLegsWithWalk))).toEqual([[], ['leastWalking']]);
 });
 
 test('an option is direct only beside one with a change', () => {

@@ -136,6 +136,8 @@ function createWaypointLayers(palette) {
     createIconLayer('waypoint', 'change', { 'icon-image': 'change' }, { filter: matchKind('change') }),
     createCircleLayer('waypoint', 'end', createDiscPaint(9.5, endColour, 2.5, palette.rim), ends),
     createCircleLayer('waypoint', 'end-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, ends),
+    // An end often lies on a town's centre. This invisible icon keeps the town's name from showing half covered.
+    createIconLayer('waypoint', 'obstacle', { 'icon-image': 'change' }, { ...ends, paint: { 'icon-opacity': 0 } }),
     createIconLayer('waypoint', 'pin', { 'icon-image': 'pin', 'icon-anchor': 'bottom' }, { filter: matchKind('pin') }),
     createNameLayer('waypoint', 'name', palette, { size: 13, offset: 14 }),
   ];

@@ -1,11 +1,13 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { useMapScene } from '../../../components/map/useMapScene';
+import { useRiderLocation } from '../../../hooks/useRiderLocation';
 
 /** Marks and frames the ends chosen so far. The rider's location has its own mark, and no coordinates in the form. */
 export function EndsOnMap({ from, to }) {
   const camera = useMapCamera();
+  const { position } = useRiderLocation();
   const waypoints = useMemo(
     () =>
       [
@@ -15,6 +17,9 @@ export function EndsOnMap({ from, to }) {
     [from?.lat, from?.lon, to?.lat, to?.lon],
   );
   useMapScene({ waypoints });
-  useEffect(() => camera.fitPoints(waypoints), [camera, waypoints]);
+
+  const includesRider = Boolean(position) && waypoints.length > 0 && [from, to].some((end) => end?.isRiderLocation);
+  const frameEnds = useEffectEvent(() => camera.fitPoints(includesRider ? [...waypoints, position] : waypoints));
+  useEffect(() => frameEnds(), [waypoints, includesRider]);
   return null;
 }

@@ -14,6 +14,8 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 
 export const CARD_FACE_HEIGHT = 176;
+// Fills the widest phone. On a tablet, a face as wide as the page would lose the proportions of a card.
+export const CARD_FACE_MAX_WIDTH = 416;
 
 /** Two routes and their stops, as on a network diagram. */
 function RoutePattern() {

@@ -1,7 +1,7 @@
 import { findSource, isTravelCard } from '@waslet/core/cards/wallet.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CardFace } from '../../components/cards/CardFace';
+import { CARD_FACE_MAX_WIDTH, CardFace } from '../../components/cards/CardFace';
 import { WalletSkeleton } from '../../components/cards/WalletSkeleton';
 import { Banner } from '../../components/ui/Banner';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -53,7 +53,7 @@ export function CardDetailScreen({ navigation, route }) {
   return (
     <Page tabIndex={0}>
       {isOffline && <Banner icon="offline" title={t('cards.offline')} />}
-      <View accessible role="img" aria-label={describeSource(source, t).spokenLabel}>
+      <View accessible role="img" aria-label={describeSource(source, t).spokenLabel} style={styles.face}>
         <CardFace source={source} isOffline={isOffline} />
       </View>
       <CardActions source={source} isDisabled={isOffline} />
@@ -69,4 +69,7 @@ export function CardDetailScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  face: { width: '100%', maxWidth: CARD_FACE_MAX_WIDTH, alignSelf: 'center' },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddRow } from '../../components/cards/AddRow';
-import { CardFace } from '../../components/cards/CardFace';
+import { CARD_FACE_MAX_WIDTH, CardFace } from '../../components/cards/CardFace';
 import { CardsIllustration } from '../../components/cards/CardsIllustration';
 import { SourceMark } from '../../components/cards/SourceMark';
 import { WalletSkeleton } from '../../components/cards/WalletSkeleton';
@@ -40,9 +40,13 @@ function TravelCards({ cards, configurationError, isOffline, onOpen, onLink }) {
   return (
     <View style={styles.group}>
       <SectionLabel>{t('cards.travelCards')}</SectionLabel>
-      {cards.map((card) => (
-        <TravelCardButton key={card.id} card={card} isOffline={isOffline} onPress={() => onOpen(card)} />
-      ))}
+      {cards.length > 0 && (
+        <View style={styles.travelCards}>
+          {cards.map((card) => (
+            <TravelCardButton key={card.id} card={card} isOffline={isOffline} onPress={() => onOpen(card)} />
+          ))}
+        </View>
+      )}
       <Section note={configurationError && getErrorMessage(t, configurationError)}>
         {cards.length === 0 && (
           <View style={styles.introduction}>
@@ -139,7 +143,8 @@ export function CardsScreen({ navigation }) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   group: { gap: spacing.sm },
-  travelCard: { marginBottom: spacing.xs },
+  travelCards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginBottom: spacing.xs },
+  travelCard: { flexGrow: 1, flexBasis: 280, maxWidth: CARD_FACE_MAX_WIDTH },
   introduction: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
   methodDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -12,12 +12,13 @@ import { Touchable } from '../ui/Touchable';
 const HOUR_COLUMN_WIDTH = 56;
 
 /** The heading of one route and destination, and the top of its card. */
-export function TimetableService({ route, departures }) {
+export function TimetableService({ route, departures, endsNextDay }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatClock } = useTimeFormat();
   const first = formatClock(departures[0].scheduledAt);
-  const last = formatClock(departures[departures.length - 1].scheduledAt);
+  const lastClock = formatClock(departures[departures.length - 1].scheduledAt);
+  const last = endsNextDay ? `${lastClock} ${t('stop.timetable.nextDay')}` : lastClock;
   const span =
     departures.length > 1 ? t('stop.timetable.span', { first, last }) : t('stop.timetable.single', { time: first });
   const { headsign } = departures[0];

@@ -55,7 +55,9 @@ export function TimetableScreen({ route, navigation }) {
   const selectRoute = useCallback((id) => navigation.setParams({ routeId: id ?? undefined }), [navigation]);
 
   function renderItem({ item }) {
-    if (item.kind === 'service') return <TimetableService route={item.route} departures={item.departures} />;
+    if (item.kind === 'service') {
+      return <TimetableService route={item.route} departures={item.departures} endsNextDay={item.endsNextDay} />;
+    }
     const openRun = (departure) => openScreen('RouteDetail', getRunParams(departure));
     return <TimetableHour item={item} nowMs={nowMs} onPressDeparture={openRun} />;
   }

@@ -44,6 +44,6 @@ export function listTimetableItems({ date, departures, routes }, { timeZone, now
       nextDeparture,
       isLast: index === hourGroups.length - 1,
     }));
-    return [{ ...service, kind: 'service' }, ...hourItems];
+    return [{ ...service, kind: 'service', endsNextDay: hourItems[hourItems.length - 1].isNextDay }, ...hourItems];
   });
 }

@@ -7,13 +7,13 @@ const TIME_ZONE = {
   offsetsSeconds: [3600, 7200, 3600],
 };
 
-function listHourItems(date, times) {
+function listItems(date, times) {
   const departures = times.map((scheduledAt) => createDeparture({ scheduledAt }));
-  const items = listTimetableItems(
-    { date, departures, routes: [createRoute('13')] },
-    { timeZone: TIME_ZONE, nowMs: NOW_MS },
-  );
-  return items.filter(({ kind }) => kind === 'hour');
+  return listTimetableItems({ date, departures, routes: [createRoute('13')] }, { timeZone: TIME_ZONE, nowMs: NOW_MS });
+}
+
+function listHourItems(date, times) {
+  return listItems(date, times).filter(({ kind }) => kind === 'hour');
 }
 
 test('departures are grouped by the hour in the network time zone', () => {
@@ -27,6 +27,14 @@ test('departures are grouped by the hour in the network time zone', () => {
 test('an hour after midnight is marked as the next day', () => {
   const items = listHourItems('2026-03-10', ['2026-03-10T22:30Z', '2026-03-10T23:30Z']);
   expect(items.map(({ isNextDay }) => isNextDay)).toEqual([false, true]);
+});
+
+test.each([
+  ['2026-03-10T22:30Z', false],
+  ['2026-03-11T04:00Z', true],
+])('a service whose last departure is at %s has endsNextDay %s', (lastScheduledAt, expected) => {
+  const [serviceItem] = listItems('2026-03-10', ['2026-03-10T04:30Z', lastScheduledAt]);
+  expect(serviceItem.endsNextDay).toBe(expected);
 });
 
 test('the hour that repeats when the clocks go back has two rows', () => {

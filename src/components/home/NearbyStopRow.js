@@ -1,8 +1,12 @@
+import { getMinutesUntil } from '@waslet/core/departures/rules.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
+import { getCurrentDepartures } from '../../utils/departureFreshness';
 import { describeStop } from '../../utils/describeStop';
 import { NextBuses, useNextBusesSpoken } from '../stop/NextBuses';
 import { StopSubtitle } from '../stop/StopSubtitle';
@@ -14,8 +18,29 @@ import { WalkTime } from './WalkTime';
 const BUS_COUNT = 3;
 const SKELETON_NAME_WIDTHS = ['45%', '60%', '38%', '52%'];
 
+/** A change of `nowMs` renders a row only when it changes the row's current departures or their countdowns. */
+function areRowPropsEqual(previous, next) {
+  const listCountdowns = ({ departures, answeredAt, nowMs }) =>
+    getCurrentDepartures(departures, { answeredAt, nowMs }).flatMap((departure) => [
+      departure,
+      getMinutesUntil(departure, nowMs),
+    ]);
+  return (
+    shallowEqual(previous, { ...next, nowMs: previous.nowMs }) &&
+    shallowEqual(listCountdowns(previous), listCountdowns(next))
+  );
+}
+
 /** One of the `boards` of a `/v1/boards` answer, whose `routes` and `now` (`answeredAt`) it also takes. */
-export function NearbyStopRow({ stop, walk, departures, routes, answeredAt, nowMs, onPress }) {
+export const NearbyStopRow = memo(function NearbyStopRow({
+  stop,
+  walk,
+  departures,
+  routes,
+  answeredAt,
+  nowMs,
+  onPress,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const busProps = { departures, routes, answeredAt, nowMs, count: BUS_COUNT };
@@ -27,7 +52,7 @@ export function NearbyStopRow({ stop, walk, departures, routes, answeredAt, nowM
       testID="nearby-stop"
       feedback="highlight"
       aria-label={`${spokenStop.filter(Boolean).join(', ')}. ${spokenBuses}`}
-      onPress={onPress}
+      onPress={() => onPress(stop.id)}
       style={styles.row}
     >
       <View>
@@ -42,7 +67,7 @@ export function NearbyStopRow({ stop, walk, departures, routes, answeredAt, nowM
       <NextBuses {...busProps} />
     </Touchable>
   );
-}
+}, areRowPropsEqual);
 
 export function NearbyStopsSkeleton() {
   const styles = useStyles();

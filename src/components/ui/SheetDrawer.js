@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { motionMs, radii, spacing } from '../../config/theme';
@@ -61,11 +61,15 @@ export function SheetDrawer({
     return { opacity, transform: [{ translateY: opacity > 0 ? -height : -mapHeight }] };
   });
 
-  function handleChange(nextIndex) {
-    if (nextIndex < 0) return;
-    setSettledIndex(nextIndex);
-    onChange?.(nextIndex);
-  }
+  // BottomSheet rebuilds its worklets and gestures whenever this callback changes.
+  const handleChange = useCallback(
+    (nextIndex) => {
+      if (nextIndex < 0) return;
+      setSettledIndex(nextIndex);
+      onChange?.(nextIndex);
+    },
+    [onChange],
+  );
 
   return (
     <>

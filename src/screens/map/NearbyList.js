@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NearbyStopRow, NearbyStopsSkeleton } from '../../components/home/NearbyStopRow';
@@ -13,6 +14,7 @@ import { useOpenScreen } from '../../navigation/useOpenScreen';
 export function NearbyList({ nearby, showsWalkTimes }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
+  const openStop = useCallback((stopId) => openScreen('StopDetail', { stopId }), [openScreen]);
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { data, error, status, isOffline, isFetching, refetch } = nearby;
 
@@ -49,7 +51,7 @@ export function NearbyList({ nearby, showsWalkTimes }) {
           routes={data.routes}
           answeredAt={data.now}
           nowMs={nowMs}
-          onPress={() => openScreen('StopDetail', { stopId: stop.id })}
+          onPress={openStop}
         />
       ))}
     </>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMapScene } from '../../components/map/useMapScene';
@@ -33,6 +33,9 @@ function StopDetail({ stopId, navigation }) {
 
   const snapSheet = (index) => sheetRef.current?.snapToIndex(index);
   const openStop = (otherStopId) => navigation.setParams({ stopId: otherStopId });
+  const handleSnapIndexChange = useCallback((index) => {
+    snapIndexRef.current = index;
+  }, []);
 
   function handleShowBusesChange(isOn) {
     setShowsBuses(isOn);
@@ -49,9 +52,7 @@ function StopDetail({ stopId, navigation }) {
       ref={sheetRef}
       snapPoints={snapPoints}
       initialIndex={SNAP_INDEXES.middle}
-      onChange={(index) => {
-        snapIndexRef.current = index;
-      }}
+      onChange={handleSnapIndexChange}
       accessibilityLabel={t('stop.sheetLabel')}
       header={
         <>

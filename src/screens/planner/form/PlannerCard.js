@@ -52,7 +52,7 @@ export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
         <MapTopBar>
           <Card isFloating isPadded={false} style={[styles.card, editedEnd && { height: windowHeight }]}>
             <View style={styles.row}>
-              <Text variant="sheetTitle" role="heading" style={styles.fill}>
+              <Text variant="sheetTitle" role="heading" style={styles.title}>
                 {t('planner.title')}
               </Text>
               <IconButton icon="close" label={t(editedEnd ? 'common.cancel' : 'common.close')} onPress={handleClose} />
@@ -95,6 +95,7 @@ export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
   fill: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   card: { flexShrink: 1, paddingTop: spacing.xs, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   ends: { gap: 2, paddingBottom: spacing.sm },

@@ -93,7 +93,7 @@ const useStyles = createStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md, backgroundColor: theme.colours.surface },
   content: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.md },
   notify: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stackedNotify: { alignItems: 'center', paddingTop: spacing.sm },
+  stackedNotify: { alignItems: 'center', paddingTop: spacing.sm, paddingLeft: spacing.xs },
   deleteArea: {
     width: DELETE_AREA_WIDTH,
     alignItems: 'flex-end',

@@ -59,7 +59,7 @@ export function StopBoard({
     <>
       <View onLayout={({ nativeEvent }) => onSiblingsOffsetChange(nativeEvent.layout.height)}>
         {isLargeText && (
-          <View style={styles.inset}>
+          <View style={[styles.inset, styles.facts]}>
             <StopFacts stop={stop} walk={walk} />
           </View>
         )}
@@ -102,4 +102,7 @@ export function StopBoard({
   );
 }
 
-const styles = StyleSheet.create({ inset: { marginHorizontal: spacing.lg, marginBottom: 2 } });
+const styles = StyleSheet.create({
+  facts: { paddingBottom: spacing.sm },
+  inset: { marginHorizontal: spacing.lg, marginBottom: 2 },
+});

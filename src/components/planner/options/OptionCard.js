@@ -59,7 +59,9 @@ export function OptionCard({ option, tags, alerts, isDrawn, nowMs, onPress }) {
           <Text variant="countdown">{formatTimeRange(option, format)}</Text>
           {boarding && <LiveState boarding={boarding} />}
         </View>
-        <Text variant="countdown">{formatDuration(getClockMinutes(option), t)}</Text>
+        <Text variant="countdown" style={styles.duration}>
+          {formatDuration(getClockMinutes(option), t)}
+        </Text>
       </View>
       <View style={styles.tier}>
         <LegChain legs={option.legs} alerts={alerts} />
@@ -120,6 +122,7 @@ const useStyles = createStyles((theme) => ({
   },
   // A long status pill wraps under the times, and the duration keeps its corner.
   timesTier: { flexWrap: 'nowrap', alignItems: 'flex-start' },
+  duration: { flexShrink: 0 },
   group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   skeletons: { gap: spacing.sm },
 }));

@@ -8,7 +8,8 @@ async function openJourneyWithChange({ page, context, operator }) {
   await setClockToTomorrow(operator, { hour: 10 });
   const ends = await findEnds('Mosta Rotunda', 'Marsaxlokk');
   const option = await findOption(ends, {
-    isSuitable: ({ legs, changes }) => changes === 1 && legs.length === 5 && legs[0].metres > 50,
+    isSuitable: ({ legs, changes }) =>
+      changes === 1 && legs.length === 5 && legs[0].metres > 50 && legs[3].stops.length >= 2,
   });
   await operator.setClock({ nowMs: Date.parse(option.departAt) - 4 * 60_000 });
   await moveRider(context, option.legs[0], 0);

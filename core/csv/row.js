@@ -5,6 +5,17 @@ import { parseDateCandidates } from './parseDate.js';
 const MAX_QUOTED_VALUE_LENGTH = 60;
 // Spreadsheets write 12 as 12.0 or 12.00. Three zeros are refused, because 12.000 may mean twelve thousand.
 const INTEGER = /^[+-]?\d+(?:[.,]00?)?$/;
+const ZERO_CODE = '0'.charCodeAt(0);
+const NINE_CODE = '9'.charCodeAt(0);
+
+// An import reads millions of values, mostly numbers. These checks cost far less than `trim` and `Number`.
+const isDigitCode = (code) => code >= ZERO_CODE && code <= NINE_CODE;
+const isSingleDigit = (text) => text.length === 1 && isDigitCode(text.charCodeAt(0));
+
+function trimValue(value) {
+  if (value === '') return value;
+  return isDigitCode(value.charCodeAt(0)) && isDigitCode(value.charCodeAt(value.length - 1)) ? value : value.trim();
+}
 
 /**
  * A cursor on the current row of a table. The reader reuses it, so a row handler must not keep it.
@@ -29,7 +40,7 @@ export class Row {
       index = this.#columnKeys.indexOf(normaliseColumnName(column));
       this.#indexByColumn.set(column, index);
     }
-    return index >= 0 && index < this.values.length ? this.values[index].trim() : '';
+    return index >= 0 && index < this.values.length ? trimValue(this.values[index]) : '';
   }
 
   getRequiredText(column) {
@@ -42,6 +53,7 @@ export class Row {
   parseNumber(column) {
     const text = this.getText(column);
     if (text === '') return NaN;
+    if (isSingleDigit(text)) return text.charCodeAt(0) - ZERO_CODE;
     const number = Number(text);
     return Number.isNaN(number) ? Number(text.replace(',', '.')) : number;
   }

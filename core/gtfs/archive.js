@@ -1,4 +1,5 @@
-// adm-zip reads the zip's directory from memory. It can only inflate an entry whole, so fflate inflates in chunks.
+// adm-zip reads the zip's directory from memory. It inflates several times faster than fflate, but only an entry as a
+// whole, so fflate inflates the large ones in chunks.
 import AdmZip from 'adm-zip';
 import crc32 from 'crc-32';
 import { Inflate } from 'fflate';
@@ -8,6 +9,7 @@ import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 // DEFLATE expands by at most 1,032 times, so one slice never inflates to more than 34 MB.
 const COMPRESSED_SLICE_BYTES = 32 * 1024;
+const MAX_WHOLE_ENTRY_BYTES = 64 * 1024 * 1024;
 const METHOD_STORED = 0;
 const METHOD_DEFLATE = 8;
 const SHORT_ROW_BYTES = 32;
@@ -67,11 +69,20 @@ function* inflateChunks(zipEntry) {
   }
 }
 
+/** adm-zip checks the checksum and stops at the declared `size`. It gains nothing on an entry of less than one slice. */
+function canInflateWhole({ method, size }) {
+  return method === METHOD_DEFLATE && size > COMPRESSED_SLICE_BYTES && size <= MAX_WHOLE_ENTRY_BYTES;
+}
+
 /** Yields an entry's bytes in chunks. It stops as soon as they exceed the declared size, which defeats a zip bomb. */
 export function* readEntryChunks({ fileName, declaredSize, zipEntry }) {
   let size = 0;
   let checksum = 0;
   try {
+    if (canInflateWhole(zipEntry.header)) {
+      yield zipEntry.getData();
+      return;
+    }
     for (const chunk of inflateChunks(zipEntry)) {
       size += chunk.length;
       if (size > declaredSize) {

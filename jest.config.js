@@ -42,6 +42,8 @@ const createProject = (platform, testMatch) => ({
 });
 
 export default {
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: 2,
   testTimeout: 30_000,
   projects: [createProject('ios', ['**/*.test.js']), createProject('android', ['**/*.phone.test.js'])],
 };

@@ -48,7 +48,8 @@ async function openJourney({ page, context }, towns, criteria) {
 /** Starts Go, then moves the rider to the `[leg, offsetMetres]` that `getPosition(option)` returns. */
 async function openStage(fixtures, stage, towns, getPosition) {
   const { page, context, t } = fixtures;
-  const option = await openJourney(fixtures, towns, { leadMinutes: 3 });
+  const isSuitable = ({ changes }) => towns !== DIRECT || changes === 0;
+  const option = await openJourney(fixtures, towns, { leadMinutes: 3, isSuitable });
   await getButton(page, t('planner.itinerary.go')).click();
   await moveRider(context, ...getPosition(option));
   await expect(page.getByTestId(`stage-${stage}`)).toBeVisible();

@@ -1,4 +1,5 @@
 import { accountApi } from './accountApi';
+import { alertsSlice } from './alertsSlice';
 import { deviceSlice } from './deviceSlice';
 import { favouritesSlice } from './favouritesSlice';
 import { activeJourneySlice } from './activeJourneySlice';
@@ -22,6 +23,7 @@ export const reducers = {
   wallet: persistSlice(walletSlice),
   bookings: persistSlice(bookingsSlice),
   network: persistSlice(networkSlice, ['info', 'clockOffsetMs']),
+  alerts: persistSlice(alertsSlice),
   board: persistSlice(boardSlice),
   journeyPreferences: persistSlice(journeyPreferencesSlice),
   activeJourney: persistSlice(activeJourneySlice),

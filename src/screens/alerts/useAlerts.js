@@ -5,6 +5,7 @@ import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTransit } from '../../hooks/useTransit';
 import { hasAlertEnded } from '../../utils/describeAlert';
+import { useSavedAlert, useSavedAlerts } from './useSavedAlerts';
 
 const ALERT_POLL_INTERVAL_MS = 60_000;
 const EXPIRY_TICK_MS = 10_000;
@@ -13,11 +14,11 @@ const UNAVAILABLE_ERROR = { code: 'unavailable' };
 
 /**
  * The saved timetable holds no alerts, so its answer would wrongly say that there are none. Offline, this keeps the
- * server's last answer instead, or reports the connection.
+ * server's last answer instead, then falls back on `savedAnswer`, and otherwise reports the connection.
  */
-function useAlertAnswer(path) {
+function useAlertAnswer(path, savedAnswer) {
   const result = useTransit(path, { pollIntervalMs: ALERT_POLL_INTERVAL_MS });
-  const answer = useLastServerAnswer(result, path);
+  const answer = useLastServerAnswer(result, path) ?? (result.isOffline ? savedAnswer : null);
   const offlineError = answer ? undefined : OFFLINE_ERROR;
   return {
     answer,
@@ -30,7 +31,7 @@ function useAlertAnswer(path) {
 /** All active alerts, most severe first, and their `routes`. `alerts` keeps its identity until its content changes. */
 export function useAlerts() {
   const { language } = useTranslation().i18n;
-  const { answer, error, isOffline, refetch } = useAlertAnswer(getAlertsPath({ lang: language }));
+  const { answer, error, isOffline, refetch } = useAlertAnswer(getAlertsPath({ lang: language }), useSavedAlerts());
   const nowMs = useNowMs(EXPIRY_TICK_MS);
 
   const answeredAlerts = answer?.alerts;
@@ -57,7 +58,7 @@ export function useAlerts() {
 /** One alert's `answer` (`{ alert, routes, stops }`). `hasEnded` is true once it is no longer active. */
 export function useAlert(alertId) {
   const { language } = useTranslation().i18n;
-  const result = useAlertAnswer(getAlertPath(alertId, { lang: language }));
+  const result = useAlertAnswer(getAlertPath(alertId, { lang: language }), useSavedAlert(alertId, language));
   const nowMs = useNowMs(EXPIRY_TICK_MS);
   const isPastEnd = Boolean(result.answer) && hasAlertEnded(result.answer.alert, nowMs);
   return { ...result, hasEnded: isPastEnd || result.error?.code === 'alert_not_found' };

@@ -9,38 +9,38 @@ const POLL_INTERVAL_MS = 3000;
 
 /** @returns {import('../../src/services/pushService').PushService} */
 export function createLocalPushService({ functionsUrl }) {
-  const messageHandlers = new Set();
-  let pendingToken = null;
-
-  async function deliverQueuedMessages(token) {
+  async function deliverQueuedMessages(handler) {
+    const token = await AsyncStorage.getItem(TOKEN_STORAGE_KEY);
+    if (token === null || AppState.currentState !== 'active') return;
     const response = await fetch(`${functionsUrl}/devPushQueue`, { method: 'POST', body: token });
     for (const message of await response.json()) {
-      messageHandlers.forEach((handler) => handler(message));
+      handler(message);
       await showPush(message);
     }
   }
 
-  async function pollQueue(token) {
-    if (AppState.currentState === 'active' && messageHandlers.size > 0) {
-      // Messages stay queued while the function is unreachable.
-      await deliverQueuedMessages(token).catch(() => {});
-    }
-    setTimeout(pollQueue, POLL_INTERVAL_MS, token);
-  }
-
-  async function startPolling() {
-    const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? createUuid();
-    await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
-    pollQueue(token);
-    return token;
-  }
-
   return {
-    register: () => (pendingToken ??= startPolling()),
+    async register() {
+      const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? createUuid();
+      await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
+      return token;
+    },
 
+    unregister: () => AsyncStorage.removeItem(TOKEN_STORAGE_KEY),
+
+    /** The queue gives each message once, so this service supports one subscriber at a time. */
     onMessage(handler) {
-      messageHandlers.add(handler);
-      return () => messageHandlers.delete(handler);
+      let isSubscribed = true;
+      async function pollQueue() {
+        if (!isSubscribed) return;
+        // Messages stay queued while the function is unreachable.
+        await deliverQueuedMessages(handler).catch(() => {});
+        setTimeout(pollQueue, POLL_INTERVAL_MS);
+      }
+      pollQueue();
+      return () => {
+        isSubscribed = false;
+      };
     },
 
     onOpen: subscribeToPushOpens,

@@ -5,6 +5,8 @@
  * @typedef {object} PushService
  * @property {() => Promise<string>} register Resolves to this installation's token. The app calls it only after the
  *   rider has granted notification permission.
+ * @property {() => Promise<void>} unregister Invalidates this installation's token with the vendor. The app calls it
+ *   after a session ends, and again on each reconnection until it resolves.
  * @property {(handler: (message: PushMessage) => void) => () => void} onMessage Calls `handler` for each message that
  *   arrives while the app is open. Returns the function that unsubscribes.
  * @property {(handler: (message: PushMessage) => void) => () => void} onOpen Calls `handler` when the rider opens a

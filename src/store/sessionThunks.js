@@ -8,7 +8,6 @@ import {
 } from 'firebase/auth';
 import { callFirebase } from '../services/callFirebase';
 import { accountApi } from './accountApi';
-import { setPushToken } from './deviceSlice';
 import { changeUser, selectUser } from './sessionSlice';
 
 /** Makes the store follow Firebase Auth's user, and discards the previous user's data. */
@@ -51,7 +50,6 @@ const endSession =
   () =>
   async (dispatch, _getState, { auth }) => {
     await auth.signOut();
-    dispatch(setPushToken(null));
     dispatch(followAuthUser());
   };
 

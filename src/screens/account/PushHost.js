@@ -5,23 +5,13 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsWatched } from '../../hooks/useIsWatched';
 import { useServices } from '../../hooks/useServices';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
-import { createNotificationChannel, readNotificationPermission } from '../../services/notifications';
-import { ALERT_CHANNEL_ID } from '../../services/pushService';
-import { accountApi } from '../../store/accountApi';
-import { setNotificationPermission, setPushToken } from '../../store/deviceSlice';
+import { readNotificationPermission } from '../../services/notifications';
+import { setNotificationPermission } from '../../store/deviceSlice';
+import { registerForPushes, unregisterFromPushes } from '../../store/pushThunks';
 import { selectUser } from '../../store/sessionSlice';
 import { transitApi } from '../../store/transitApi';
 
-const registerForPushes =
-  (channelName) =>
-  async (dispatch, _getState, { pushService }) => {
-    await createNotificationChannel({ id: ALERT_CHANNEL_ID, name: channelName });
-    const token = await pushService.register();
-    dispatch(setPushToken(token));
-    await dispatch(accountApi.endpoints.registerPushToken.initiate(token)).unwrap();
-  };
-
-/** Registers this phone for the signed-in user's pushes, and opens a pushed alert. Mounted once, at the root. */
+/** Keeps this phone registered for pushes only while a user is signed in, and opens a pushed alert. Mounted once. */
 export function PushHost() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -32,6 +22,7 @@ export function PushHost() {
   const uid = useSelector(selectUser)?.uid;
   const isGranted = useSelector((state) => state.device.notificationPermission === 'granted');
   const recipientUid = pushService && isGranted ? uid : undefined;
+  const hasToken = useSelector((state) => state.device.pushToken !== null);
 
   useEffect(() => {
     if (!pushService || !isInForeground) return;
@@ -44,6 +35,13 @@ export function PushHost() {
       console.info(`The push token was not registered: ${error.code ?? error.message}`),
     );
   }, [dispatch, t, recipientUid, isInForeground, isOffline]);
+
+  useEffect(() => {
+    if (!pushService || uid || !hasToken || !isInForeground || isOffline) return;
+    dispatch(unregisterFromPushes()).catch((error) =>
+      console.info(`The push token was not unregistered: ${error.message}`),
+    );
+  }, [dispatch, pushService, uid, hasToken, isInForeground, isOffline]);
 
   useEffect(() => {
     if (!recipientUid) return undefined;

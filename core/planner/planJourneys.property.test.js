@@ -36,15 +36,12 @@ test('the options equal those of an exhaustive search on random networks with li
     const { planner, context, requests } = loadScenario(scenario);
     const today = getLocalDay(context.timetable.timeZone, context.nowMs);
     const network = buildExhaustiveNetwork(context, { firstDay: today - 1, lastDay: today + 1 }, scenario.preferences);
-    const findExpectedOptions = createExhaustiveSearch(network, scenario.to);
-    for (const request of requests) {
-      assertOptionsMatch(
-        network,
-        request,
-        planJourneys(planner, request, context),
-        findExpectedOptions(request, context.nowMs),
-      );
-    }
+    const reference = {
+      network,
+      findExpectedOptions: createExhaustiveSearch(network, scenario.to),
+      nowMs: context.nowMs,
+    };
+    for (const request of requests) assertOptionsMatch(reference, request, planJourneys(planner, request, context));
   });
   fc.assert(property, { seed: SEED, numRuns: NETWORK_COUNT, endOnFailure: true });
 });

@@ -55,7 +55,7 @@ function compareRandomRequests(context) {
       const timeMs = nowMs + 1000 * Math.floor(random() ** 2 * remainingSeconds);
       const request = { from: createRandomEnd(timetable, random), to, timeMs, arriveBy: index % 2 === 1 };
       const options = planJourneys(planner, request, context);
-      assertOptionsMatch(network, request, options, findExpectedOptions(request, nowMs));
+      assertOptionsMatch({ network, findExpectedOptions, nowMs }, request, options);
       optionCount += options.length;
     }
   }

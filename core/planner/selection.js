@@ -1,6 +1,7 @@
 // Which journeys are offered. Times here are those of the search network, where every request reads as arrive-by:
 // journeys come latest departure first. For depart-at the network is mirrored, so that means earliest arrival first.
 import { getNextDepartureTime, limitBoardings, searchNextDeparture } from './raptor/rangeSearch.js';
+import { resolveRepeatedRuns } from './repeatedRuns.js';
 import { CHANGE_PENALTY_SECONDS, FEWEST_CHANGES_WINDOW_SECONDS, MAX_BOARDINGS, MAX_OPTIONS } from './rules.js';
 
 /** The departure time when each boarding counts as CHANGE_PENALTY_SECONDS. Later is better. */
@@ -15,18 +16,6 @@ function supersedesJourney(journey, other) {
     journey.arrivalTime <= other.arrivalTime &&
     getScore(journey) > getScore(other)
   );
-}
-
-function hasSameRuns(journey, other) {
-  return (
-    journey.rides.length === other.rides.length &&
-    journey.rides.every((ride, index) => ride.run === other.rides[index].run)
-  );
-}
-
-/** The same runs are one option, even where a loop serves the journey twice. */
-function removeRepeatedRuns(journeys) {
-  return journeys.filter((journey) => journeys.find((other) => hasSameRuns(journey, other)) === journey);
 }
 
 /**
@@ -72,7 +61,7 @@ export function collectCandidates(search, { earliestDepartureTime, earliestArriv
         // Every journey still to come with as many boardings lies outside the window too.
         limitBoardings(search, journey.boardingCount - 1);
       }
-      candidates = removeRepeatedRuns(journeys);
+      candidates = resolveRepeatedRuns(search, journeys, savesWalking);
     }
   }
   return { candidates, hasRide };

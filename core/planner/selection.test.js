@@ -25,6 +25,13 @@ describe('the five options', () => {
     const loop = 'A 09:00 > C 09:10 > A 09:20 > C 09:30';
     assert.deepEqual(planLines({ trips: { loop } }, A_TO_C), ['loop A 09:00 > C 09:10']);
   });
+
+  for (const tripId of ['before', 'other']) {
+    test(`run "${tripId}" is offered where it ties with the second pass of a loop`, () => {
+      const trips = { loop: 'A 09:00 > C 09:10 > A 09:20 > C 09:30', [tripId]: 'A 09:20 > C 09:30' };
+      assert.deepEqual(planLines({ trips }, A_TO_C), ['loop A 09:00 > C 09:10', `${tripId} A 09:20 > C 09:30`]);
+    });
+  }
 });
 
 describe('the cost of a change', () => {

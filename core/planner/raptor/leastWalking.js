@@ -31,6 +31,7 @@ function addBoardingLabels(state, round, ride, cost) {
   const { network } = search;
   const { callNodes, callFlags, callRoutes } = network;
   const { run, toCall, nextRide, nextLabel } = ride;
+  if (state.excludedRuns.includes(run)) return;
 
   // No run arrives at a route's first call, so the loop ends there at the latest.
   for (let call = toCall - 1; search.earliestRuns[round][call + 1] <= run; call--) {
@@ -57,10 +58,10 @@ function addBoardingLabels(state, round, ride, cost) {
 }
 
 /** Extends `alightingLabels` backwards by the ride of `round`. Returns the labels at its boarding nodes. */
-function prependRides(search, getReadyTime, round, alightingLabels) {
+function prependRides({ search, getReadyTime, excludedRuns }, round, alightingLabels) {
   const { network } = search;
   const { offsets, indexes: calls } = network.alightings;
-  const state = { search, getReadyTime, bags: new Map(), linkCosts: new Map() };
+  const state = { search, getReadyTime, excludedRuns, bags: new Map(), linkCosts: new Map() };
 
   for (const label of alightingLabels) {
     for (let offset = offsets[label.node]; offset < offsets[label.node + 1]; offset++) {
@@ -112,10 +113,11 @@ function unrollPath(firstRide, firstWalkMetres) {
 }
 
 /**
- * Recovers the path of the journey that `search` has just found. Returns `{ rides, lastWalkMetres, totalWalkMetres }`,
- * where a ride is `{ run, fromCall, toCall, staysAboard, walkMetres }` and `walkMetres` is the walk before it.
+ * Recovers the path of a journey that `search` has found, on runs other than `excludedRuns`. Returns its times with
+ * `{ rides, lastWalkMetres, totalWalkMetres }`, or null when it needs an excluded run. A ride is `{ run, fromCall,
+ * toCall, staysAboard, walkMetres }`, where `walkMetres` is the walk before it.
  */
-export function findLeastWalkingPath(search, { departureTime, arrivalTime, boardingCount }) {
+export function findLeastWalkingJourney(search, { departureTime, arrivalTime, boardingCount }, excludedRuns = []) {
   const sourcesByNode = new Map(search.sources.map((source) => [source.node, source]));
   const getReadyTime = (round, node) =>
     round === 1 ? departureTime + (sourcesByNode.get(node)?.seconds ?? Infinity) : search.readyTimes[round][node];
@@ -128,11 +130,12 @@ export function findLeastWalkingPath(search, { departureTime, arrivalTime, board
     next: null,
   }));
   for (let round = boardingCount; round >= 1; round--) {
-    labels = prependRides(search, getReadyTime, round, labels);
+    labels = prependRides({ search, getReadyTime, excludedRuns }, round, labels);
     if (round > 1) labels = prependTransfers(search, round - 1, labels);
   }
+  if (labels.length === 0) return null;
 
   const getTotalCost = (label) => label.cost + sourcesByNode.get(label.node).metres;
   const best = labels.reduce((first, second) => (getTotalCost(second) < getTotalCost(first) ? second : first));
-  return unrollPath(best.next, sourcesByNode.get(best.node).metres);
+  return { departureTime, arrivalTime, boardingCount, ...unrollPath(best.next, sourcesByNode.get(best.node).metres) };
 }

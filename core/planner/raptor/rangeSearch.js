@@ -3,7 +3,7 @@
 import FlatQueue from 'flatqueue';
 import { MAX_BOARDINGS } from '../rules.js';
 import { createLabels } from './labels.js';
-import { findLeastWalkingPath } from './leastWalking.js';
+import { findLeastWalkingJourney } from './leastWalking.js';
 import { NodeSet } from './NodeSet.js';
 import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
 import { getDepartureTime, UNREACHED } from './searchNetwork.js';
@@ -80,8 +80,8 @@ function boardFirstRuns(search, departureTime) {
 }
 
 /**
- * Searches the next departure time. Returns the Pareto-optimal journeys that set out then, fewest boardings first:
- * `{ departureTime, arrivalTime, boardingCount }` with the fields of findLeastWalkingPath.
+ * Searches the next departure time. Returns the Pareto-optimal journeys (see findLeastWalkingJourney) that set out
+ * then, fewest boardings first.
  */
 export function searchNextDeparture(search) {
   const departureTime = getNextDepartureTime(search);
@@ -92,8 +92,7 @@ export function searchNextDeparture(search) {
     const arrivalTime = findEarliestEndTime(search, round);
     if (arrivalTime < search.targetTimes[round]) {
       lowerTargetTimes(search, round, arrivalTime);
-      const times = { departureTime, arrivalTime, boardingCount: round };
-      journeys.push({ ...times, ...findLeastWalkingPath(search, times) });
+      journeys.push(findLeastWalkingJourney(search, { departureTime, arrivalTime, boardingCount: round }));
     }
     const hasNextRound = round < search.maxBoardings;
     if (hasNextRound) relaxTransfers(search, round);

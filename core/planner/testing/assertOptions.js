@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { formatIsoDate } from '../../time/serviceDay.js';
+import { getRunIdentity } from '../../timetable/datedRun.js';
 import { getEpochSeconds, getWalkMetres } from './exhaustiveNetwork.js';
 
 function parseSeconds(instant) {
@@ -36,9 +37,8 @@ function assertConnection(network, previous, ride) {
   return footpath.metres;
 }
 
-/** Asserts that a rider can make `option`. Returns the metres that it walks. */
-function assertFeasible(network, { from, to }, option) {
-  const rides = option.legs.filter((leg) => leg.mode === 'bus').map((leg) => resolveRide(network, leg));
+/** Asserts that a rider can make `option` on its `rides`. Returns the metres that it walks. */
+function assertFeasible(network, { from, to }, option, rides) {
   if (rides.length === 0) return getWalkMetres(from, to);
 
   const [first, last] = [rides[0], rides.at(-1)];
@@ -57,13 +57,30 @@ function formatJourney({ departure, arrival, changes, metres }) {
   return `${formatSeconds(departure)} to ${formatSeconds(arrival)}, ${changes} changes, ${metres.toFixed(0)} m`;
 }
 
-/** Asserts that each of `options` is feasible, and has the times, changes and walking of `expectedOptions`. */
-export function assertOptionsMatch(network, request, options, expectedOptions) {
-  const actualOptions = options.map((option) => ({
+function resolveOption(network, request, option) {
+  const rides = option.legs.filter((leg) => leg.mode === 'bus').map((leg) => resolveRide(network, leg));
+  return {
     departure: parseSeconds(option.departAt),
     arrival: parseSeconds(option.arriveAt),
     changes: option.changes,
-    metres: assertFeasible(network, request, option),
-  }));
+    metres: assertFeasible(network, request, option, rides),
+    runs: rides.map((ride) => ride.run),
+  };
+}
+
+/**
+ * Asserts that each of `options` is feasible and has runs of its own, and that they have the times, changes and walking
+ * that `findExpectedOptions` (see exhaustiveSearch.js) gives.
+ */
+export function assertOptionsMatch({ network, findExpectedOptions, nowMs }, request, options) {
+  const actualOptions = options.map((option) => resolveOption(network, request, option));
+  const runKeys = actualOptions.map(({ runs }) => runs.map(getRunIdentity).join());
+  assert.equal(new Set(runKeys).size, options.length, 'Two options have the same runs');
+
+  const findShownRuns = ({ departure, arrival }) =>
+    actualOptions.find(
+      (option) => option.runs.length > 0 && option.departure === departure && option.arrival === arrival,
+    )?.runs;
+  const expectedOptions = findExpectedOptions(request, nowMs, findShownRuns);
   assert.deepEqual(actualOptions.map(formatJourney), expectedOptions.map(formatJourney));
 }

@@ -3,6 +3,7 @@
 //
 // An outcome is the rest of a journey: `{ arrival, metres, run, next }`, or null when the destination is out of reach.
 import { getEpochSeconds, getWalkMetres } from './exhaustiveNetwork.js';
+import { removeRepeats } from './exhaustiveRepeats.js';
 
 const DAY_SECONDS = 86_400;
 
@@ -39,7 +40,7 @@ function findChangeOutcome(network, departuresByStop, run, stopIndex, time) {
   return best;
 }
 
-/** Returns, by stop and in order of time, `{ time, outcome, bestFromHere }` for each departure that has an outcome. */
+/** Returns, by stop and in order of time, `{ time, position, outcome, bestFromHere }` for departures with an outcome. */
 function evaluateDepartures(network, getAlightingOutcome) {
   const outcomesByRun = new Map();
 
@@ -47,6 +48,8 @@ function evaluateDepartures(network, getAlightingOutcome) {
   function evaluateRun(run) {
     if (outcomesByRun.has(run)) return outcomesByRun.get(run);
     const outcomes = [];
+    // Runs that take no time can continue as each other, so the entry is made before the recursion.
+    outcomesByRun.set(run, outcomes);
     let best = null;
     for (const nextRun of network.listContinuations(run)) {
       const [next] = evaluateRun(nextRun);
@@ -58,7 +61,6 @@ function evaluateDepartures(network, getAlightingOutcome) {
         best = chooseOutcome(best, getAlightingOutcome(run, run.stopIndexes[position], time));
       outcomes[position - 1] = best;
     }
-    outcomesByRun.set(run, outcomes);
     return outcomes;
   }
 
@@ -68,6 +70,7 @@ function evaluateDepartures(network, getAlightingOutcome) {
       if (!outcome || !network.canBoard(run, position)) return;
       departuresByStop[run.stopIndexes[position]].push({
         time: getEpochSeconds(run, 'departureSeconds', position),
+        position,
         outcome,
       });
     });
@@ -125,11 +128,8 @@ function findParetoSet(journeys) {
   return paretoSet;
 }
 
-function hasSameRuns(first, second) {
-  return first && second ? first.run === second.run && hasSameRuns(first.next, second.next) : first === second;
-}
-
-function selectOptions(network, paretoSet, { from, to, time, now, arriveBy, isInWindow }) {
+function selectOptions(network, paretoSet, search) {
+  const { from, to, time, now, arriveBy, isInWindow } = search;
   // Both grow as a journey gets worse: at the end that the rider optimises, and at the other end.
   const getLoss = (journey) => (arriveBy ? -journey.departure : journey.arrival);
   const getOtherLoss = (journey) => (arriveBy ? journey.arrival : -journey.departure);
@@ -142,11 +142,12 @@ function selectOptions(network, paretoSet, { from, to, time, now, arriveBy, isIn
     getCost(other) < getCost(journey);
 
   const metres = getWalkMetres(from, to);
-  const rides = paretoSet
-    .filter((journey) => isInWindow(journey) && journey.metres < metres - 0.05)
+  const savesWalking = (journey) => journey.metres < metres - 0.05;
+  const journeys = paretoSet
+    .filter((journey) => isInWindow(journey) && savesWalking(journey))
     .filter((journey) => !paretoSet.some((other) => isSupersededBy(journey, other)))
-    .sort((first, second) => getLoss(first) - getLoss(second) || first.changes - second.changes)
-    .filter((journey, _, all) => all.find((other) => hasSameRuns(journey.outcome, other.outcome)) === journey);
+    .sort((first, second) => getLoss(first) - getLoss(second) || first.changes - second.changes);
+  const rides = removeRepeats(network, { ...search, savesWalking }, journeys);
 
   const best = findLeast(rides, getCost);
   const simplest = findLeast(rides, (journey) => journey.changes);
@@ -162,26 +163,29 @@ function selectOptions(network, paretoSet, { from, to, time, now, arriveBy, isIn
 
 /**
  * Returns a function that gives the expected `{ departure, arrival, changes, metres }` of each option for a request to
- * `destination`. The work is done once for a destination, so further origins and times are cheap.
+ * `destination`. The work is done once for a destination, so further origins and times are cheap. For its
+ * parameter `findShownRuns`, see exhaustiveRepeats.js.
  */
 export function createExhaustiveSearch(network, destination) {
   const roundsByLimit = new Map();
 
-  return function findExpectedOptions({ from, timeMs, arriveBy }, nowMs) {
+  return function findExpectedOptions({ from, timeMs, arriveBy }, nowMs, findShownRuns) {
     const [time, now] = [timeMs / 1000, nowMs / 1000];
     const isPossible = ({ departure, arrival }) =>
       arriveBy ? arrival <= time && departure >= Math.max(now, time - DAY_SECONDS) : departure >= time;
     const isInWindow = ({ departure }) => departure <= time + DAY_SECONDS;
 
-    let paretoSet = [];
-    for (const maxMetres of [1000, 2500]) {
+    function searchWithin(maxMetres) {
       if (!roundsByLimit.has(maxMetres))
         roundsByLimit.set(maxMetres, evaluateDestination(network, destination, maxMetres));
-      paretoSet = findParetoSet(
-        listJourneys(network, roundsByLimit.get(maxMetres), from, maxMetres).filter(isPossible),
-      );
-      if (paretoSet.some(isInWindow)) break;
+      const rounds = roundsByLimit.get(maxMetres);
+      const journeys = listJourneys(network, rounds, from, maxMetres).filter(isPossible);
+      return { maxMetres, rounds, paretoSet: findParetoSet(journeys) };
     }
-    return selectOptions(network, paretoSet, { from, to: destination, time, now, arriveBy, isInWindow });
+
+    const nearResult = searchWithin(1000);
+    const { paretoSet, ...result } = nearResult.paretoSet.some(isInWindow) ? nearResult : searchWithin(2500);
+    const search = { ...result, from, to: destination, time, now, arriveBy, isInWindow, findShownRuns };
+    return selectOptions(network, paretoSet, search);
   };
 }

@@ -14,9 +14,16 @@ const createFlag = (percent) => createInteger(0, 99).map((value) => value >= 100
 
 const offset = fc.record({ east: createInteger(0, 600), north: createInteger(0, 300) });
 
+function roundToStep(value, step) {
+  return Math.round(value / step) * step;
+}
+
 /** Two stops share a cluster, and the clusters lie on a line from west to east. */
-function getStopPosition(stopNumber, { east, north }) {
-  return { east: Math.floor(stopNumber / 2) * 1300 + east, north };
+function getStopPosition(stopNumber, { east, north }, stepMetres = 1) {
+  return {
+    east: Math.floor(stopNumber / 2) * 1300 + roundToStep(east, stepMetres),
+    north: roundToStep(north, stepMetres),
+  };
 }
 
 // A line calls at stops from `firstStop` on within `stopSpan`. Short spans force journeys with many changes.
@@ -58,14 +65,14 @@ const update = fc.record({
   delaySeconds: createInteger(-600, 1500),
 });
 
-function buildTrips(lines, baseMinutes) {
+function buildTrips(lines, baseMinutes, stepMinutes) {
   return lines.flatMap(({ firstStop, stopSpan, calls, trips }, lineIndex) => {
     const stopIds = calls.map(({ stop }) => `S${(firstStop + (stop % stopSpan)) % STOP_COUNT}`);
     return trips.map((trip, tripIndex) => {
       let minutes = baseMinutes + trip.startMinutes;
       const callTexts = calls.map(({ noPickup, noDropOff }, index) => {
         const times = [minutes, minutes + trip.dwellMinutes]
-          .map((value) => formatGtfsTime(value * 60 + tripIndex))
+          .map((value) => formatGtfsTime(roundToStep(value, stepMinutes) * 60))
           .join('-');
         minutes += trip.dwellMinutes + trip.hopMinutes[index];
         return `${stopIds[index]} ${times}${noPickup ? ' noPickup' : ''}${noDropOff ? ' noDropOff' : ''}`;
@@ -118,13 +125,13 @@ function buildUpdate(trips, baseMinutes, { kind, at, delaySeconds }, index) {
   return createTripUpdate(trip.id, [], { scheduleRelationship: 'DUPLICATED' }, { tripProperties });
 }
 
-function buildScenario({ baseMinutes, stops, lines, rules, updates, ...rest }) {
-  const trips = buildTrips(lines, baseMinutes);
+function buildScenario({ baseMinutes, stepMinutes, stepMetres, stops, lines, rules, updates, ...rest }) {
+  const trips = buildTrips(lines, baseMinutes, stepMinutes);
   const feed = {
     stops: Object.fromEntries(
       stops.map((stop, index) => [
         `S${index}`,
-        { ...getStopPosition(index, stop.offset), wheelchair: stop.isInaccessible ? 2 : 0 },
+        { ...getStopPosition(index, stop.offset, stepMetres), wheelchair: stop.isInaccessible ? 2 : 0 },
       ]),
     ),
     trips: Object.fromEntries(trips.map((trip) => [trip.id, trip])),
@@ -150,6 +157,9 @@ const point = fc
 export const scenarioArbitrary = fc
   .record({
     baseMinutes: createChoice(9 * 60, 23 * 60),
+    // Coarse steps give exact ties: runs with the same times, hops that take no time, and stops at one position.
+    stepMinutes: createChoice(1, 5, 15),
+    stepMetres: createChoice(1, 1, 300),
     stops: createArray(fc.record({ offset, isInaccessible: createFlag(10) }), STOP_COUNT, STOP_COUNT),
     lines: createArray(line, 6, 18),
     rules: createArray(rule, 0, 16),

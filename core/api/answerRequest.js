@@ -65,11 +65,10 @@ function buildBody({ network, realtime, nowMs }, path) {
   const { segments, query } = parseRequestPath(path);
   const { lang } = validateQuery(COMMON_QUERY_SCHEMA, query);
   const context = { network, timetable: network.timetable, realtime, nowMs, language: lang };
-  return {
-    now: new Date(nowMs).toISOString(),
-    ...(endpoint.realtimeKind && { realtime: getRealtimeState(realtime, endpoint.realtimeKind, nowMs) }),
-    ...endpoint.answer(context, validateQuery(endpoint.querySchema, query), segments[ID_SEGMENT_INDEX]),
-  };
+  const body = { now: new Date(nowMs).toISOString() };
+  if (endpoint.realtimeKind) body.realtime = getRealtimeState(realtime, endpoint.realtimeKind, nowMs);
+  const id = segments[ID_SEGMENT_INDEX];
+  return Object.assign(body, endpoint.answer(context, validateQuery(endpoint.querySchema, query), id));
 }
 
 export function buildErrorResponse({ status, code, message }, nowMs) {

@@ -4,6 +4,7 @@ import { createInvalidRequestError } from './RequestError.js';
 const MAX_PATH_LENGTH = 8192;
 
 function decodeComponent(text) {
+  if (!text.includes('%')) return text;
   try {
     return decodeURIComponent(text);
   } catch {

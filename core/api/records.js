@@ -4,6 +4,7 @@ import { findPlaceTranslation } from '../search/placeNames.js';
 import { formatIsoDate } from '../time/serviceDay.js';
 import { summariseRoute } from '../timetable/routes.js';
 import { describeStop, getStopRouteIndexes } from '../timetable/stops.js';
+import { memoizePerLanguage } from '../timetable/translations.js';
 import { listVehicles } from '../vehicles/vehicles.js';
 import { createNotFoundError } from './RequestError.js';
 
@@ -42,8 +43,22 @@ export function buildStopRecord(context, stopIndex) {
   const { network, timetable, language } = context;
   const stop = describeStop(timetable, stopIndex, language);
   const locality = translateLocality(context, network.getStopLocality(stopIndex), stop);
-  // `stop` is a new object, and extending it is several times quicker than spreading it.
-  return Object.assign(stop, { locality, premiumZone: network.premiumStopIds.has(stop.id) });
+  // The record names each field, which is several times quicker than spreading `stop` into it.
+  return {
+    id: stop.id,
+    code: stop.code,
+    name: stop.name,
+    lat: stop.lat,
+    lon: stop.lon,
+    routeIds: stop.routeIds,
+    towards: stop.towards,
+    platform: stop.platform,
+    wheelchair: stop.wheelchair,
+    isStation: stop.isStation,
+    stationId: stop.stationId,
+    locality,
+    premiumZone: network.premiumStopIds.has(stop.id),
+  };
 }
 
 export function listStopRecords(context, stopIds) {
@@ -58,12 +73,16 @@ export function listRouteSummaries({ timetable, language }, routeIds) {
 }
 
 /** A terminus has dozens of routes, so a summary here has `longName` only when it has no `shortName` for its badge. */
-export function listStopRouteBadges({ timetable, language }, stopIndex) {
-  return getStopRouteIndexes(timetable, stopIndex).map((routeIndex) => {
+const getStopRouteBadges = memoizePerLanguage((timetable, stopIndex, language) =>
+  getStopRouteIndexes(timetable, stopIndex).map((routeIndex) => {
     const route = summariseRoute(timetable, routeIndex, language);
     const { id, shortName, colour, textColour, vehicleKind } = route;
     return shortName ? { id, shortName, colour, textColour, vehicleKind } : route;
-  });
+  }),
+);
+
+export function listStopRouteBadges({ timetable, language }, stopIndex) {
+  return getStopRouteBadges(timetable, stopIndex, language);
 }
 
 export function buildWalkRecord(metres, pace) {

@@ -1,3 +1,4 @@
+import { formatInstant } from '../time/formatInstant.js';
 import { IS_LIVE, IS_SKIPPED } from '../timetable/callFlags.js';
 
 /** Returns `running`, `cancelled` or `skipped`. */
@@ -22,8 +23,8 @@ export function describeCall(run, position) {
   const { scheduledMs, expectedMs } = getCallTimes(run, position);
   return {
     stopSequence: run.sequences[position],
-    scheduledAt: new Date(scheduledMs).toISOString(),
-    expectedAt: expectedMs === null ? null : new Date(expectedMs).toISOString(),
+    scheduledAt: formatInstant(scheduledMs),
+    expectedAt: expectedMs === null ? null : formatInstant(expectedMs),
     live: expectedMs !== null,
     status: getCallStatus(run, position),
   };

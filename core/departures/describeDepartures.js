@@ -30,12 +30,15 @@ function containsSuccessor(sortedEvents, event) {
   return false;
 }
 
-/** A successor is usually among `windowEvents`, so the rest of the day is seldom collected. */
+/** A successor is usually among `windowEvents` or soon after `event`, so the rest of the day is seldom collected. */
 function isLastOfDay(source, event, windowEvents) {
   if (!event.isRunning || containsSuccessor(windowEvents, event)) return false;
   const dayEndMs = getServiceDay(source.timetable, event.day).startMs + source.timetable.maxTimeSeconds * 1000;
-  const toMs = Math.max(dayEndMs, event.timeMs) + MIN_NIGHT_BREAK_MS;
-  return !containsSuccessor(collectEvents(source, { routeIndex: event.routeIndex, fromMs: event.timeMs, toMs }), event);
+  const { routeIndex, timeMs: fromMs } = event;
+  const hasSuccessorBy = (toMs) => containsSuccessor(collectEvents(source, { routeIndex, fromMs, toMs }), event);
+  return (
+    !hasSuccessorBy(fromMs + MIN_NIGHT_BREAK_MS) && !hasSuccessorBy(Math.max(dayEndMs, fromMs) + MIN_NIGHT_BREAK_MS)
+  );
 }
 
 /** Whether a run should have started, and fresh realtime data has neither a prediction nor a position for it. */

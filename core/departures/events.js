@@ -3,6 +3,7 @@
 // `timeMs` is the live time where there is one, and `liveRun` is null for a run with no trip update.
 import { CAN_BOARD, IS_PASSED } from '../timetable/callFlags.js';
 import { getRunKey } from '../timetable/datedRun.js';
+import { memoizePerIndex } from '../timetable/memoize.js';
 import { getBayIndexes, getStopCallIndexes } from '../timetable/stops.js';
 import { getCallStatus, getCallTimes } from './callTimes.js';
 
@@ -32,6 +33,27 @@ function appendLiveEvent(events, { timetable, fromMs, toMs }, liveRun, position)
   events.push({ timeMs, isRunning, routeIndex, directionIndex, day, runIndex, position, liveRun });
 }
 
+/** `(timetable, patternIndex)` gives the time that the slowest of its runs takes from start to end. */
+const getMaxRunSeconds = memoizePerIndex(({ patterns, runs, times }, patternIndex) => {
+  const lastPosition = patterns.callOffsets[patternIndex + 1] - patterns.callOffsets[patternIndex] - 1;
+  return runs.timeOffsets
+    .subarray(patterns.runOffsets[patternIndex], patterns.runOffsets[patternIndex + 1])
+    .reduce((maxSeconds, timeOffset) => Math.max(maxSeconds, times.departureSeconds[timeOffset + lastPosition]), 0);
+});
+
+/** Binary search for a run of the pattern before which every run has ended by `seconds` of the service day. */
+function findFirstUnfinishedRunIndex(timetable, patternIndex, seconds) {
+  const minStartSeconds = seconds - getMaxRunSeconds(timetable, patternIndex);
+  let low = timetable.patterns.runOffsets[patternIndex];
+  let high = timetable.patterns.runOffsets[patternIndex + 1];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (timetable.runs.startSeconds[middle] < minStartSeconds) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Appends the events of the runs that have no trip update. */
 function appendScheduledEvents(events, { timetable, liveRuns, serviceDays, fromMs, toMs }, patternIndex, position) {
   const { patterns, runs, times, maxTimeSeconds } = timetable;
@@ -39,8 +61,9 @@ function appendScheduledEvents(events, { timetable, liveRuns, serviceDays, fromM
   const directionIndex = patterns.directionIndexes[patternIndex];
   const endRunIndex = patterns.runOffsets[patternIndex + 1];
   for (const { day, startMs, activeServices } of serviceDays) {
-    if (startMs + maxTimeSeconds * 1000 < fromMs) continue;
-    for (let runIndex = patterns.runOffsets[patternIndex]; runIndex < endRunIndex; runIndex++) {
+    if (startMs > toMs || startMs + maxTimeSeconds * 1000 < fromMs) continue;
+    const firstRunIndex = findFirstUnfinishedRunIndex(timetable, patternIndex, (fromMs - startMs) / 1000);
+    for (let runIndex = firstRunIndex; runIndex < endRunIndex; runIndex++) {
       const runStartMs = startMs + runs.startSeconds[runIndex] * 1000;
       if (runStartMs > toMs) break;
       if (!activeServices[runs.serviceIndexes[runIndex]]) continue;

@@ -6,10 +6,10 @@ import { IS_PASSED } from '../timetable/callFlags.js';
 import {
   createDatedRun,
   getRunHeadsign,
-  getRunIdentity,
   getRunPoints,
   getTripRunIndexes,
   identifyRun,
+  isSameRun,
 } from '../timetable/datedRun.js';
 import { getPatternPolyline } from '../timetable/patterns.js';
 import { getActiveServices } from '../timetable/services.js';
@@ -32,9 +32,8 @@ function findTimetabledRun(timetable, { tripId, day, startTime }) {
 export function findRun(context, requestedName) {
   const { timetable, realtime, nowMs } = context;
   const timetabledRun = findTimetabledRun(timetable, requestedName);
-  const { byKey, extras } = getLiveRuns(realtime, nowMs);
-  const tripRuns = [...extras, ...byKey.values()].filter(({ tripId }) => tripId === requestedName.tripId);
-  const findLiveRun = (name) => name && tripRuns.find((run) => getRunIdentity(run) === getRunIdentity(name));
+  const tripRuns = getLiveRuns(realtime, nowMs).byTripId.get(requestedName.tripId) ?? [];
+  const findLiveRun = (name) => name && tripRuns.find((run) => isSameRun(run, name));
   return (
     findLiveRun(requestedName) ??
     findLiveRun(timetabledRun) ??

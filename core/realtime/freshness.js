@@ -1,7 +1,7 @@
 export const REALTIME_KINDS = ['tripUpdates', 'vehicles', 'alerts'];
 
 const MAX_MESSAGE_AGE_MS = 120_000;
-const NO_LIVE_RUNS = { byKey: new Map(), byPattern: new Map(), extras: [] };
+const NO_LIVE_RUNS = { byKey: new Map(), byPattern: new Map(), byTripId: new Map(), extras: [] };
 
 export function isMessageFresh(messageTimeMs, nowMs) {
   return nowMs - messageTimeMs <= MAX_MESSAGE_AGE_MS;
@@ -15,8 +15,8 @@ export function getRealtimeState(realtime, kind, nowMs) {
 }
 
 /**
- * The dated runs that trip updates change: the updated timetabled runs `byKey` (run key) and `byPattern` (lists), and
- * the `extras` that the timetable lacks. All are empty unless the trip updates are fresh.
+ * The dated runs that trip updates change: the updated timetabled runs `byKey` (run key) and `byPattern` (lists), the
+ * `extras` that the timetable lacks, and both kinds `byTripId` (lists). All are empty unless the trip updates are fresh.
  */
 export function getLiveRuns(realtime, nowMs) {
   return getRealtimeState(realtime, 'tripUpdates', nowMs) === 'fresh' ? realtime.liveRuns : NO_LIVE_RUNS;

@@ -44,7 +44,9 @@ function indexRuns(timetable, timetabledRuns, extraRuns) {
   }
   const byPattern = new Map();
   for (const run of byKey.values()) getOrCreate(byPattern, run.patternIndex, () => []).push(run);
-  return { byKey, byPattern, extras };
+  const byTripId = new Map();
+  for (const run of [...extras, ...byKey.values()]) getOrCreate(byTripId, run.tripId, () => []).push(run);
+  return { byKey, byPattern, byTripId, extras };
 }
 
 /** Returns `{ liveRuns, report }`. Of two `entities` for one run, the later one wins. */

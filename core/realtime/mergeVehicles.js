@@ -1,5 +1,6 @@
 import { roundCoordinate } from '../geo/roundCoordinate.js';
-import { getRunIdentity, getRunKey } from '../timetable/datedRun.js';
+import { getOrCreate } from '../gtfs/collections.js';
+import { getRunKey, isSameRun } from '../timetable/datedRun.js';
 import { locateVehicle } from './locateVehicle.js';
 import { matchRun, parseRunStart } from './matchRun.js';
 import { convertOccupancy } from './occupancy.js';
@@ -29,7 +30,7 @@ function findVehicleRun(timetable, liveRuns, descriptor, timeMs) {
   const isExtra = EXTRA_TRIP_RELATIONSHIPS.includes(descriptor.scheduleRelationship);
   const run = isExtra ? null : matchRun(timetable, descriptor, [], timeMs);
   if (!run) return findExtraRun(liveRuns, descriptor);
-  const replacement = liveRuns.extras.find((extra) => getRunIdentity(extra) === getRunIdentity(run));
+  const replacement = liveRuns.extras.find((extra) => isSameRun(extra, run));
   return replacement ?? liveRuns.byKey.get(getRunKey(timetable, run.runIndex, run.day)) ?? run;
 }
 
@@ -42,18 +43,21 @@ function resolveVehicle(timetable, liveRuns, { id, timeMs, report }) {
   if (routeIndex === undefined || (run && run.status !== 'running')) return null;
 
   // The wire format is a 32-bit float, whose further digits are noise.
-  const point = { lat: roundCoordinate(position.latitude), lon: roundCoordinate(position.longitude) };
+  const lat = roundCoordinate(position.latitude);
+  const lon = roundCoordinate(position.longitude);
   return {
     id,
     label: report.vehicle?.label || null,
     tripId: run?.tripId ?? (trip.tripId || null),
     routeIndex,
     run,
-    ...point,
+    lat,
+    lon,
     bearing: normaliseBearing(position.bearing),
+    timeMs,
     updatedAt: new Date(timeMs).toISOString(),
     occupancy: convertOccupancy(report.occupancyStatus),
-    location: run && locateVehicle(timetable, run, { ...point, timeMs, stopSequence: currentStopSequence, stopId }),
+    location: run && locateVehicle(timetable, run, { lat, lon, timeMs, stopSequence: currentStopSequence, stopId }),
   };
 }
 
@@ -71,19 +75,29 @@ function listNewestReports(messages) {
   return [...newestById.values()];
 }
 
+/** A Map from each key that `listKeys(run)` gives to the vehicles on those runs, in the order of `vehicles`. */
+function groupByRunKeys(vehicles, listKeys) {
+  const groups = new Map();
+  for (const vehicle of vehicles.filter(({ run }) => run)) {
+    for (const key of listKeys(vehicle.run)) {
+      const group = getOrCreate(groups, key, () => []);
+      if (group.at(-1) !== vehicle) group.push(vehicle);
+    }
+  }
+  return groups;
+}
+
 /**
- * Returns `{ vehicles, vehicleByRunIdentity }`. A vehicle on a known route whose trip is unknown is kept, with a null
- * `run` and `location`.
+ * Returns `{ vehicles, vehiclesByTripId, vehiclesByStopIndex }`. A vehicle on a known route whose trip is unknown is
+ * kept in `vehicles`, with a null `run` and `location`.
  */
 export function mergeVehicles(timetable, liveRuns, messages) {
   const vehicles = listNewestReports(messages)
     .map((report) => resolveVehicle(timetable, liveRuns, report))
     .filter((vehicle) => vehicle !== null);
-  const vehicleByRunIdentity = new Map();
-  for (const vehicle of vehicles.filter(({ run }) => run)) {
-    const identity = getRunIdentity(vehicle.run);
-    const isSuperseded = vehicleByRunIdentity.get(identity)?.updatedAt > vehicle.updatedAt;
-    if (!isSuperseded) vehicleByRunIdentity.set(identity, vehicle);
-  }
-  return { vehicles, vehicleByRunIdentity };
+  return {
+    vehicles,
+    vehiclesByTripId: groupByRunKeys(vehicles, (run) => [run.tripId]),
+    vehiclesByStopIndex: groupByRunKeys(vehicles, (run) => run.stopIndexes),
+  };
 }

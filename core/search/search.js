@@ -14,13 +14,9 @@ import { isStopWord, splitIntoWords } from './words.js';
 const MAX_TERM_COUNT = 10;
 const LONG_QUERY_TERM_COUNT = 3;
 
-function buildTerm({ vocabulary, postings }, word) {
+function buildTerm({ vocabulary, documentCounts }, word) {
   const { wordIds, qualities } = matchTerm(vocabulary, word);
-  const countDocuments = (field, wordId) => postings[field].get(wordId)?.length ?? 0;
-  const documentCount = wordIds.reduce(
-    (sum, id) => sum + countDocuments('name', id) + countDocuments('context', id),
-    0,
-  );
+  const documentCount = wordIds.reduce((sum, wordId) => sum + documentCounts[wordId], 0);
   return { word, wordIds, qualities, documentCount };
 }
 

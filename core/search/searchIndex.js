@@ -54,5 +54,9 @@ export function buildSearchIndex(entries) {
     for (const wordId of document.context.significantWordIds) appendToGroup(postings.context, wordId, document);
     appendToGroup(documentsByJoinedKey, getJoinedKey(document.name.joinedWords), document);
   }
-  return { vocabulary, postings, documentsByJoinedKey };
+  const documentCounts = new Int32Array(vocabulary.words.length);
+  for (const documentsByWordId of Object.values(postings)) {
+    documentsByWordId.forEach((wordDocuments, wordId) => (documentCounts[wordId] += wordDocuments.length));
+  }
+  return { vocabulary, postings, documentCounts, documentsByJoinedKey };
 }

@@ -4,13 +4,19 @@
 // so they are replaced and never written to.
 import { formatGtfsTime } from '../time/gtfsTime.js';
 import { getGroup, groupIndexesByKey } from './groups.js';
-import { memoizePerTimetable } from './memoize.js';
+import { memoizePerIndex, memoizePerTimetable } from './memoize.js';
 import { getPatternKey, getPatternPoints, slicePatternColumn } from './patterns.js';
 import { getServiceDay } from './services.js';
 import { getStopPoint } from './stops.js';
 import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
 
 const getRunsByTrip = memoizePerTimetable(1, ({ runs, trips }) => groupIndexesByKey(runs.tripIndexes, trips.count));
+
+/** Views of typed arrays are slow to create, so the runs of a pattern share them. */
+const getPatternViews = memoizePerIndex((timetable, patternIndex) => ({
+  stopIndexes: slicePatternColumn(timetable, timetable.calls.stopIndexes, patternIndex),
+  flags: slicePatternColumn(timetable, timetable.calls.flags, patternIndex),
+}));
 
 /** A number that is unique to one run on one day. */
 export function getRunKey(timetable, runIndex, day) {
@@ -22,6 +28,11 @@ export function getRunIdentity({ tripId, day, startTime }) {
   return `${day} ${startTime} ${tripId}`;
 }
 
+/** Whether two runs have the same identity. */
+export function isSameRun(first, second) {
+  return first.tripId === second.tripId && first.day === second.day && first.startTime === second.startTime;
+}
+
 /** The runs of a trip, by start time. */
 export function getTripRunIndexes(timetable, tripIndex) {
   return getGroup(getRunsByTrip(timetable), tripIndex);
@@ -29,17 +40,17 @@ export function getTripRunIndexes(timetable, tripIndex) {
 
 /** The run as timetabled, or moved so that it first departs at `startSeconds`. */
 export function createDatedRun(timetable, runIndex, day, startSeconds = timetable.runs.startSeconds[runIndex]) {
-  const { runs, trips, patterns, calls, times, labels } = timetable;
+  const { runs, trips, patterns, times, labels } = timetable;
   const tripIndex = runs.tripIndexes[runIndex];
   const patternIndex = trips.patternIndexes[tripIndex];
-  const stopIndexes = slicePatternColumn(timetable, calls.stopIndexes, patternIndex);
+  const { stopIndexes, flags } = getPatternViews(timetable, patternIndex);
   const timeOffset = runs.timeOffsets[runIndex];
   const labelOffset = trips.labelOffsets[tripIndex];
-  const arrivalSeconds = [];
-  const departureSeconds = [];
+  const arrivalSeconds = new Array(stopIndexes.length);
+  const departureSeconds = new Array(stopIndexes.length);
   for (let position = 0; position < stopIndexes.length; position++) {
-    arrivalSeconds.push(startSeconds + times.arrivalSeconds[timeOffset + position]);
-    departureSeconds.push(startSeconds + times.departureSeconds[timeOffset + position]);
+    arrivalSeconds[position] = startSeconds + times.arrivalSeconds[timeOffset + position];
+    departureSeconds[position] = startSeconds + times.departureSeconds[timeOffset + position];
   }
   return {
     runIndex,
@@ -56,7 +67,7 @@ export function createDatedRun(timetable, runIndex, day, startSeconds = timetabl
     vehicleId: null,
     stopIndexes,
     sequences: labels.sequences.subarray(labelOffset, labelOffset + stopIndexes.length),
-    flags: slicePatternColumn(timetable, calls.flags, patternIndex),
+    flags,
     scheduledArrivalSeconds: arrivalSeconds,
     scheduledDepartureSeconds: departureSeconds,
     arrivalSeconds,

@@ -1,3 +1,7 @@
+import { getOrCreate } from '../gtfs/collections.js';
+
+const createCache = () => new Map();
+
 /**
  * Caches `computeValue(timetable, key)` for as long as the timetable lives. Beyond `maxSize` entries the oldest is
  * evicted, so keys that come from requests cannot exhaust memory. Callers must not change a cached value.
@@ -5,12 +9,18 @@
 export function memoizePerTimetable(maxSize, computeValue) {
   const cacheByTimetable = new WeakMap();
   return function getValue(timetable, key) {
-    if (!cacheByTimetable.has(timetable)) cacheByTimetable.set(timetable, new Map());
-    const cache = cacheByTimetable.get(timetable);
-    if (!cache.has(key)) {
+    const cache = getOrCreate(cacheByTimetable, timetable, createCache);
+    let value = cache.get(key);
+    if (value === undefined) {
       if (cache.size >= maxSize) cache.delete(cache.keys().next().value);
-      cache.set(key, computeValue(timetable, key));
+      value = computeValue(timetable, key);
+      cache.set(key, value);
     }
-    return cache.get(key);
+    return value;
   };
+}
+
+/** As memoizePerTimetable, for keys that index a table of the timetable, whose size bounds the cache. */
+export function memoizePerIndex(computeValue) {
+  return memoizePerTimetable(Infinity, computeValue);
 }

@@ -2,7 +2,7 @@ import { getDistanceMetres } from '../geo/distance.js';
 import { measureLine, sliceLine } from '../geo/line.js';
 import { encodePolyline } from '../geo/polyline.js';
 import { SHAPE_COORDINATE_SCALE } from './format.js';
-import { memoizePerTimetable } from './memoize.js';
+import { memoizePerIndex, memoizePerTimetable } from './memoize.js';
 import { getStopPoint } from './stops.js';
 
 const CACHED_LINE_COUNT = 1000;
@@ -57,13 +57,11 @@ export const getPatternPolyline = memoizePerTimetable(CACHED_LINE_COUNT, (timeta
 });
 
 /** Identifies a pattern between server and phone. A key never denotes another pattern in a later timetable. */
-export function getPatternKey({ version }, patternIndex) {
-  return `${version}.${patternIndex}`;
-}
+export const getPatternKey = memoizePerIndex(({ version }, patternIndex) => `${version}.${patternIndex}`);
 
 /** Returns -1 for a null key and for the key of another timetable. */
 export function findPatternIndex(timetable, patternKey) {
   const patternIndex = Number(patternKey?.split('.')[1]);
-  const isInRange = patternIndex >= 0 && patternIndex < timetable.patterns.count;
+  const isInRange = Number.isInteger(patternIndex) && patternIndex >= 0 && patternIndex < timetable.patterns.count;
   return isInRange && getPatternKey(timetable, patternIndex) === patternKey ? patternIndex : -1;
 }

@@ -1,7 +1,7 @@
 import { getGroup, groupIndexesByKey } from './groups.js';
 import { memoizePerTimetable } from './memoize.js';
 import { getPatternKey, getPatternPolyline, getPatternStopIndexes } from './patterns.js';
-import { translateField, translateStopName, translateTripHeadsign } from './translations.js';
+import { memoizePerLanguage, translateField, translateStopName, translateTripHeadsign } from './translations.js';
 
 const CACHED_DIRECTION_COUNT = 1000;
 
@@ -32,8 +32,8 @@ function getRouteStopIndexes(timetable, routeIndex) {
   return [...new Set(patternIndexes.flatMap((patternIndex) => getPatternStopIndexes(timetable, patternIndex)))];
 }
 
-/** What a route badge needs. One of `shortName` and `longName` may be ''. */
-export function summariseRoute(timetable, routeIndex, language) {
+/** `(timetable, routeIndex, language)` gives what a route badge needs. One of `shortName` and `longName` may be ''. */
+export const summariseRoute = memoizePerLanguage((timetable, routeIndex, language) => {
   const { routes } = timetable;
   const id = routes.ids[routeIndex];
   const translateName = (field, value) => translateField(timetable, language, { field, recordId: id, value });
@@ -45,7 +45,7 @@ export function summariseRoute(timetable, routeIndex, language) {
     textColour: routes.textColours[routeIndex],
     vehicleKind: routes.vehicleKinds[routeIndex],
   };
-}
+});
 
 function describeDirection(timetable, patternIndex, language) {
   const stopIndexes = getPatternStopIndexes(timetable, patternIndex);

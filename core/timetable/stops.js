@@ -1,6 +1,6 @@
 import { getGroup, groupIndexesByKey } from './groups.js';
-import { memoizePerTimetable } from './memoize.js';
-import { translateStopName, translateTripHeadsign } from './translations.js';
+import { memoizePerIndex, memoizePerTimetable } from './memoize.js';
+import { memoizePerLanguage, translateStopName, translateTripHeadsign } from './translations.js';
 
 const IS_ACCESSIBLE_BY_WHEELCHAIR_VALUE = [null, true, false];
 
@@ -26,8 +26,8 @@ export function getBayIndexes(timetable, stopIndex) {
   return getStopCallIndexes(timetable, stopIndex).length > 0 ? [stopIndex, ...bayIndexes] : bayIndexes;
 }
 
-/** The patterns that call at a stop or at the bays of a station, once per call. */
-export function getStopPatternIndexes(timetable, stopIndex) {
+/** `(timetable, stopIndex)` gives the patterns that call at a stop or at the bays of a station, once per call. */
+export const getStopPatternIndexes = memoizePerIndex((timetable, stopIndex) => {
   const patternIndexes = [];
   for (const bayIndex of getBayIndexes(timetable, stopIndex)) {
     for (const callIndex of getStopCallIndexes(timetable, bayIndex)) {
@@ -35,15 +35,15 @@ export function getStopPatternIndexes(timetable, stopIndex) {
     }
   }
   return patternIndexes;
-}
+});
 
-/** The routes that serve a stop or a station, in natural order. */
-export function getStopRouteIndexes(timetable, stopIndex) {
+/** `(timetable, stopIndex)` gives the routes that serve a stop or a station, in natural order. */
+export const getStopRouteIndexes = memoizePerIndex((timetable, stopIndex) => {
   const routeIndexes = getStopPatternIndexes(timetable, stopIndex).map(
     (index) => timetable.patterns.routeIndexes[index],
   );
   return [...new Set(routeIndexes)].sort((first, second) => first - second);
-}
+});
 
 function getTowardsLabel(timetable, stopIndex, language) {
   const tripIndex = timetable.stops.towardsTripIndexes[stopIndex];
@@ -52,8 +52,8 @@ function getTowardsLabel(timetable, stopIndex, language) {
   return towardsStopIndex >= 0 ? translateStopName(timetable, towardsStopIndex, language) : null;
 }
 
-/** `code` is '' when the feed gives none. */
-export function describeStop(timetable, stopIndex, language) {
+/** `(timetable, stopIndex, language)` gives a stop's own fields. `code` is '' when the feed gives none. */
+export const describeStop = memoizePerLanguage((timetable, stopIndex, language) => {
   const { stops, routes } = timetable;
   const parentIndex = stops.parentIndexes[stopIndex];
   return {
@@ -69,4 +69,4 @@ export function describeStop(timetable, stopIndex, language) {
     isStation: stops.isStation[stopIndex] === 1,
     stationId: parentIndex >= 0 ? stops.ids[parentIndex] : null,
   };
-}
+});

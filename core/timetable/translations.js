@@ -1,9 +1,10 @@
 // `timetable.translations` maps a primary language to a dictionary. As in translations.txt, an entry applies to one
 // record or to every record with one value, and the entry of the record takes precedence.
+import { getOrCreate } from '../gtfs/collections.js';
 
 /** Reduces a BCP 47 tag such as `mt-MT` to `mt`. */
 export function getPrimaryLanguage(tag) {
-  return tag.split(/[-_]/)[0].toLowerCase();
+  return (tag.length <= 2 ? tag : tag.split(/[-_]/)[0]).toLowerCase();
 }
 
 export function getRecordKey(field, recordId, stopSequence) {
@@ -14,9 +15,25 @@ export function getValueKey(field, value) {
   return JSON.stringify([field, value]);
 }
 
+function findDictionary(timetable, language) {
+  return language ? timetable.translations.get(getPrimaryLanguage(language)) : undefined;
+}
+
+/**
+ * Caches `computeValue(timetable, index, language)` for as long as the timetable lives. The languages that the feed lacks
+ * share one cache, so requests cannot exhaust memory. Callers must not change a cached value.
+ */
+export function memoizePerLanguage(computeValue) {
+  const cacheByOwner = new WeakMap();
+  return function getValue(timetable, index, language) {
+    const cache = getOrCreate(cacheByOwner, findDictionary(timetable, language) ?? timetable, () => new Map());
+    return getOrCreate(cache, index, () => computeValue(timetable, index, language));
+  };
+}
+
 /** The translation of `value`, or `value` itself when there is none or `language` is absent. */
 export function translateField(timetable, language, { field, recordId, stopSequence = null, value }) {
-  const dictionary = language && timetable.translations.get(getPrimaryLanguage(language));
+  const dictionary = findDictionary(timetable, language);
   if (!dictionary) return value;
   return (
     dictionary.get(getRecordKey(field, recordId, stopSequence)) ?? dictionary.get(getValueKey(field, value)) ?? value

@@ -1,10 +1,10 @@
 import { describeCall } from '../departures/callTimes.js';
 import { getRealtimeState } from '../realtime/freshness.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_SKIPPED } from '../timetable/callFlags.js';
-import { getRunHeadsign, getRunIdentity, identifyRun } from '../timetable/datedRun.js';
-import { getBayIndexes, getStopPatternIndexes } from '../timetable/stops.js';
+import { getRunHeadsign, identifyRun, isSameRun } from '../timetable/datedRun.js';
+import { getBayIndexes } from '../timetable/stops.js';
 import { translateStopName } from '../timetable/translations.js';
-import { isVehicleExpired } from './rules.js';
+import { isPositionExpired } from './rules.js';
 
 /** Trip updates can go stale while positions are still fresh. The vehicle's run then reverts to its timetable. */
 function dropStalePredictions({ realtime, nowMs }, vehicle) {
@@ -19,10 +19,13 @@ function dropStalePredictions({ realtime, nowMs }, vehicle) {
   return { ...vehicle, run: scheduledRun };
 }
 
-/** The snapshot's vehicle on `run`, or null when there is none or its position has expired. */
+/** The snapshot's vehicle with the newest position on `run`, or null when there is none or that position has expired. */
 export function findRunVehicle(context, run) {
-  const vehicle = context.realtime?.vehicleByRunIdentity.get(getRunIdentity(run));
-  return vehicle && !isVehicleExpired(vehicle, context.nowMs) ? dropStalePredictions(context, vehicle) : null;
+  let newest = null;
+  for (const vehicle of context.realtime?.vehiclesByTripId.get(run.tripId) ?? []) {
+    if (isSameRun(vehicle.run, run) && (!newest || vehicle.timeMs >= newest.timeMs)) newest = vehicle;
+  }
+  return newest && !isPositionExpired(newest.timeMs, context.nowMs) ? dropStalePredictions(context, newest) : null;
 }
 
 function findNextServedPosition({ flags }, fromPosition) {
@@ -84,25 +87,15 @@ function describeVehicle(context, vehicle, bayIndexes) {
   };
 }
 
-/** A timetabled run has the stops of its pattern, so only the stops of an extra run have to be searched. */
-function selectStopVehicles(timetable, vehicles, stopIndex, bayIndexes) {
-  const patternIndexes = new Set(getStopPatternIndexes(timetable, stopIndex));
-  return vehicles.filter(({ run }) => {
-    if (!run) return false;
-    if (run.runIndex >= 0) return patternIndexes.has(run.patternIndex);
-    return bayIndexes.some((bayIndex) => run.stopIndexes.includes(bayIndex));
-  });
-}
-
 /** The vehicles with a recent position, on the runs that call at `stopIndex` or else on `routeIndex`. */
 export function listVehicles(context, { stopIndex, routeIndex }) {
   const { timetable, realtime, nowMs } = context;
-  const allVehicles = realtime?.vehicles ?? [];
+  if (!realtime) return [];
   const bayIndexes = stopIndex === undefined ? null : getBayIndexes(timetable, stopIndex);
   const vehicles = bayIndexes
-    ? selectStopVehicles(timetable, allVehicles, stopIndex, bayIndexes)
-    : allVehicles.filter((vehicle) => vehicle.routeIndex === routeIndex);
+    ? [...new Set(bayIndexes.flatMap((bayIndex) => realtime.vehiclesByStopIndex.get(bayIndex) ?? []))]
+    : realtime.vehicles.filter((vehicle) => vehicle.routeIndex === routeIndex);
   return vehicles
-    .filter((vehicle) => !isVehicleExpired(vehicle, nowMs))
+    .filter((vehicle) => !isPositionExpired(vehicle.timeMs, nowMs))
     .map((vehicle) => describeVehicle(context, dropStalePredictions(context, vehicle), bayIndexes));
 }

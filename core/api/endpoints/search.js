@@ -10,6 +10,7 @@ import { buildStopRecord, listStopRouteBadges, translateLocality } from '../reco
 const MAX_QUERY_LENGTH = 200;
 
 function containsWords(name, otherName) {
+  if (name === otherName) return true;
   const words = listSignificantWords(name);
   return listSignificantWords(otherName).every((word) => words.includes(word));
 }
@@ -18,6 +19,7 @@ const RESULT_BUILDERS = {
   stop(context, stopIndex) {
     const { id, name, lat, lon, code, locality, towards, platform } = buildStopRecord(context, stopIndex);
     return {
+      kind: 'stop',
       id,
       name,
       lat,
@@ -31,7 +33,7 @@ const RESULT_BUILDERS = {
   },
   route({ timetable, language }, routeIndex) {
     const route = summariseRoute(timetable, routeIndex, language);
-    return { ...route, name: route.longName || route.shortName };
+    return { kind: 'route', ...route, name: route.longName || route.shortName };
   },
   place(context, placeIndex, matchedName) {
     const place = context.network.places.list[placeIndex];
@@ -39,9 +41,16 @@ const RESULT_BUILDERS = {
     const name = findPlaceTranslation(place, context.language) ?? place.name;
     const locality = translateLocality(context, place.locality, place);
     // The matched name tells the rider why a place with a different name is listed.
-    return { id, name, lat, lon, category, locality, otherName: containsWords(name, matchedName) ? null : matchedName };
+    const otherName = containsWords(name, matchedName) ? null : matchedName;
+    return { kind: 'place', id, name, lat, lon, category, locality, otherName };
   },
 };
+
+function buildResult(context, { entry: { kind, index, point }, matchedName }, near) {
+  const result = RESULT_BUILDERS[kind](context, index, matchedName);
+  result.distanceMetres = near && point ? Math.round(getDistanceMetres(near, point)) : null;
+  return result;
+}
 
 export const searchEndpoint = {
   pattern: '/v1/search',
@@ -52,13 +61,8 @@ export const searchEndpoint = {
     near: z.optional(POINT),
     limit: createLimitSchema({ defaultCount: 20, maxCount: 50 }),
   }),
-  answer: (context, { q: text, near, limit }) => ({
-    results: findMatches(context.network.getSearchIndex(), text, { near, limit }).map(
-      ({ entry: { kind, index, point }, matchedName }) => ({
-        kind,
-        ...RESULT_BUILDERS[kind](context, index, matchedName),
-        distanceMetres: near && point ? Math.round(getDistanceMetres(near, point)) : null,
-      }),
-    ),
-  }),
+  answer(context, { q: text, near, limit }) {
+    const matches = findMatches(context.network.getSearchIndex(), text, { near, limit });
+    return { results: matches.map((match) => buildResult(context, match, near)) };
+  },
 };

@@ -1,11 +1,11 @@
 // The change between two consecutive rides (see legs.js).
+import { formatInstant } from '../../time/formatInstant.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED } from '../../timetable/callFlags.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { getArrivalSeconds, getDatedRun, getDepartureSeconds } from '../network/runs.js';
 import { listStopRoutes } from '../network/schedule.js';
 import { findDepartureRule, getTransferSeconds, listArrivalRules } from '../network/transferRules.js';
 import { getWalkSeconds, TIGHT_CHANGE_SECONDS } from '../rules.js';
-import { formatInstant } from './formatInstant.js';
 import { getRideArrivalMs, getRideDepartureMs, isRideLive } from './legs.js';
 
 function getChangeSide({ stopIndexes, routeIndex, tripIndex }, position) {

@@ -1,12 +1,12 @@
 // The API's Leg records. A ride is `{ datedRun, fromPosition, toPosition, walkMetres, staysAboard }`, where
 // `walkMetres` is the walk that precedes it.
 import { listRideAlertIds } from '../../alerts/alerts.js';
+import { formatInstant } from '../../time/formatInstant.js';
 import { IS_LIVE, IS_SKIPPED } from '../../timetable/callFlags.js';
 import { getRunHeadsign, identifyRun } from '../../timetable/datedRun.js';
 import { summariseRoute } from '../../timetable/routes.js';
 import { translateStopName } from '../../timetable/translations.js';
 import { findRunVehicle } from '../../vehicles/vehicles.js';
-import { formatInstant } from './formatInstant.js';
 import { describeStopPlace } from './places.js';
 import { getRidePolyline, getWalkPolyline } from './polylines.js';
 

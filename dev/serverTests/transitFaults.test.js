@@ -99,6 +99,16 @@ describe('Firestore faults', () => {
   });
 });
 
+// The Functions emulator answers preflight requests itself, so this test needs an instance outside it.
+test('a preflight request from any origin may add any header', async (t) => {
+  const { fetchPath } = await (await createTransitFixture(t)).startInstance();
+  const { status, headers } = await fetchPath(BOARD_PATH, { method: 'OPTIONS' });
+  assert.deepEqual(
+    [status, headers.get('Access-Control-Allow-Origin'), headers.get('Access-Control-Allow-Headers')],
+    [204, '*', '*'],
+  );
+});
+
 describe('premium stops', () => {
   test('follow settings/onDemand', async (t) => {
     const { clock, database, startInstance } = await createFixtureWithTimetable(t);

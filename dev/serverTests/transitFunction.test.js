@@ -33,7 +33,7 @@ test('an answer that carries the server time cannot be cached', async () => {
 
 test('a web page of another origin may read an answer', async () => {
   const { headers } = await fetchPath(NETWORK_PATH, { headers: { Origin: APP_URL } });
-  assert.equal(headers.get('Access-Control-Allow-Origin'), APP_URL);
+  assert.equal(headers.get('Access-Control-Allow-Origin'), '*');
 });
 
 test('a method other than GET is refused', async () => {

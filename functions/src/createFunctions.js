@@ -5,7 +5,7 @@ import { createLazyHandler } from './lazyHandler.js';
 
 export const REGION = 'europe-west1';
 
-const HTTP_OPTIONS = { region: REGION, invoker: 'public', cors: true, memory: '512MiB', cpu: 1 };
+const HTTP_OPTIONS = { region: REGION, invoker: 'public', memory: '512MiB', cpu: 1 };
 const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memory: '512MiB', timeoutSeconds: 540 };
 
 /**
@@ -46,12 +46,13 @@ export function createFunctions({ clock, getSettings, createPushSender, createPa
   }
 
   return {
+    // Its CORS headers are constant (transit/responses.js). The `cors` option would build a middleware for each request.
     transit: onRequest(
       { ...HTTP_OPTIONS, concurrency: 250, timeoutSeconds: 30 },
       defineHandler(async () => (await import('./transit/transitHandler.js')).createTransitHandler),
     ),
     account: onRequest(
-      { ...HTTP_OPTIONS, timeoutSeconds: 60 },
+      { ...HTTP_OPTIONS, cors: true, timeoutSeconds: 60 },
       defineHandler(
         async () => (await import('./account/accountHandler.js')).createAccountHandler,
         loadAccountServices,

@@ -5,10 +5,11 @@ import * as logger from 'firebase-functions/logger';
  * `buildHandler({ database, logger })` imports the handler's modules and resolves to it.
  */
 export function createLazyHandler(buildHandler) {
-  let handlerPromise;
+  let handler;
+  let pendingLoad;
   async function loadHandler() {
     const { getDatabase } = await import('./database.js');
-    return buildHandler({ database: getDatabase(), logger });
+    handler = await buildHandler({ database: getDatabase(), logger });
   }
-  return async (...args) => (await (handlerPromise ??= loadHandler()))(...args);
+  return (...args) => (handler ? handler(...args) : (pendingLoad ??= loadHandler()).then(() => handler(...args)));
 }

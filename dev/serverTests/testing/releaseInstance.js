@@ -17,7 +17,8 @@ function linkDeclaredDependencies(directory) {
   }
 }
 
-async function startProcess(entryPath, functionName, environment) {
+/** Runs the export `functionName` of the module at `entryPath` in the Functions Framework, in a new process. */
+export async function startProcess(entryPath, functionName, environment) {
   const child = fork(path.join(import.meta.dirname, 'releaseProcess.js'), [entryPath, functionName], {
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

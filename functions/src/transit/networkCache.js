@@ -46,19 +46,29 @@ export function createNetworkCache({ database, regionDirectory, clock, logger, w
     return pendingLoad;
   }
 
-  const { refreshIfDue } = createRefresher({
+  const refresher = createRefresher({
     refresh: shareLoad,
     intervalMs: POINTER_INTERVAL_MS,
     clock,
     maxWaitMs: refreshMs,
   });
 
+  /** Returns a promise when the caller should wait for newer data, and else null. */
+  function refreshIfDue() {
+    const boundedRefresh = refresher.refreshIfDue();
+    // With nothing to answer from, every request retries and waits longer than a refresh would.
+    return loaded ? boundedRefresh : waitWithTimeout(shareLoad(), firstLoadMs);
+  }
+
   return {
-    /** Resolves to `{ network, gzippedBytes }`, or to null while no timetable can be loaded. */
+    refreshIfDue,
+
+    /** Returns `{ network, gzippedBytes }`, or null while no timetable is loaded. */
+    getLoaded: () => loaded,
+
+    /** As getLoaded, after refreshIfDue. */
     async getLatest() {
-      const boundedRefresh = refreshIfDue();
-      // With nothing to answer from, every request retries and waits longer than a refresh would.
-      await (loaded ? boundedRefresh : waitWithTimeout(shareLoad(), firstLoadMs));
+      await refreshIfDue();
       return loaded;
     },
 

@@ -87,12 +87,15 @@ export function createRealtimeCache({ feeds, clock, logger, waitLimits = {} }) {
   }
 
   return {
-    async getSnapshot(timetable) {
-      await Promise.all(feedCaches.map((feedCache) => feedCache.refreshIfDue()));
-      return canDeferMerge(timetable) ? merge.snapshot : getMergedSnapshot(timetable);
+    /** Returns a promise when the caller should wait for newer data, and else null. */
+    refreshIfDue() {
+      const refreshes = feedCaches.map((feedCache) => feedCache.refreshIfDue());
+      return refreshes.some(Boolean) ? Promise.all(refreshes) : null;
     },
 
-    /** As getSnapshot, but it always fetches and waits for the operator. For scheduled functions. */
+    getSnapshot: (timetable) => (canDeferMerge(timetable) ? merge.snapshot : getMergedSnapshot(timetable)),
+
+    /** As getSnapshot, but it first fetches every feed and waits for the operator. For scheduled functions. */
     async fetchSnapshot(timetable) {
       await Promise.all(feedCaches.map((feedCache) => feedCache.fetchMessage()));
       return getMergedSnapshot(timetable);

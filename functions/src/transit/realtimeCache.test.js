@@ -16,6 +16,11 @@ function encodeDelay(delaySeconds, timeMs) {
   return encodeRealtime([createTripUpdate('t1', [createDelay(1, delaySeconds)])], timeMs);
 }
 
+async function loadSnapshot(cache, snapshotTimetable) {
+  await cache.refreshIfDue();
+  return cache.getSnapshot(snapshotTimetable);
+}
+
 /** A cache that has fetched a delay of 60 s and one alert at START_MS. */
 async function createFixture(t) {
   const clock = createManualClock(START_MS);
@@ -27,11 +32,11 @@ async function createFixture(t) {
     { url: alerts.url, kind: 'alerts' },
   ];
   const cache = createRealtimeCache({ feeds, clock, logger, waitLimits: { refreshMs: MAX_WAIT_SECONDS * 1000 } });
-  await cache.getSnapshot(timetable);
+  await loadSnapshot(cache, timetable);
 
   const loadContext = async () => ({
     timetable,
-    realtime: await cache.getSnapshot(timetable),
+    realtime: await loadSnapshot(cache, timetable),
     nowMs: clock.getTimeMs(),
   });
   async function getDelaySeconds() {
@@ -46,13 +51,13 @@ describe('fetching', () => {
   test('concurrent requests share one fetch of each feed', async (t) => {
     const { cache, clock, tripUpdates, alerts } = await createFixture(t);
     clock.advanceSeconds(30);
-    await Promise.all(Array.from({ length: 20 }, () => cache.getSnapshot(timetable)));
+    await Promise.all(Array.from({ length: 20 }, () => loadSnapshot(cache, timetable)));
     assert.deepEqual([tripUpdates.getRequestCount(), alerts.getRequestCount()], [2, 2]);
   });
 
   test('the snapshot is reused until a message changes', async (t) => {
     const { cache } = await createFixture(t);
-    assert.equal(await cache.getSnapshot(timetable), await cache.getSnapshot(timetable));
+    assert.equal(await loadSnapshot(cache, timetable), await loadSnapshot(cache, timetable));
   });
 
   test('a background refresh is merged once all feeds have replied or the wait limit has passed', async (t) => {
@@ -77,7 +82,7 @@ describe('fetching', () => {
 
   test('a new timetable is merged again without a fetch', async (t) => {
     const { cache, tripUpdates } = await createFixture(t);
-    const { report } = await cache.getSnapshot(buildTimetable({ trips: { t2: 'A 12:00 > B 12:10' } }));
+    const { report } = await loadSnapshot(cache, buildTimetable({ trips: { t2: 'A 12:00 > B 12:10' } }));
     assert.deepEqual([report.unknownTripCount, tripUpdates.getRequestCount()], [1, 1]);
   });
 
@@ -93,7 +98,7 @@ describe('fetching', () => {
     const { cache, clock, logger, tripUpdates } = await createFixture(t);
     tripUpdates.setReply(encodeRealtime([createTripUpdate('unknown', [createDelay(1, 60)])], START_MS));
     clock.advanceSeconds(30);
-    await cache.getSnapshot(timetable);
+    await loadSnapshot(cache, timetable);
     assert.equal(logger.entries[0].unknownTripCount, 1);
   });
 });
@@ -145,7 +150,7 @@ describe('failures', () => {
     alerts.setReply(respondWithError);
     for (let attemptCount = 0; attemptCount < 3; attemptCount++) {
       clock.advanceSeconds(30);
-      await cache.getSnapshot(timetable);
+      await loadSnapshot(cache, timetable);
     }
     assert.equal(logger.entries.length, 1);
   });

@@ -18,7 +18,7 @@ export async function waitWithTimeout(promise, timeoutMs) {
 
 /**
  * Schedules `refresh`, an async function that never rejects, from incoming requests, at most once per `intervalMs`.
- * Every request awaits `refreshIfDue()`.
+ * Every request calls `refreshIfDue()`, which returns a promise to wait for, or null.
  *
  * On a busy instance no request waits. On an idle one, requests wait for new data for at most `maxWaitMs`. Once a refresh
  * has exceeded that, the source is slow and only one request a minute waits for it. That probe is needed because Cloud
@@ -34,6 +34,7 @@ export function createRefresher({ refresh, intervalMs, clock, maxWaitMs = DEFAUL
       attempt.isInFlight = false;
     });
     isSourceSlow = !(await waitWithTimeout(completion, maxWaitMs));
+    attempt.sharedWait = null;
   }
 
   function refreshIfDue() {

@@ -139,9 +139,10 @@ test('skips and counts a shape point with no position', () => {
   assert.deepEqual([report.tripCount, report.issues[0].code], [2, 'shape_point_without_position']);
 });
 
-test('keeps a trip whose shape is absent', () => {
-  const { report } = importTables({ 'shapes.txt': null });
-  assert.deepEqual([report.tripCount, report.issues[0].code], [2, 'unknown_shape']);
+test('keeps and counts each trip whose shape is absent', () => {
+  const trip = { calls: 'A 09:00 > B 09:10', shape: 'absent' };
+  const { report } = importFeed(zipTables(buildFeedTables({ trips: { t1: trip, t2: trip } })));
+  assert.deepEqual([report.tripCount, report.issues[0].code, report.issues[0].count], [2, 'unknown_shape', 2]);
 });
 
 test('refuses a feed in which every trip is dropped, and names the cause', () => {

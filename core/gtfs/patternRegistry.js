@@ -14,7 +14,7 @@ export class PatternRegistry {
   #issueLog;
   #patterns = [];
   #patternByKey = new IntegerArraysMap();
-  #canonicalIdByShapeId = new Map([['', null]]);
+  #canonicalIdByShapeId = new Map();
   #canonicalIdByPolyline = new Map();
 
   constructor({ stops, shapes }, issueLog) {
@@ -25,6 +25,7 @@ export class PatternRegistry {
 
   registerPattern({ routeIndex, directionId, shapeId }, { stopIndexes, flags }) {
     const canonicalId = getOrCreate(this.#canonicalIdByShapeId, shapeId, () => this.#findCanonicalShapeId(shapeId));
+    if (shapeId && canonicalId === null) this.#issueLog.addIssue('unknown_shape', `trips.txt: shape_id "${shapeId}"`);
     const shapeIndex = this.#shapes.indexById.get(canonicalId) ?? -1;
     return this.#patternByKey.getOrCreate([[routeIndex, directionId, shapeIndex], stopIndexes, flags], () => {
       const geometry = this.#locateStops(canonicalId, stopIndexes);
@@ -49,9 +50,8 @@ export class PatternRegistry {
   /** Some exporters write one copy of a shape per trip. Equal shapes share the id of the first. */
   #findCanonicalShapeId(shapeId) {
     const points = getShapePoints(this.#shapes, shapeId);
-    if (points.length >= 2) return getOrCreate(this.#canonicalIdByPolyline, encodePolyline(points), () => shapeId);
-    this.#issueLog.addIssue('unknown_shape', `trips.txt: shape_id "${shapeId}"`);
-    return null;
+    if (points.length < 2) return null;
+    return getOrCreate(this.#canonicalIdByPolyline, encodePolyline(points), () => shapeId);
   }
 
   #locateStops(shapeId, stopIndexes) {

@@ -1,38 +1,13 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
-import { estimateRowCount, readEntryChunks, readTable } from './archive.js';
+import { estimateRowCount, readTable } from './archive.js';
 import { assignIndex, GrowableColumn } from './collections.js';
 import { BLANK_TIME, collapseWhitespace, NON_NEGATIVE, readTime } from './fields.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
+import { precheckRowLimit } from './precheckRowLimit.js';
 
 const FILE_NAME = 'stop_times.txt';
 const REQUIRED_COLUMNS = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
 const SERVICE_NOT_AVAILABLE = 1;
-const MIN_ROW_BYTES = 8;
-const LINE_FEED = 10;
-const BLANK_ROW_FIRST_BYTES = new Set([...'\r\n\t ,;|'].map((character) => character.charCodeAt(0)));
-
-/** `precedingByte` is the last byte of the previous chunk. */
-function countRowStarts(bytes, precedingByte) {
-  let count = 0;
-  let previousByte = precedingByte;
-  for (let index = 0; index < bytes.length; index++) {
-    if (previousByte === LINE_FEED && !BLANK_ROW_FIRST_BYTES.has(bytes[index])) count++;
-    previousByte = bytes[index];
-  }
-  return count;
-}
-
-/** Counts lines without parsing them, so that a table past the limit is refused in a fraction of the import time. */
-function assertLineCountWithinLimit(entry) {
-  if (entry.declaredSize < FEED_LIMITS.stopTimeCount.max * MIN_ROW_BYTES) return;
-  let lineCount = 0;
-  let lastByte = 0;
-  for (const chunk of readEntryChunks(entry)) {
-    lineCount += countRowStarts(chunk, lastByte);
-    lastByte = chunk.at(-1) ?? lastByte;
-    assertWithinLimit(FILE_NAME, lineCount, FEED_LIMITS.stopTimeCount);
-  }
-}
 
 /** The rows of a trip are usually adjacent, and comparing an id with the previous one is faster than hashing it. */
 function createTripLookup(trips) {
@@ -58,7 +33,7 @@ function readCallFlags(row) {
  * distance is NaN. A row with an unknown stop marks its trip `isDropped`.
  */
 export function readStopTimes(archive, { stops, trips }, issueLog) {
-  assertLineCountWithinLimit(archive.get(FILE_NAME));
+  precheckRowLimit(archive.get(FILE_NAME), FEED_LIMITS.stopTimeCount);
   const findTripIndex = createTripLookup(trips);
   const indexByHeadsign = new Map();
   const capacity = estimateRowCount(archive, FILE_NAME);
@@ -73,7 +48,9 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
     distances: new GrowableColumn(capacity, Float32Array),
   };
 
+  let rowCount = 0;
   readTable(archive, FILE_NAME, REQUIRED_COLUMNS, (row) => {
+    assertWithinLimit(FILE_NAME, ++rowCount, FEED_LIMITS.stopTimeCount);
     const arrivalText = row.getText('arrival_time');
     // An on-demand (GTFS-Flex) row has a time window instead of a time, and is no call.
     if (!arrivalText && row.getText('start_pickup_drop_off_window')) return;
@@ -98,7 +75,6 @@ export function readStopTimes(archive, { stops, trips }, issueLog) {
     columns.flags.push(readCallFlags(row));
     columns.headsignIndexes.push(assignIndex(indexByHeadsign, row.getText('stop_headsign')));
     columns.distances.push(row.parseNumber('shape_dist_traveled'));
-    assertWithinLimit(FILE_NAME, columns.tripIndexes.length, FEED_LIMITS.stopTimeCount);
   });
 
   const arrays = Object.entries(columns).map(([name, column]) => [name, column.toArray()]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
 import { getCachedFile } from './cache.js';
 import { createTemporaryDirectory } from './testing/temporaryDirectory.js';
 
@@ -10,6 +11,10 @@ function createCache(context) {
   const entry = { fileName: 'output.txt', inputPaths: [resolvePath('source')], cacheDirectory: resolvePath('cache') };
   return {
     writeInput: (fileName, content) => writeFileSync(resolvePath(`source/${fileName}`), content),
+    setEntriesAgeDays(dayCount) {
+      const usedAt = new Date(Date.now() - dayCount * MS_PER_DAY);
+      for (const name of readdirSync(resolvePath('cache'))) utimesSync(resolvePath(`cache/${name}`), usedAt, usedAt);
+    },
     readOrCreate: async (createContent, variant) =>
       readFileSync(await getCachedFile({ ...entry, variant }, createContent), 'utf8'),
   };
@@ -33,6 +38,23 @@ test('getCachedFile keeps variants apart', async (context) => {
   const { readOrCreate } = createCache(context);
   await readOrCreate(() => 'first', 'a');
   assert.equal(await readOrCreate(() => 'second', 'b'), 'second');
+});
+
+test('a miss removes an entry that has not been used for a week', async (context) => {
+  const { readOrCreate, setEntriesAgeDays } = createCache(context);
+  await readOrCreate(() => 'first', 'a');
+  setEntriesAgeDays(8);
+  await readOrCreate(() => 'other', 'b');
+  assert.equal(await readOrCreate(() => 'second', 'a'), 'second');
+});
+
+test('a miss keeps an old entry that was used recently', async (context) => {
+  const { readOrCreate, setEntriesAgeDays } = createCache(context);
+  await readOrCreate(() => 'first', 'a');
+  setEntriesAgeDays(8);
+  await readOrCreate(() => 'second', 'a');
+  await readOrCreate(() => 'other', 'b');
+  assert.equal(await readOrCreate(() => 'third', 'a'), 'first');
 });
 
 test('getCachedFile caches nothing when the build fails', async (context) => {

@@ -3,6 +3,7 @@
 import { getPatternStopIndexes } from '../timetable/patterns.js';
 import { getRoutePatternIndexes } from '../timetable/routes.js';
 import { getBayIndexes, getStopPatternIndexes } from '../timetable/stops.js';
+import { findTripIndex } from '../timetable/trips.js';
 
 const matchesField = (selectedValue, value) => selectedValue === null || selectedValue === value;
 
@@ -35,7 +36,8 @@ function matchesPattern(timetable, selector, patternIndex) {
   return (
     matchesRouteFields(timetable, selector, patterns.routeIndexes[patternIndex]) &&
     matchesDirection(selector, patterns.directionIds[patternIndex]) &&
-    (selector.tripId === null || trips.patternIndexes[trips.indexById.get(selector.tripId)] === patternIndex)
+    (selector.tripId === null ||
+      trips.patternIndexes[findTripIndex(timetable, selector.tripId, selector.day)] === patternIndex)
   );
 }
 

@@ -12,15 +12,15 @@ import {
   isSameRun,
 } from '../timetable/datedRun.js';
 import { getPatternPolyline } from '../timetable/patterns.js';
-import { getActiveServices } from '../timetable/services.js';
+import { findTripIndex, isTripActive } from '../timetable/trips.js';
 import { findRunVehicle } from '../vehicles/vehicles.js';
 import { describeCall } from './callTimes.js';
 import { DEPARTURE_EXPIRY_MS } from './rules.js';
 
 function findTimetabledRun(timetable, { tripId, day, startTime }) {
   const { trips, runs } = timetable;
-  const tripIndex = trips.indexById.get(tripId);
-  if (tripIndex === undefined || !getActiveServices(timetable, day)[trips.serviceIndexes[tripIndex]]) return null;
+  const tripIndex = findTripIndex(timetable, tripId, day);
+  if (tripIndex === undefined || !isTripActive(timetable, tripIndex, day)) return null;
   const startSeconds = parseGtfsTime(startTime);
   const runIndex = getTripRunIndexes(timetable, tripIndex).find(
     (index) => !trips.isHeadway[tripIndex] || runs.startSeconds[index] === startSeconds,

@@ -5,17 +5,19 @@ import { CAN_ALIGHT, CAN_BOARD } from '../timetable/callFlags.js';
 import { createDatedRun, getTripRunIndexes } from '../timetable/datedRun.js';
 import { getPatternStopIndexes } from '../timetable/patterns.js';
 import { getRoutePatternIndexes } from '../timetable/routes.js';
+import { findTripIndex, findTripRouteIndex } from '../timetable/trips.js';
 import { parseRunStart } from './matchRun.js';
 
 const MAX_TIME_FROM_NOW_MS = 31 * MS_PER_DAY;
 
 /** A DUPLICATED trip: the timetabled trip under the id, date and start time of `tripProperties`. Null if unknown. */
 export function createDuplicatedRun(timetable, { trip, tripProperties = {} }, nowMs) {
-  const tripIndex = timetable.trips.indexById.get(trip.tripId);
-  const { day, startSeconds } = parseRunStart(tripProperties);
+  const { day: statedDay, startSeconds } = parseRunStart(tripProperties);
+  const day = statedDay ?? getLocalDay(timetable.timeZone, nowMs);
+  const tripIndex = findTripIndex(timetable, trip.tripId, day);
   if (tripIndex === undefined || startSeconds === null || !tripProperties.tripId) return null;
   const [runIndex] = getTripRunIndexes(timetable, tripIndex);
-  const run = createDatedRun(timetable, runIndex, day ?? getLocalDay(timetable.timeZone, nowMs), startSeconds);
+  const run = createDatedRun(timetable, runIndex, day, startSeconds);
   return { ...run, runIndex: -1, tripId: tripProperties.tripId, startTime: null };
 }
 
@@ -47,17 +49,14 @@ function findEqualPattern(timetable, routeIndex, stopIndexes) {
   return getRoutePatternIndexes(timetable, routeIndex).find(hasEqualStops) ?? -1;
 }
 
-function findRouteIndex({ routes, trips, patterns }, { routeId, tripId }) {
-  return routes.indexById.get(routeId) ?? patterns.routeIndexes[trips.patternIndexes[trips.indexById.get(tripId)]];
-}
-
 /** A NEW, ADDED or REPLACEMENT trip, whose updates list its calls. Null without a known route and two calls. */
 export function createListedRun(timetable, { trip, stopTimeUpdate }, nowMs) {
-  const routeIndex = findRouteIndex(timetable, trip);
+  const start = parseRunStart(trip);
+  const routeIndex =
+    timetable.routes.indexById.get(trip.routeId) ?? findTripRouteIndex(timetable, trip.tripId, start.day);
   const calls = listCalls(timetable, stopTimeUpdate, nowMs);
   if (!trip.tripId || routeIndex === undefined || calls.length < 2) return null;
 
-  const start = parseRunStart(trip);
   const calendarDay = getLocalDay(timetable.timeZone, calls[0].departureEpochSeconds * 1000);
   const day = start.day !== null && Math.abs(start.day - calendarDay) <= 1 ? start.day : calendarDay;
   const dayStartMs = getServiceDayStartMs(timetable.timeZone, day);

@@ -3,6 +3,7 @@ import { parseIsoDate } from '../time/serviceDay.js';
 import { createDatedRun, getTripRunIndexes } from '../timetable/datedRun.js';
 import { getRoutePatternIndexes } from '../timetable/routes.js';
 import { getServiceDay, listServiceDays } from '../timetable/services.js';
+import { listTripIndexes } from '../timetable/trips.js';
 import { getUpdateEpochSeconds, listCallPositions } from './matchCalls.js';
 
 /** Returns `{ day, startSeconds }` of a trip descriptor; each is null when absent or malformed. */
@@ -25,15 +26,11 @@ function listRouteRuns(timetable, { routeId, directionId }, startSeconds) {
   return runIndexes;
 }
 
-/** The runs that a descriptor can denote on some day, as `{ runIndex, startSeconds }`. */
-function listCandidateRuns(timetable, descriptor, startSeconds) {
-  const { trips, runs } = timetable;
-  const createCandidate = (runIndex) => ({ runIndex, startSeconds: runs.startSeconds[runIndex] });
-  if (!descriptor.tripId) return listRouteRuns(timetable, descriptor, startSeconds).map(createCandidate);
+const createCandidate = ({ runs }, runIndex) => ({ runIndex, startSeconds: runs.startSeconds[runIndex] });
 
-  const tripIndex = trips.indexById.get(descriptor.tripId);
-  if (tripIndex === undefined) return [];
-  const candidates = Array.from(getTripRunIndexes(timetable, tripIndex), createCandidate);
+function listTripCandidates(timetable, tripIndex, startSeconds) {
+  const { trips } = timetable;
+  const candidates = Array.from(getTripRunIndexes(timetable, tripIndex), (index) => createCandidate(timetable, index));
   if (!trips.isHeadway[tripIndex] || startSeconds === null) return candidates;
   if (trips.hasExactTimes[tripIndex]) return candidates.filter((run) => run.startSeconds === startSeconds);
 
@@ -41,6 +38,15 @@ function listCandidateRuns(timetable, descriptor, startSeconds) {
   const measureGap = (run) => Math.abs(run.startSeconds - startSeconds);
   const nearest = candidates.reduce((best, run) => (measureGap(run) < measureGap(best) ? run : best));
   return [{ runIndex: nearest.runIndex, startSeconds }];
+}
+
+/** The runs that a descriptor can denote on some day, as `{ runIndex, startSeconds }`. */
+function listCandidateRuns(timetable, descriptor, startSeconds) {
+  if (!descriptor.tripId) {
+    return listRouteRuns(timetable, descriptor, startSeconds).map((runIndex) => createCandidate(timetable, runIndex));
+  }
+  const tripIndexes = listTripIndexes(timetable, descriptor.tripId);
+  return tripIndexes.flatMap((tripIndex) => listTripCandidates(timetable, tripIndex, startSeconds));
 }
 
 /**

@@ -3,6 +3,7 @@ import { getPointAlongLine } from '../geo/line.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { getPatternLine, slicePatternColumn } from '../timetable/patterns.js';
 import { getStopPoint } from '../timetable/stops.js';
+import { findTripRouteIndex } from '../timetable/trips.js';
 import { parseRunStart } from './matchRun.js';
 
 const MAX_EPOCH_SECONDS = Date.UTC(9999, 0) / 1000;
@@ -32,19 +33,17 @@ function listPeriods({ activePeriod, communicationPeriod }) {
 }
 
 /** Flattens an EntitySelector, with null for each absent field. A trip implies its route. */
-function normaliseSelector(
-  { trips, patterns, routes },
-  { agencyId, routeId, routeType, directionId, stopId, trip = {} },
-) {
-  const tripRouteIndex = patterns.routeIndexes[trips.patternIndexes[trips.indexById.get(trip.tripId)]];
+function normaliseSelector(timetable, { agencyId, routeId, routeType, directionId, stopId, trip = {} }) {
+  const runStart = parseRunStart(trip);
+  const tripRouteIndex = findTripRouteIndex(timetable, trip.tripId, runStart.day);
   return {
     agencyId: agencyId || null,
-    routeId: routeId || trip.routeId || routes.ids[tripRouteIndex] || null,
+    routeId: routeId || trip.routeId || timetable.routes.ids[tripRouteIndex] || null,
     routeType: routeType ?? null,
     directionId: directionId ?? trip.directionId ?? null,
     stopId: stopId || null,
     tripId: trip.tripId || null,
-    ...parseRunStart(trip),
+    ...runStart,
   };
 }
 

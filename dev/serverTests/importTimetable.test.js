@@ -5,6 +5,7 @@ import { buildFeedZip, getTestTimeMs } from '@waslet/core/testing/feedBuilder.js
 import { neverRespond, respondWithError } from '../../functions/src/testing/feedServer.js';
 import { BOARD_PATH, buildFeed, createTransitFixture, IDLE_SECONDS, waitForValue } from './testing/transitFixture.js';
 
+const NEXT_DAY = '2026-03-11';
 const NEXT_WEEK = '2026-03-17';
 
 const countChunks = async (database) => (await database.collection('timetableChunks').count().get()).data().count;
@@ -86,6 +87,29 @@ describe('a feed whose dates have not begun', () => {
     await importFeed(runningFeed);
     clock.setTime(getTestTimeMs('08:00', NEXT_WEEK));
     assert.equal(await fetchNextTripId(), 'running');
+  });
+});
+
+describe('on the night of a changeover', () => {
+  async function createChangeoverFixture(t) {
+    const fixture = await createTransitFixture(t);
+    await fixture.importFeed(buildFeedZip({ trips: { night: 'A 25:00 > B 25:10' } }));
+    await fixture.importFeed(buildFeedZip({ trips: { early: 'A 00:45 > B 00:55' }, dates: { daily: [NEXT_DAY] } }));
+    fixture.clock.setTime(getTestTimeMs('00:30', NEXT_DAY));
+    const { fetchBody } = await fixture.startInstance();
+    const fetchTripIds = async () => (await fetchBody(BOARD_PATH)).departures.map(({ tripId }) => tripId);
+    return { ...fixture, fetchTripIds };
+  }
+
+  test('a board has the trips of both feeds', async (t) => {
+    const { fetchTripIds } = await createChangeoverFixture(t);
+    assert.deepEqual(await fetchTripIds(), ['early', 'night']);
+  });
+
+  test('a third feed whose dates have not begun displaces neither', async (t) => {
+    const { fetchTripIds, importFeed } = await createChangeoverFixture(t);
+    await importFeed(buildFeed('third', [NEXT_WEEK]));
+    assert.deepEqual(await fetchTripIds(), ['early', 'night']);
   });
 });
 

@@ -1,36 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { importFeed } from '@waslet/core/gtfs/importFeed.js';
 import { FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
 import { getServiceDayStartMs, MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
+import { joinTimetables } from '@waslet/core/timetable/joinTimetables.js';
 import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
-import { getActiveServices } from '@waslet/core/timetable/services.js';
 import { downloadFile } from '../operator/downloadFile.js';
-import { getActiveEntry, planPointerChange } from './pointer.js';
+import { areBothFeedsRunning, getActiveEntry, planPointerChange } from './pointer.js';
 import { countChunks, createTimetableStore } from './timetableStore.js';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-function findFirstDepartureSeconds(timetable) {
-  const { startSeconds, serviceIndexes } = timetable.runs;
-  const activeServices = getActiveServices(timetable, timetable.firstDay);
-  return startSeconds
-    .filter((_, runIndex) => activeServices[serviceIndexes[runIndex]])
-    .reduce((earliestSeconds, seconds) => Math.min(earliestSeconds, seconds));
-}
-
-function buildEntry(timetable, gzippedBytes) {
-  const { version, timeZone, firstDay, lastDay, maxTimeSeconds } = timetable;
-  const startsAtMs = getServiceDayStartMs(timeZone, firstDay);
+/** Returns the `entry` and the `gzippedBytes` under which the timetable in `bytes` is stored. */
+function packTimetable(bytes) {
+  const { version, timeZone, firstDay, lastDay, maxTimeSeconds } = loadTimetable(bytes);
+  const gzippedBytes = gzipSync(bytes, { level: 9 });
   const overnightMs = Math.max(0, maxTimeSeconds * 1000 - MS_PER_DAY);
-  return {
+  const entry = {
     version,
     chunkCount: countChunks(gzippedBytes),
-    startsAtMs,
+    startsAtMs: getServiceDayStartMs(timeZone, firstDay),
     endsAtMs: getServiceDayStartMs(timeZone, lastDay) + MS_PER_DAY + overnightMs,
-    firstDepartureAtMs: startsAtMs + findFirstDepartureSeconds(timetable) * 1000,
     overnightMs,
   };
+  return { entry, gzippedBytes };
 }
 
 /**
@@ -40,31 +33,49 @@ function buildEntry(timetable, gzippedBytes) {
 export function createImportHandler({ clock, database, logger, settings, timeoutMs = DOWNLOAD_TIMEOUT_MS }) {
   const store = createTimetableStore(database);
 
-  async function findReadableActiveEntry(pointer, nowMs) {
+  /** Resolves to `{ entry, gzippedBytes }`, or to null when no feed is active or its chunks are unreadable. */
+  async function readActiveFeed(pointer, nowMs) {
     const entry = getActiveEntry(pointer, nowMs);
-    return entry && (await store.readTimetable(entry)) ? entry : null;
+    const stored = entry && (await store.readTimetable(entry));
+    return stored && { entry, gzippedBytes: stored.gzippedBytes };
   }
 
-  async function ensureChunksStored(entry, gzippedBytes) {
+  async function ensureChunksStored({ entry, gzippedBytes }) {
     if (await store.readTimetable(entry)) return;
     await store.writeChunks(entry, gzippedBytes);
     if (!(await store.readTimetable(entry))) throw new Error(`Timetable ${entry.version} failed its read-back check.`);
   }
 
+  /** Stores `feed` unless it has expired, and resolves to the outcome. */
+  async function storeFeed(feed) {
+    const nowMs = clock.getTimeMs();
+    const storedPointer = await store.readPointer();
+    // The pointer has no room for a third feed, so a later import stores it.
+    if (areBothFeedsRunning(storedPointer, nowMs) && feed.entry.startsAtMs > nowMs) return 'deferred';
+
+    const activeFeed = await readActiveFeed(storedPointer, nowMs);
+    const { outcome, pointer } = planPointerChange(activeFeed?.entry, feed.entry, nowMs);
+    if (!pointer) return outcome;
+
+    await ensureChunksStored(feed);
+    if (pointer.upcoming) {
+      const changeover = packTimetable(
+        joinTimetables(gunzipSync(activeFeed.gzippedBytes), gunzipSync(feed.gzippedBytes)),
+      );
+      await ensureChunksStored(changeover);
+      pointer.changeover = changeover.entry;
+    }
+    if (!isDeepStrictEqual(pointer, storedPointer)) await store.switchPointer(pointer, storedPointer);
+    return outcome;
+  }
+
   return async function importTimetable() {
     const zipBytes = await downloadFile(settings.feedUrl, { sizeLimit: FEED_LIMITS.zippedBytes, timeoutMs });
     const { bytes, report } = importFeed(zipBytes);
-    const gzippedBytes = gzipSync(bytes, { level: 9 });
-    const entry = buildEntry(loadTimetable(bytes), gzippedBytes);
-
-    const nowMs = clock.getTimeMs();
-    const storedPointer = await store.readPointer();
-    const { outcome, pointer } = planPointerChange(await findReadableActiveEntry(storedPointer, nowMs), entry, nowMs);
-    if (!pointer) throw new Error(`The feed expired on ${report.lastDate}. The stored timetable is kept.`);
-
-    await ensureChunksStored(entry, gzippedBytes);
-    if (!isDeepStrictEqual(pointer, storedPointer)) await store.switchPointer(pointer, storedPointer);
-    logger.info('Imported the timetable.', { outcome, version: entry.version, ...report });
+    const feed = packTimetable(bytes);
+    const outcome = await storeFeed(feed);
+    if (outcome === 'expired') throw new Error(`The feed expired on ${report.lastDate}. The stored timetable is kept.`);
+    logger.info('Imported the timetable.', { outcome, version: feed.entry.version, ...report });
     return outcome;
   };
 }

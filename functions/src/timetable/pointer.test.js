@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getActiveEntry, planPointerChange } from './pointer.js';
+import { MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
+import { getServedEntry, planPointerChange } from './pointer.js';
 
 const NOW_MS = 100;
-const EXPIRED = { version: 'expired', startsAtMs: 0, endsAtMs: 100, firstDepartureAtMs: 5, overnightMs: 0 };
-const RUNNING = { version: 'running', startsAtMs: 100, endsAtMs: 200, firstDepartureAtMs: 105, overnightMs: 0 };
-const FUTURE = { version: 'future', startsAtMs: 101, endsAtMs: 300, firstDepartureAtMs: 106, overnightMs: 0 };
+const EXPIRED = { version: 'expired', startsAtMs: 0, endsAtMs: 100, overnightMs: 0 };
+const RUNNING = { version: 'running', startsAtMs: 100, endsAtMs: 200, overnightMs: 0 };
+const FUTURE = { version: 'future', startsAtMs: 101, endsAtMs: 300, overnightMs: 0 };
 const OVERNIGHT = { ...RUNNING, overnightMs: 3 };
 
 const cases = [
@@ -28,13 +29,19 @@ for (const [title, activeEntry, entry, expectedOutcome] of cases) {
   test(title, () => assert.equal(planPointerChange(activeEntry, entry, NOW_MS).outcome, expectedOutcome));
 }
 
-const listActiveVersions = (pointer, timesMs) => timesMs.map((timeMs) => getActiveEntry(pointer, timeMs).version);
+const CHANGEOVER_POINTER = { current: OVERNIGHT, upcoming: FUTURE, changeover: { version: 'joined' } };
 
-test('an upcoming feed takes over when the overnight trips of the current one end', () => {
-  assert.deepEqual(listActiveVersions({ current: OVERNIGHT, upcoming: FUTURE }, [103, 104]), ['running', 'future']);
+const listServedVersions = (pointer, timesMs) => timesMs.map((timeMs) => getServedEntry(pointer, timeMs).version);
+
+test('the joined timetable is served from a day before the upcoming feed begins', () => {
+  const timesMs = [100 - MS_PER_DAY, 101 - MS_PER_DAY];
+  assert.deepEqual(listServedVersions(CHANGEOVER_POINTER, timesMs), ['running', 'joined']);
 });
 
-test('an upcoming feed takes over no later than its first departure', () => {
-  const upcoming = { ...FUTURE, firstDepartureAtMs: 102 };
-  assert.deepEqual(listActiveVersions({ current: OVERNIGHT, upcoming }, [101, 102]), ['running', 'future']);
+test('an upcoming feed takes over when the overnight trips of the current one end', () => {
+  assert.deepEqual(listServedVersions(CHANGEOVER_POINTER, [103, 104]), ['joined', 'future']);
+});
+
+test('a pointer without a joined timetable serves the current feed until then', () => {
+  assert.deepEqual(listServedVersions({ current: OVERNIGHT, upcoming: FUTURE }, [103, 104]), ['running', 'future']);
 });

@@ -11,8 +11,8 @@ export function countChunks(gzippedBytes) {
   return Math.ceil(gzippedBytes.length / CHUNK_BYTES);
 }
 
-function listVersions({ current, upcoming }) {
-  return [current, upcoming].filter(Boolean).map(({ version }) => version);
+function listVersions({ current, upcoming, changeover }) {
+  return [current, upcoming, changeover].filter(Boolean).map(({ version }) => version);
 }
 
 export function createTimetableStore(database) {

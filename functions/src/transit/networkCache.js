@@ -1,6 +1,6 @@
 import { createNetwork, replacePremiumStops } from '@waslet/core/api/network.js';
 import * as z from 'zod/mini';
-import { getActiveEntry } from '../timetable/pointer.js';
+import { getServedEntry } from '../timetable/pointer.js';
 import { createTimetableStore } from '../timetable/timetableStore.js';
 import { readRegion } from './readRegion.js';
 import { createRefresher, waitWithTimeout } from './refresher.js';
@@ -29,7 +29,7 @@ export function createNetworkCache({ database, regionDirectory, clock, logger, w
 
   async function loadLatest() {
     const [pointer, onDemand] = await Promise.all([store.readPointer(), database.doc('settings/onDemand').get()]);
-    const entry = getActiveEntry(pointer, clock.getTimeMs());
+    const entry = getServedEntry(pointer, clock.getTimeMs());
     if (!entry) return;
     const { network, gzippedBytes } =
       entry.version === loaded?.network.timetable.version ? loaded : await loadEntry(entry);

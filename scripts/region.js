@@ -6,12 +6,13 @@ import { buildRegion } from './region/buildRegion.js';
 import { createExtractSource } from './region/extractSource.js';
 import { RELEASE_REGION_DIRECTORY } from './region/paths.js';
 
-const USAGE = 'Usage: npm run region -- --osm FILE.osm.pbf [--name NAME] [--out DIRECTORY]';
+const USAGE = 'Usage: npm run region -- --osm FILE.osm.pbf [--name NAME] [--out DIRECTORY] [--cache DIRECTORY]';
 const BYTES_PER_MEGABYTE = 1e6;
 const OPTIONS = {
   osm: { type: 'string' },
   name: { type: 'string' },
   out: { type: 'string', default: RELEASE_REGION_DIRECTORY },
+  cache: { type: 'string' },
   help: { type: 'boolean' },
 };
 
@@ -28,7 +29,7 @@ async function runCommand() {
 
   const source = createExtractSource(values.osm, values.name);
   console.log(`Reading ${values.osm}`);
-  const region = await buildRegion(source, values.out, { onProgress: console.log });
+  const region = await buildRegion(source, values.out, { onProgress: console.log, cacheDirectory: values.cache });
   console.log(`Built ${region.name} in ${process.uptime().toFixed(1)} s: ${values.out}`);
   [region.tilesPath, region.streetsPath, region.placesPath].forEach(printFileSize);
 }

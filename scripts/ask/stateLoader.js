@@ -1,8 +1,7 @@
-// Loads what ask.js answers from. The region build, the local operator and the realtime decoder are slow to import,
-// so each is imported only when the flags need it.
+// Loads what ask.js answers from. The importer, the region build, the local operator and the realtime decoder are slow
+// to import, so each is imported only when the flags need it.
 import { readFile } from 'node:fs/promises';
 import { createNetwork } from '@waslet/core/api/network.js';
-import { importFeed } from '@waslet/core/gtfs/importFeed.js';
 import { FEED_LIMITS } from '@waslet/core/gtfs/limits.js';
 import { loadPlaces } from '@waslet/core/places/loadPlaces.js';
 import { REALTIME_KINDS } from '@waslet/core/realtime/freshness.js';
@@ -10,8 +9,23 @@ import { mergeRealtime } from '@waslet/core/realtime/mergeRealtime.js';
 import { loadStreetGraph } from '@waslet/core/streets/loadStreetGraph.js';
 import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
 import { readSourceBytes } from '../../dev/flags.js';
+import { getCachedFile } from '../region/cache.js';
+import { resolveProjectPath } from '../region/paths.js';
 
 const REALTIME_INTERVAL_MS = 5000;
+const IMPORTER_CODE_PATHS = ['core/csv', 'core/geo', 'core/gtfs', 'core/time', 'core/timetable'].map(
+  resolveProjectPath,
+);
+
+async function compileFeed(zipBytes) {
+  const { importFeed } = await import('@waslet/core/gtfs/importFeed.js');
+  return importFeed(zipBytes).bytes;
+}
+
+async function compileFeedWithCache(zipBytes) {
+  const entry = { fileName: 'timetable.bin', inputPaths: IMPORTER_CODE_PATHS, variant: zipBytes };
+  return readFile(await getCachedFile(entry, () => compileFeed(zipBytes)));
+}
 
 async function loadRegion({ osmPath, feedSource }) {
   if (feedSource && !osmPath) return {};
@@ -24,11 +38,11 @@ async function loadRegion({ osmPath, feedSource }) {
   };
 }
 
-/** Returns `{ zipBytes, premiumStopIds, realtimeFeeds }`. A realtime feed is `{ name, kind, readBytes(nowMs) }`. */
+/** Returns `{ timetableBytes, premiumStopIds, realtimeFeeds }`. A realtime feed is `{ name, kind, readBytes(nowMs) }`. */
 async function openOperator({ osmPath, feedSource, realtimeSources }) {
   if (feedSource) {
     return {
-      zipBytes: await readSourceBytes(feedSource),
+      timetableBytes: await compileFeed(await readSourceBytes(feedSource)),
       premiumStopIds: [],
       realtimeFeeds: realtimeSources.map((name) => ({
         name,
@@ -41,7 +55,7 @@ async function openOperator({ osmPath, feedSource, realtimeSources }) {
   const { listPremiumStopIds } = await import('../../dev/seeds/generateOperatorData.js');
   const { network, zipBytes } = await loadOperatorFeed(osmPath);
   return {
-    zipBytes,
+    timetableBytes: await compileFeedWithCache(zipBytes),
     premiumStopIds: listPremiumStopIds(network),
     realtimeFeeds: REALTIME_KINDS.map((kind) => ({
       name: kind,
@@ -84,8 +98,8 @@ function createMessageReader(feeds) {
  * feeds again at most every 5 s.
  */
 export async function createStateLoader(flags) {
-  const { zipBytes, premiumStopIds, realtimeFeeds } = await openOperator(flags);
-  const timetable = loadTimetable(importFeed(zipBytes).bytes);
+  const { timetableBytes, premiumStopIds, realtimeFeeds } = await openOperator(flags);
+  const timetable = loadTimetable(timetableBytes);
   const network = createNetwork({ timetable, premiumStopIds, ...(await loadRegion(flags)) });
   const readMessages = createMessageReader(realtimeFeeds);
   const readRealtime = async (nowMs) => mergeRealtime(timetable, await readMessages(nowMs), nowMs);

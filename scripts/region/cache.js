@@ -36,9 +36,9 @@ function removeUnusedEntries(cacheDirectory) {
 }
 
 /**
- * Returns the path of a cached file, calling `createContent()` on a miss. The key covers `variant`, the lockfile and
- * the content of `inputPaths` (files or directories). Concurrent processes may each build; all get a complete file.
- * A miss also removes the entries that have not been used for a week.
+ * Returns the path of a cached file, calling `createContent()` on a miss. The key covers `variant` (text or bytes),
+ * the lockfile and the content of `inputPaths` (files or directories). Concurrent processes may each build; all get a
+ * complete file. A miss also removes the entries that have not been used for a week.
  */
 export async function getCachedFile(
   { fileName, inputPaths, variant = '', cacheDirectory = CACHE_DIRECTORY },

@@ -2,7 +2,7 @@ import { CsvError } from '../../csv/csvError.js';
 import { TableReader } from '../../csv/tableReader.js';
 
 // A load is one Firestore transaction, and the app downloads all of it.
-const MAX_ROW_COUNT = 2000;
+export const MAX_ROW_COUNT = 2000;
 
 /** Runs `operation`, and appends the message of a CsvError that it throws to `errors`. */
 function collectCsvError(errors, operation) {

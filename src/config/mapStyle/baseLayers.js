@@ -1,12 +1,17 @@
 // The base map as style-spec layers, for MapLibre Native and GL JS alike. docs/region.md lists the source layers.
+// No paint property reads a feature: each combination that does needs a shader of its own before the first frame.
 import { DARK_BASE_PALETTE, LIGHT_BASE_PALETTE } from './basePalette';
 
 export const BASE_SOURCE_ID = 'region';
 export const FIRST_LABEL_LAYER_ID = 'base-street-names';
 export const FONT_STACKS = { regular: ['Outfit-Regular'], bold: ['Outfit-SemiBold'] };
 
-const MAIN_ROAD_CLASSES = ['primary', 'secondary', 'tertiary'];
-const STREET_CLASSES = ['minor', 'service'];
+// Each list is in drawing order.
+const LANDUSE_CLASSES = ['wood', 'urban', 'airport', 'park', 'beach', 'apron', 'pier', 'square'];
+const STREET_CLASSES = ['service', 'minor'];
+const MAIN_ROAD_CLASSES = ['tertiary', 'secondary', 'primary'];
+
+const STREET_CASING_MIN_ZOOM = 14;
 
 /** Zoom, then the width in points of each road class, then the width that the casing adds. */
 const ROAD_WIDTH_STOPS = [
@@ -33,24 +38,18 @@ function createLayer(id, type, sourceLayer, definition) {
   return { id, type, source: BASE_SOURCE_ID, 'source-layer': sourceLayer, ...definition };
 }
 
-function getRoadWidth({ hasCasing }) {
-  const stops = ROAD_WIDTH_STOPS.map(([zoom, widths, casingWidth]) => [
-    zoom,
-    ['+', matchClass(widths, 0), hasCasing ? casingWidth : 0],
-  ]);
-  return interpolateByZoom(...stops);
+function createClassLayer(type, sourceLayer, featureClass, paint) {
+  return createLayer(`base-${featureClass}`, type, sourceLayer, { filter: hasClass([featureClass]), paint });
 }
 
 function createAreaLayers(palette) {
-  const { land, urban, airport, wood, park, beach, apron, square } = palette;
+  const landuseColours = { ...palette, pier: palette.land };
   return [
-    createLayer('base-ground', 'fill', 'ground', { paint: { 'fill-color': matchClass({ land }, palette.water) } }),
-    createLayer('base-landuse', 'fill', 'landuse', {
-      paint: {
-        'fill-color': matchClass({ urban, airport, wood, park, beach, apron, square }, land),
-        'fill-antialias': false,
-      },
-    }),
+    createClassLayer('fill', 'ground', 'sea', { 'fill-color': palette.water }),
+    createClassLayer('fill', 'ground', 'land', { 'fill-color': palette.land }),
+    ...LANDUSE_CLASSES.map((name) =>
+      createClassLayer('fill', 'landuse', name, { 'fill-color': landuseColours[name], 'fill-antialias': false }),
+    ),
     createLayer('base-water', 'fill', 'water', { paint: { 'fill-color': palette.water } }),
     createLayer('base-buildings', 'fill', 'building', {
       minzoom: 14,
@@ -67,15 +66,13 @@ function createLineLayers(palette) {
     createLayer('base-rivers', 'line', 'waterway', {
       paint: { 'line-color': palette.water, 'line-width': interpolateByZoom([11, 1], [18, 16]) },
     }),
-    createLayer('base-runways', 'line', 'aeroway', {
-      paint: {
-        'line-color': palette.runway,
-        'line-width': interpolateByZoom(
-          [10, matchClass({ runway: 2 }, 0.5)],
-          [14, matchClass({ runway: 14 }, 5)],
-          [18, matchClass({ runway: 180 }, 70)],
-        ),
-      },
+    createClassLayer('line', 'aeroway', 'taxiway', {
+      'line-color': palette.runway,
+      'line-width': interpolateByZoom([10, 0.5], [14, 5], [18, 70]),
+    }),
+    createClassLayer('line', 'aeroway', 'runway', {
+      'line-color': palette.runway,
+      'line-width': interpolateByZoom([10, 2], [14, 14], [18, 180]),
     }),
     createLayer('base-ferries', 'line', 'transport', {
       filter: hasClass(['ferry']),
@@ -100,28 +97,30 @@ function createLineLayers(palette) {
   ];
 }
 
+/** A road's casing and surface differ only in paint, so MapLibre builds their geometry once. */
+function createRoadLayer(roadClass, { colour, isCasing = false, opacity = 1 }) {
+  const widthStops = ROAD_WIDTH_STOPS.map(([zoom, widths, casingWidth]) => [
+    zoom,
+    widths[roadClass] + (isCasing ? casingWidth : 0),
+  ]);
+  return createLayer(`base-${roadClass}-${isCasing ? 'casing' : 'surface'}`, 'line', 'transport', {
+    filter: hasClass([roadClass]),
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': colour, 'line-width': interpolateByZoom(...widthStops), 'line-opacity': opacity },
+  });
+}
+
 function createRoadLayers(palette) {
-  const createRoadLayer = (id, { classes, colour, hasCasing, minzoom = 0 }) =>
-    createLayer(id, 'line', 'transport', {
-      minzoom,
-      filter: hasClass(classes),
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': colour, 'line-width': getRoadWidth({ hasCasing }) },
-    });
-  const fillColour = ['case', hasClass(['primary', 'secondary']), palette.mainRoad, palette.street];
+  const streetCasing = {
+    colour: palette.streetCasing,
+    isCasing: true,
+    opacity: ['step', ['zoom'], 0, STREET_CASING_MIN_ZOOM, 1],
+  };
   return [
-    createRoadLayer('base-street-casings', {
-      classes: STREET_CLASSES,
-      colour: palette.streetCasing,
-      hasCasing: true,
-      minzoom: 14,
-    }),
-    createRoadLayer('base-main-road-casings', {
-      classes: MAIN_ROAD_CLASSES,
-      colour: palette.mainRoadCasing,
-      hasCasing: true,
-    }),
-    createRoadLayer('base-roads', { classes: [...MAIN_ROAD_CLASSES, ...STREET_CLASSES], colour: fillColour }),
+    ...STREET_CLASSES.map((name) => createRoadLayer(name, streetCasing)),
+    ...MAIN_ROAD_CLASSES.map((name) => createRoadLayer(name, { colour: palette.mainRoadCasing, isCasing: true })),
+    ...[...STREET_CLASSES, 'tertiary'].map((name) => createRoadLayer(name, { colour: palette.street })),
+    ...['secondary', 'primary'].map((name) => createRoadLayer(name, { colour: palette.mainRoad })),
   ];
 }
 
@@ -130,22 +129,14 @@ function getLabelDefinitions(palette) {
   const streetLayout = { 'symbol-placement': 'line', 'symbol-spacing': 400, 'text-max-angle': 30, 'text-padding': 6 };
   const pointLayout = { 'symbol-sort-key': ['get', 'rank'], 'text-max-width': 8, 'text-padding': 14 };
   const street = { sourceLayer: 'transport', colour: palette.streetText, layout: streetLayout };
-  const poi = {
-    sourceLayer: 'poi',
-    colour: matchClass({ park: palette.parkText }, palette.poiText),
-    layout: pointLayout,
-  };
+  const poi = { sourceLayer: 'poi', colour: palette.poiText, layout: pointLayout };
+  const majorPoi = { ...poi, minzoom: 14.5, layout: { ...pointLayout, 'text-padding': 24 } };
   return [
     { ...street, id: FIRST_LABEL_LAYER_ID, minzoom: 15, classes: ['minor'] },
     { ...street, id: 'base-main-road-names', minzoom: 13.5, classes: MAIN_ROAD_CLASSES },
     { ...poi, id: 'base-local-poi-names', minzoom: 16, classes: ['hotel', 'church', 'education', 'ferry_terminal'] },
-    {
-      ...poi,
-      id: 'base-poi-names',
-      minzoom: 14.5,
-      classes: ['landmark', 'hospital', 'beach', 'park'],
-      layout: { ...pointLayout, 'text-padding': 24 },
-    },
+    { ...majorPoi, id: 'base-park-names', classes: ['park'], colour: palette.parkText },
+    { ...majorPoi, id: 'base-poi-names', classes: ['landmark', 'hospital', 'beach'] },
     { ...poi, id: 'base-terminal-names', classes: ['airport', 'cruise_terminal'], colour: palette.transportText },
     {
       id: 'base-water-names',

@@ -1,8 +1,20 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { globSync } = require('glob');
 
-/** The Metro config of both entries: Expo's default, with the region's files as assets. */
+/**
+ * Inline requires evaluate a module at its first use, so start-up does not pay for screens that it never shows. The
+ * core is exempt, because each use of an import would be a call to `require` inside the planner's loops.
+ */
+async function getTransformOptions() {
+  const corePaths = globSync('core/**/*.js', { cwd: __dirname, absolute: true });
+  const blockList = Object.fromEntries(corePaths.map((path) => [path, true]));
+  return { transform: { experimentalImportSupport: true, inlineRequires: { blockList } } };
+}
+
+/** The Metro config of both entries: Expo's default, with inline requires and the region's files as assets. */
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('pmtiles', 'pbf');
+  config.transformer.getTransformOptions = getTransformOptions;
   return config;
 };

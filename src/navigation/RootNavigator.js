@@ -56,11 +56,11 @@ export function RootNavigator({ children, onReady, ...containerProps }) {
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {pageRoutes.map(({ name, component, titleKey }) => (
+          {pageRoutes.map(({ name, getComponent, titleKey }) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               layout={renderPage}
               options={{ title: titleKey && t(titleKey) }}
             />

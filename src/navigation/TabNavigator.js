@@ -20,8 +20,8 @@ function shouldHideTabBar(mapTabRoute) {
 function MapNavigator() {
   return (
     <MapStack.Navigator initialRouteName="MapHome" screenLayout={renderInsideBoundary}>
-      {overlayRoutes.map(({ name, component }) => (
-        <MapStack.Screen key={name} name={name} component={component} />
+      {overlayRoutes.map(({ name, getComponent }) => (
+        <MapStack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </MapStack.Navigator>
   );
@@ -41,8 +41,8 @@ export function TabNavigator() {
         component={MapNavigator}
         options={({ route }) => ({ title: t('common.tabs.map'), icon: 'map', hidesTabBar: shouldHideTabBar(route) })}
       />
-      {tabRoutes.map(({ name, component, titleKey, icon }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(titleKey), icon }} />
+      {tabRoutes.map(({ name, getComponent, titleKey, icon }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} options={{ title: t(titleKey), icon }} />
       ))}
     </Tabs.Navigator>
   );

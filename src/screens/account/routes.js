@@ -8,16 +8,31 @@ import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 
 const pages = [
-  { name: 'SignIn', path: 'sign-in', component: SignInScreen, titleKey: 'account.signIn' },
-  { name: 'SignUp', path: 'sign-up', component: SignUpScreen, titleKey: 'account.signUp' },
-  { name: 'ResetPassword', path: 'reset-password', component: ResetPasswordScreen, titleKey: 'account.reset.title' },
-  { name: 'Language', path: 'account/language', component: LanguageScreen, titleKey: 'account.language.title' },
-  { name: 'About', path: 'about', component: AboutScreen, titleKey: 'account.about.title' },
-  { name: 'DeleteAccount', path: 'account/delete', component: DeleteAccountScreen, titleKey: 'account.deletion.title' },
+  { name: 'SignIn', path: 'sign-in', getComponent: () => SignInScreen, titleKey: 'account.signIn' },
+  { name: 'SignUp', path: 'sign-up', getComponent: () => SignUpScreen, titleKey: 'account.signUp' },
+  {
+    name: 'ResetPassword',
+    path: 'reset-password',
+    getComponent: () => ResetPasswordScreen,
+    titleKey: 'account.reset.title',
+  },
+  {
+    name: 'Language',
+    path: 'account/language',
+    getComponent: () => LanguageScreen,
+    titleKey: 'account.language.title',
+  },
+  { name: 'About', path: 'about', getComponent: () => AboutScreen, titleKey: 'account.about.title' },
+  {
+    name: 'DeleteAccount',
+    path: 'account/delete',
+    getComponent: () => DeleteAccountScreen,
+    titleKey: 'account.deletion.title',
+  },
   {
     name: 'NotificationSettings',
     path: 'account/notifications',
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
     titleKey: 'account.notifications.title',
   },
 ];
@@ -26,7 +41,7 @@ export const routes = [
   {
     name: 'Account',
     path: 'account',
-    component: AccountScreen,
+    getComponent: () => AccountScreen,
     presentation: 'tab',
     titleKey: 'common.tabs.account',
     icon: 'user',

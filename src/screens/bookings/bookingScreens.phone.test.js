@@ -36,8 +36,8 @@ async function renderScreen(initialName, params, { paymentService = { addMethod:
   const { store } = renderWithProviders(
     <NavigationContainer initialState={{ routes: [{ name: initialName, params }] }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {[...bookingRoutes, ...cardRoutes].map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {[...bookingRoutes, ...cardRoutes].map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>,

@@ -4,12 +4,17 @@ import { OnDemandScreen } from './onDemand/OnDemandScreen';
 import { ShuttleScreen } from './shuttle/ShuttleScreen';
 
 const pages = [
-  { name: 'OnDemand', path: 'book/on-demand', component: OnDemandScreen, titleKey: 'bookings.on_demand.formTitle' },
-  { name: 'Shuttle', path: 'book/shuttle', component: ShuttleScreen, titleKey: 'bookings.shuttle.formTitle' },
+  {
+    name: 'OnDemand',
+    path: 'book/on-demand',
+    getComponent: () => OnDemandScreen,
+    titleKey: 'bookings.on_demand.formTitle',
+  },
+  { name: 'Shuttle', path: 'book/shuttle', getComponent: () => ShuttleScreen, titleKey: 'bookings.shuttle.formTitle' },
   {
     name: 'BookingDetail',
     path: 'bookings/:bookingId',
-    component: BookingDetailScreen,
+    getComponent: () => BookingDetailScreen,
     titleKey: 'bookings.ticket.title',
   },
 ];
@@ -18,7 +23,7 @@ export const routes = [
   {
     name: 'Book',
     path: 'book',
-    component: BookScreen,
+    getComponent: () => BookScreen,
     presentation: 'tab',
     titleKey: 'common.tabs.book',
     icon: 'ticket',

@@ -4,7 +4,7 @@ export const routes = [
   {
     name: 'Favourites',
     path: 'favourites',
-    component: FavouritesScreen,
+    getComponent: () => FavouritesScreen,
     presentation: 'tab',
     titleKey: 'common.tabs.favourites',
     icon: 'heart',

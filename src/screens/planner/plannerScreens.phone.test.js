@@ -55,8 +55,8 @@ async function renderPlanner(params = { from: 'stop:A', to: 'stop:D' }) {
     <MapScopeContext value={scope}>
       <NavigationContainer initialState={{ routes: [{ name: 'Planner', params }] }}>
         <Stack.Navigator>
-          {routes.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {routes.map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
         <JourneyHost />

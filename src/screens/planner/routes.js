@@ -3,7 +3,7 @@ import { ItineraryScreen } from './itinerary/ItineraryScreen';
 import { PlannerScreen } from './PlannerScreen';
 
 export const routes = [
-  { name: 'Planner', path: 'plan', component: PlannerScreen, presentation: 'map' },
-  { name: 'Itinerary', path: 'itinerary', component: ItineraryScreen, presentation: 'map' },
-  { name: 'Go', path: 'go', component: GoScreen, presentation: 'map', hidesTabBar: true },
+  { name: 'Planner', path: 'plan', getComponent: () => PlannerScreen, presentation: 'map' },
+  { name: 'Itinerary', path: 'itinerary', getComponent: () => ItineraryScreen, presentation: 'map' },
+  { name: 'Go', path: 'go', getComponent: () => GoScreen, presentation: 'map', hidesTabBar: true },
 ];

@@ -4,7 +4,7 @@ export const routes = [
   {
     name: 'RouteDetail',
     path: 'routes/:routeId',
-    component: RouteDetailScreen,
+    getComponent: () => RouteDetailScreen,
     presentation: 'map',
     parse: { stopSequence: Number },
   },

@@ -1,12 +1,11 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './src/AppProviders';
 import { preloadMapResources } from './src/components/map/view/useMapResources';
-import { fontAssets } from './src/config/fonts';
+import { fontAssets, preloadFonts } from './src/config/fonts';
 import { useNetworkSync } from './src/hooks/useNetworkSync';
 import { createI18n } from './src/locales/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -41,6 +40,10 @@ function BackgroundTasks() {
  * @param {Function[]} [entryServices.overlays] Components that the services draw above the app.
  */
 export function createApp(entryServices) {
+  // These files load while the rest of the app is evaluated.
+  preloadFonts();
+  preloadMapResources(entryServices.region);
+
   const services = { ...entryServices, savedNetwork: createSavedNetwork(entryServices) };
   const store = createStore(services);
   const persistor = persistStore(store);
@@ -48,7 +51,6 @@ export function createApp(entryServices) {
 
   return function App() {
     const [areFontsLoaded, fontError] = useFonts(fontAssets);
-    useEffect(() => preloadMapResources(services.region), []);
     return (
       <AppProviders services={services} store={store} i18n={i18n}>
         <StatusBar style="auto" />

@@ -101,7 +101,7 @@ test('a long press drops a pin with the routes that reach it and a way to plan t
   await openHome(page);
   await longPressMap(page, { x: 300, y: 220 });
   await expect(page.getByRole('button', { name: /^Route .*Get off at .*on foot$/ }).first()).toBeVisible();
-  expect(await getDrawnMarks(page, 'waypoint')).toMatchObject([{ kind: 'pin' }]);
+  await expect.poll(() => getDrawnMarks(page, 'waypoint')).toMatchObject([{ kind: 'pin' }]);
 
   await page.getByRole('button', { name: 'To here' }).click();
   await expect(page).toHaveURL(/\/plan\?.*to=35\.\d+%2C14\.\d+/);

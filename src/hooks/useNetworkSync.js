@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { probeServer, useGetNetworkInfoQuery } from '../store/transitApi';
 import { useIsOffline } from './useIsOffline';
+import { useIsStartingUp } from './useIsStartingUp';
 import { useIsWatched } from './useIsWatched';
 import { useNetworkInfo } from './useNetworkInfo';
 import { useServices } from './useServices';
@@ -22,6 +23,8 @@ export function useNetworkSync() {
   const isInForeground = useIsWatched();
   const isOffline = useIsOffline();
   const networkInfo = useNetworkInfo();
+  // Decoding the saved network blocks the thread, so it waits for the first map unless it is the only source of answers.
+  const isDecodingDeferred = useIsStartingUp() && !isOffline;
 
   const pollIntervalMs = isOffline || !networkInfo ? OFFLINE_POLL_INTERVAL_MS : ONLINE_POLL_INTERVAL_MS;
   useGetNetworkInfoQuery(undefined, { pollingInterval: isInForeground ? pollIntervalMs : 0 });
@@ -43,7 +46,7 @@ export function useNetworkSync() {
   }, [dispatch, isInForeground]);
 
   useEffect(() => {
-    if (!networkInfo) return undefined;
+    if (!networkInfo || isDecodingDeferred) return undefined;
     const updateNetwork = () =>
       savedNetwork.update(networkInfo).then(
         () => clearInterval(retryTimer),
@@ -52,5 +55,5 @@ export function useNetworkSync() {
     const retryTimer = setInterval(updateNetwork, DOWNLOAD_RETRY_MS);
     updateNetwork();
     return () => clearInterval(retryTimer);
-  }, [savedNetwork, networkInfo]);
+  }, [savedNetwork, networkInfo, isDecodingDeferred]);
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createMapStyle } from '../../config/mapStyle/createMapStyle';
+import { finishStartUp } from '../../hooks/useIsStartingUp';
 import { useIsWatched } from '../../hooks/useIsWatched';
 import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { useSavedNetwork } from '../../hooks/useSavedNetwork';
@@ -26,6 +27,7 @@ export function SceneRenderer({ scope, region, label, isEmbedded }) {
   const scene = useObservable(scope.scene);
   const isLaidOut = useObservable(scope.viewport.size) !== null;
   const [map, setMap] = useState(null);
+  const [isDrawn, setIsDrawn] = useState(false);
 
   const resources = useMapResources(region);
   const mapStyle = useMemo(
@@ -40,8 +42,13 @@ export function SceneRenderer({ scope, region, label, isEmbedded }) {
     scope,
     followedVehicleId: scene.followedVehicleId,
     vehicleSource: sources.vehicle,
-    isAnimated,
+    isAnimated: isAnimated && isDrawn,
   });
+
+  function handleFirstDraw() {
+    setIsDrawn(true);
+    finishStartUp();
+  }
 
   function handlePress(point) {
     const handlers = scope.handlers.get();
@@ -65,6 +72,7 @@ export function SceneRenderer({ scope, region, label, isEmbedded }) {
       label={label}
       isEmbedded={isEmbedded}
       onLoad={setMap}
+      onFirstDraw={handleFirstDraw}
       onViewChange={view.set}
       onUserMove={handleUserMove}
       onPress={handlePress}

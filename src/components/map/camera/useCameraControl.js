@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { motionMs } from '../../../config/theme';
 import { getFeaturePoint } from '../marks/features';
 import { useObservable } from '../observable';
@@ -31,6 +31,7 @@ export function useCameraControl({ map, scope, followedVehicleId, vehicleSource,
   const insets = useObservable(scope.insets);
   const size = useObservable(viewport.size);
   const hasMovedRef = useRef(false);
+  const getDurationMs = useEffectEvent(() => (isAnimated && hasMovedRef.current ? motionMs.slow : 0));
 
   useEffect(() => {
     if (followedVehicleId === undefined) return undefined;
@@ -51,7 +52,7 @@ export function useCameraControl({ map, scope, followedVehicleId, vehicleSource,
 
   useEffect(() => {
     if (!map || !size || !request) return undefined;
-    const durationMs = isAnimated && hasMovedRef.current ? motionMs.slow : 0;
+    const durationMs = getDurationMs();
     hasMovedRef.current = true;
     if (request.vehicleId === undefined) {
       map.moveTo(resolveCameraRequest(request, size, insets), durationMs);
@@ -59,5 +60,5 @@ export function useCameraControl({ map, scope, followedVehicleId, vehicleSource,
     }
     const getView = (point) => resolveCameraRequest({ point, zoom: request.zoom }, size, insets);
     return followVehicle({ map, vehicleSource, vehicleId: request.vehicleId, getView, durationMs });
-  }, [map, size, insets, request, vehicleSource, isAnimated]);
+  }, [map, size, insets, request, vehicleSource]);
 }

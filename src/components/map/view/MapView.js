@@ -47,7 +47,8 @@ function ObservedSource({ id, source, children }) {
  * The MapLibre map of phones. MapView.web.js takes the same props.
  *
  * `sources` maps each mark source's id to an observable GeoJSON collection. `onLoad` receives the map's handle:
- * `moveTo(view, durationMs)`, and `trackTo(view)` for one frame of following a vehicle.
+ * `moveTo(view, durationMs)`, and `trackTo(view)` for one frame of following a vehicle. `onFirstDraw` is called once
+ * the first view is complete.
  */
 export function MapView({
   mapStyle,
@@ -56,6 +57,7 @@ export function MapView({
   label,
   isEmbedded,
   onLoad,
+  onFirstDraw,
   onViewChange,
   onUserMove,
   onPress,
@@ -87,6 +89,7 @@ export function MapView({
       logo={false}
       compass={false}
       onDidFinishLoadingStyle={() => onLoad(handle)}
+      onDidFinishLoadingMap={onFirstDraw}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove()}
       onRegionDidChange={({ nativeEvent }) =>
         onViewChange({ centre: convertToPoint(nativeEvent.center), zoom: nativeEvent.zoom })

@@ -14,6 +14,8 @@ const MAP_OPTIONS = {
   trackResize: false,
   // A label fade repaints at the full frame rate for its duration after every frame of a gliding vehicle.
   fadeDuration: 0,
+  // createMapStyle.test.js validates the style.
+  validateStyle: false,
 };
 
 function convertToCameraOptions({ centre, zoom }) {
@@ -40,7 +42,10 @@ function addMarkSources(mapStyle, sources) {
 function bindSources(map, sources) {
   const unsubscribers = Object.entries(sources).map(([sourceId, source]) => {
     const sendData = () => map.getSource(sourceId)?.setData(source.get());
-    map.on('style.load', sendData);
+    // The data can change while a style loads.
+    map.on('style.load', async () => {
+      if ((await map.getSource(sourceId).getData()) !== source.get()) sendData();
+    });
     return source.subscribe(sendData);
   });
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -63,6 +68,7 @@ function bindEvents(map, getProps) {
     },
   };
   map.once('style.load', () => getProps().onLoad(handle));
+  map.once('load', () => getProps().onFirstDraw());
   map.on('styleimagemissing', ({ id }) => map.addImage(id, getProps().resources.images[id]));
   map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onUserMove());
   map.on('wheel', () => getProps().onUserMove());

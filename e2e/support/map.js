@@ -65,7 +65,8 @@ export async function tapMark(page, kind, id) {
   let mark;
   await expect(async () => {
     await waitForMap(page);
-    const marks = await getDrawnMarks(page, kind);
+    // A station's mark stands for its bays at the zooms that the screens choose.
+    const marks = (await getDrawnMarks(page, kind)).filter((candidate) => candidate.kind !== 'bay');
     mark = marks.findLast((candidate) => candidate.isUncovered && (id === undefined || candidate.id === id));
     expect(mark, `an uncovered ${kind} mark`).toBeDefined();
   }).toPass({ timeout: 20_000 });

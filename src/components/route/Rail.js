@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radii } from '../../config/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
-import { getRouteTextColour } from '../../utils/routeColours';
+import { getRouteLineColour, getRouteTextColour } from '../../utils/routeColours';
 import { Icon } from '../ui/Icon';
 
 const BUS_SIZE = 30;
@@ -21,7 +21,7 @@ function RailBus({ route, style }) {
 export function Rail({ route, item, nextItem, isFirst }) {
   const theme = useTheme();
   const styles = useStyles();
-  const colour = item.isPassed ? theme.tones.neutral.bright : route.colour;
+  const colour = item.isPassed ? theme.tones.neutral.bright : getRouteLineColour(route.colour, theme);
   const isEnd = isFirst || !nextItem;
   return (
     <View style={styles.rail}>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
-import { createStyles } from '../../hooks/useTheme';
+import { createStyles, useTheme } from '../../hooks/useTheme';
 import { describeService } from '../../utils/describeDeparture';
-import { getRouteTextColour } from '../../utils/routeColours';
+import { getRouteLineColour, getRouteTextColour } from '../../utils/routeColours';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -13,6 +13,7 @@ import { Touchable } from '../ui/Touchable';
 function RouteChip({ route, isSelected, onPress, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const theme = useTheme();
   const foreground = isSelected ? getRouteTextColour(route) : null;
   return (
     <Touchable
@@ -24,7 +25,7 @@ function RouteChip({ route, isSelected, onPress, onLayout }) {
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { backgroundColor: route.colour, borderColor: route.colour }]}>
-        <View style={[styles.swatch, { backgroundColor: foreground ?? route.colour }]} />
+        <View style={[styles.swatch, { backgroundColor: foreground ?? getRouteLineColour(route.colour, theme) }]} />
         <Text variant="detailStrong" style={isSelected && { color: foreground }}>
           {route.shortName || route.longName}
         </Text>

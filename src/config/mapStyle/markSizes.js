@@ -11,3 +11,6 @@ export const ALERT_SIGN_OFFSET = 24;
 
 /** The zoom from which all stops of the network are drawn. */
 export const NETWORK_STOPS_MIN_ZOOM = 14;
+
+/** Beneath this zoom the bays of a station would overlap, so one mark stands for them all. */
+export const BAYS_MIN_ZOOM = 17;

@@ -1,6 +1,7 @@
 import { FONT_STACKS } from './baseLayers';
 import {
   ALERT_SIGN_OFFSET,
+  BAYS_MIN_ZOOM,
   MARK_IMAGE_PIXEL_RATIO,
   NETWORK_STOPS_MIN_ZOOM,
   SELECTED_VEHICLE_RADIUS,
@@ -9,9 +10,12 @@ import {
 
 const ICON_SCALE = 1 / MARK_IMAGE_PIXEL_RATIO;
 const STOP_NAMES_MIN_ZOOM = 16;
+const STATIONS_MIN_ZOOM = 12;
 const PASSED_STOP_NAMES_MIN_ZOOM = 14;
 const VEHICLE_RIM_WIDTH = 2.5;
 const IS_SELECTED = ['==', ['get', 'isSelected'], true];
+const IS_COVERED = ['==', ['get', 'isCovered'], true];
+const IS_NOT_BAY = ['!=', ['get', 'kind'], 'bay'];
 // The native Layer component parses any array that starts with a string as an expression.
 const BOLD_FONT = ['literal', FONT_STACKS.bold];
 const NAME_ANCHORS = ['literal', ['top', 'bottom', 'left', 'right']];
@@ -48,12 +52,17 @@ function createIconLayer(source, name, layout, options) {
 }
 
 /**
- * A feature's `name`, `offset` points beneath the centre of its mark. With `isRequired` the name is never dropped, and
- * moves to another side of the mark if that is free.
+ * A feature's `name`, `offset` points beneath the centre of its mark. With `isMovable` it moves to another side of the
+ * mark if that is free. With `isRequired` it does so too, and is never dropped.
  */
-function createNameLayer(source, name, palette, { size, offset, isRequired = false, ...options }) {
-  const placement = isRequired
-    ? { 'text-variable-anchor': NAME_ANCHORS, 'text-radial-offset': offset / size, 'text-allow-overlap': true }
+function createNameLayer(
+  source,
+  name,
+  palette,
+  { size, offset, isRequired = false, isMovable = isRequired, ...options },
+) {
+  const placement = isMovable
+    ? { 'text-variable-anchor': NAME_ANCHORS, 'text-radial-offset': offset / size, 'text-allow-overlap': isRequired }
     : { 'text-anchor': 'top', 'text-offset': [0, offset / size] };
   return {
     id: `${source}-${name}`,
@@ -72,11 +81,38 @@ function createNameLayer(source, name, palette, { size, offset, isRequired = fal
 }
 
 /** Circles take no part in label collision, so an invisible icon on each stop keeps the layers beneath off its disc. */
-function createStopObstacleLayer(source, minzoom) {
+function createStopObstacleLayer(source, name, options) {
   // A highlighted stop's larger icon also displaces the smaller name that it has as a network stop.
   const size = ['case', matchKind('labelled', 'selected'), ICON_SCALE / 2.5, ICON_SCALE / 4];
   const layout = { 'icon-image': 'change', 'icon-size': size };
-  return createIconLayer(source, 'obstacle', layout, { paint: { 'icon-opacity': 0 }, minzoom });
+  return createIconLayer(source, name, layout, { paint: { 'icon-opacity': 0 }, ...options });
+}
+
+/** A station's mark, and from BAYS_MIN_ZOOM its bays, which start small because they stand a few metres apart. */
+function createStationLayers(palette) {
+  const station = { filter: matchKind('station'), minzoom: STATIONS_MIN_ZOOM, maxzoom: BAYS_MIN_ZOOM };
+  const bay = { filter: matchKind('bay'), minzoom: BAYS_MIN_ZOOM };
+  const stationPaint = createDiscPaint(interpolateByZoom(12, 4, 15, 8), palette.stopFill, 2.5, palette.stopRing);
+  const centrePaint = { 'circle-radius': interpolateByZoom(12, 2, 15, 4.5), 'circle-color': palette.stopRing };
+  const bayPaint = createDiscPaint(
+    interpolateByZoom(17, 3, 18, 5.5),
+    palette.stopFill,
+    interpolateByZoom(17, 1.5, 18, 2.5),
+    palette.stopRing,
+  );
+  return [
+    createCircleLayer('networkStop', 'bay', bayPaint, bay),
+    createCircleLayer('networkStop', 'station', stationPaint, station),
+    createCircleLayer('networkStop', 'station-centre', centrePaint, station),
+    createNameLayer('networkStop', 'bay-name', palette, { ...bay, size: 12, offset: 11, isMovable: true }),
+    createNameLayer('networkStop', 'station-name', palette, {
+      ...station,
+      size: 12,
+      offset: 14,
+      minzoom: NETWORK_STOPS_MIN_ZOOM,
+    }),
+    createStopObstacleLayer('networkStop', 'bay-obstacle', bay),
+  ];
 }
 
 function createStopLayers(palette) {
@@ -93,14 +129,17 @@ function createStopLayers(palette) {
     ['get', 'colour'],
   );
   const choicePaint = createDiscPaint(interpolateByZoom(11, 4.5, 15, 7), palette.selectedStop, 2, palette.rim);
-  const nameOptions = { size: 12, offset: 9, minzoom: STOP_NAMES_MIN_ZOOM };
+  const nameOptions = { size: 12, offset: 9, filter: matchKind('plain'), minzoom: STOP_NAMES_MIN_ZOOM };
   return [
-    createCircleLayer('networkStop', 'disc', stopPaint, { minzoom: NETWORK_STOPS_MIN_ZOOM }),
+    createCircleLayer('networkStop', 'disc', stopPaint, {
+      filter: matchKind('plain'),
+      minzoom: NETWORK_STOPS_MIN_ZOOM,
+    }),
     createCircleLayer('stop', 'disc', stopPaint, { filter: matchKind('plain', 'labelled') }),
     createCircleLayer('stop', 'passed', passedStopPaint, { filter: matchKind('passed'), minzoom: 10.5 }),
     createCircleLayer('stop', 'choice', choicePaint, { filter: matchKind('choice') }),
     createNameLayer('networkStop', 'name', palette, nameOptions),
-    createNameLayer('stop', 'name', palette, { ...nameOptions, filter: matchKind('plain') }),
+    createNameLayer('stop', 'name', palette, nameOptions),
     createNameLayer('stop', 'passed-name', palette, {
       ...nameOptions,
       filter: matchKind('passed', 'choice'),
@@ -154,6 +193,13 @@ function createAlertLayer() {
 /** Vehicles stay out of label collision, which would make street names flicker as they pass. */
 function createVehicleLayers(palette) {
   const radius = ['case', IS_SELECTED, SELECTED_VEHICLE_RADIUS - VEHICLE_RIM_WIDTH, VEHICLE_RADIUS - VEHICLE_RIM_WIDTH];
+  const uncovered = { filter: ['!', IS_COVERED] };
+  const shadowPaint = {
+    'circle-radius': VEHICLE_RADIUS + 4,
+    'circle-color': palette.shadow,
+    'circle-blur': 0.5,
+    'circle-translate': [0, 1.5],
+  };
   const arrowheadLayout = {
     'icon-image': 'arrowhead',
     'icon-size': ['case', IS_SELECTED, (ICON_SCALE * SELECTED_VEHICLE_RADIUS) / VEHICLE_RADIUS, ICON_SCALE],
@@ -162,19 +208,22 @@ function createVehicleLayers(palette) {
   };
   return [
     createCircleLayer('vehicle', 'halo', createHaloPaint(34, ['get', 'colour']), { filter: IS_SELECTED }),
-    createCircleLayer('vehicle', 'shadow', {
-      'circle-radius': VEHICLE_RADIUS + 4,
-      'circle-color': palette.shadow,
-      'circle-blur': 0.5,
-      'circle-translate': [0, 1.5],
+    createCircleLayer('vehicle', 'dot', createDiscPaint(5, ['get', 'colour'], 1.5, palette.rim), {
+      filter: IS_COVERED,
     }),
-    createIconLayer('vehicle', 'arrowhead', arrowheadLayout, { filter: ['has', 'bearing'] }),
-    createCircleLayer('vehicle', 'disc', createDiscPaint(radius, ['get', 'colour'], VEHICLE_RIM_WIDTH, palette.rim)),
+    createCircleLayer('vehicle', 'shadow', shadowPaint, uncovered),
+    createIconLayer('vehicle', 'arrowhead', arrowheadLayout, { filter: ['all', uncovered.filter, ['has', 'bearing']] }),
+    createCircleLayer(
+      'vehicle',
+      'disc',
+      createDiscPaint(radius, ['get', 'colour'], VEHICLE_RIM_WIDTH, palette.rim),
+      uncovered,
+    ),
     {
       id: 'vehicle-number',
       type: 'symbol',
       source: 'vehicle',
-      filter: ['==', ['get', 'isCovered'], false],
+      ...uncovered,
       layout: {
         'text-field': ['get', 'number'],
         'text-font': BOLD_FONT,
@@ -191,10 +240,11 @@ function createVehicleLayers(palette) {
 export function createPointLayers(palette) {
   return [
     ...createStopLayers(palette),
+    ...createStationLayers(palette),
     ...createRiderLayers(palette),
     ...createHighlightedStopLayers(palette),
-    createStopObstacleLayer('networkStop', NETWORK_STOPS_MIN_ZOOM),
-    createStopObstacleLayer('stop', NETWORK_STOPS_MIN_ZOOM - 1),
+    createStopObstacleLayer('networkStop', 'obstacle', { filter: IS_NOT_BAY, minzoom: NETWORK_STOPS_MIN_ZOOM }),
+    createStopObstacleLayer('stop', 'obstacle', { filter: IS_NOT_BAY, minzoom: NETWORK_STOPS_MIN_ZOOM - 1 }),
     createAlertLayer(),
     ...createWaypointLayers(palette),
     ...createVehicleLayers(palette),

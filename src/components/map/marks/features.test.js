@@ -10,6 +10,14 @@ test('a stop that is both listed and selected is drawn once, as selected', () =>
   expect(listProperties(collection)).toMatchObject([{ id: '__proto__', kind: 'selected' }]);
 });
 
+test.each([
+  [true, 'bay'],
+  [false, 'plain'],
+])("with groupsBays %s, a station's bay has the kind %s", (groupsBays, expectedKind) => {
+  const stops = [{ id: 'A1', name: 'Valletta A1', stationId: 'valletta', ...POINT }];
+  expect(listProperties(buildStopCollection({ stops, groupsBays }))).toMatchObject([{ kind: expectedKind }]);
+});
+
 test('a line of one point is left out', () => {
   const collection = buildLineCollection([
     { kind: 'walk', points: [POINT] },

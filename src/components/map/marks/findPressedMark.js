@@ -1,4 +1,9 @@
-import { ALERT_SIGN_OFFSET, NETWORK_STOPS_MIN_ZOOM, VEHICLE_RADIUS } from '../../../config/mapStyle/markSizes';
+import {
+  ALERT_SIGN_OFFSET,
+  BAYS_MIN_ZOOM,
+  NETWORK_STOPS_MIN_ZOOM,
+  VEHICLE_RADIUS,
+} from '../../../config/mapStyle/markSizes';
 import { TOUCH_TARGET } from '../../../config/theme';
 import { projectPoint } from '../camera/mercator';
 import { getFeaturePoint } from './features';
@@ -13,6 +18,11 @@ const PRESSABLE_SOURCES = [
   { sourceId: 'networkStop', handlerName: 'onPressStop', minZoom: NETWORK_STOPS_MIN_ZOOM },
 ];
 
+function isPressable({ kind, isCovered }, zoom) {
+  const hiddenKind = zoom < BAYS_MIN_ZOOM ? 'bay' : 'station';
+  return kind !== hiddenKind && !isCovered;
+}
+
 /**
  * Returns `{ handlerName, id }` of the mark nearest to the pressed `point` within a 44-point target, or null.
  * `sources` maps a source id to an observable collection. Marks that have no handler in `handlers` are ignored.
@@ -24,7 +34,10 @@ export function findPressedMark({ sources, handlers, point, zoom }) {
 
   for (const { sourceId, handlerName, opaqueRadius = 0, offsetY = 0, minZoom = 0 } of PRESSABLE_SOURCES) {
     if (!handlers[handlerName] || zoom < minZoom) continue;
-    const topmostFirst = [...sources[sourceId].get().features].reverse();
+    const topmostFirst = sources[sourceId]
+      .get()
+      .features.filter(({ properties }) => isPressable(properties, zoom))
+      .reverse();
     for (const feature of topmostFirst) {
       const { x, y } = projectPoint(getFeaturePoint(feature), zoom);
       const distance = Math.hypot(x - press.x, y + offsetY - press.y);

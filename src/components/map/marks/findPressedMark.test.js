@@ -7,13 +7,13 @@ import { findPressedMark } from './findPressedMark';
 const PRESS = { lat: 35.9, lon: 14.5 };
 const ALL_HANDLERS = { onPressStop() {}, onPressVehicle() {}, onPressAlert() {} };
 
-/** `marks` maps a source id to `{ id: [x, y] }`, in points from the press. Returns the id of the pressed mark. */
+/** `marks` maps a source id to `{ id: [x, y, kind] }`, in points from the press. Returns the id of the pressed mark. */
 function findPressedId(marks, { zoom = 15, handlers = ALL_HANDLERS } = {}) {
   const { x, y } = projectPoint(PRESS, zoom);
   const sources = {};
   for (const sourceId of ['vehicle', 'alert', 'stop', 'networkStop']) {
-    const features = Object.entries(marks[sourceId] ?? {}).map(([id, [offsetX, offsetY]]) =>
-      createPointFeature(unprojectPoint({ x: x + offsetX, y: y + offsetY }, zoom), { id }),
+    const features = Object.entries(marks[sourceId] ?? {}).map(([id, [offsetX, offsetY, kind]]) =>
+      createPointFeature(unprojectPoint({ x: x + offsetX, y: y + offsetY }, zoom), { id, kind }),
     );
     sources[sourceId] = createObservable(createCollection(features));
   }
@@ -40,6 +40,14 @@ test('a stop and the caution sign above it are separate targets', () => {
 
 test('network stops cannot be pressed at a zoom that hides them', () => {
   expect(findPressedId({ networkStop: { stop: [0, 0] } }, { zoom: 12 })).toBeUndefined();
+});
+
+test.each([
+  [16, 'station'],
+  [17, 'bay'],
+])('at zoom %d, a press on a terminus finds its %s', (zoom, expectedId) => {
+  const networkStop = { station: [0, 0, 'station'], bay: [0, 0, 'bay'] };
+  expect(findPressedId({ networkStop }, { zoom })).toBe(expectedId);
 });
 
 test('a mark without a handler does not block the mark beneath it', () => {

@@ -1,6 +1,7 @@
-import { getStopCallIndexes, getStopPoint } from '@waslet/core/timetable/stops.js';
+import { getBayIndexes, getStopCallIndexes, getStopPoint } from '@waslet/core/timetable/stops.js';
 import { useEffect, useMemo, useState } from 'react';
 import { MARK_SOURCE_IDS } from '../../../config/mapStyle/createMapStyle';
+import { useTheme } from '../../../hooks/useTheme';
 import { createObservable } from '../observable';
 import {
   buildAlertCollection,
@@ -18,10 +19,17 @@ function createMarkSources() {
 }
 
 function listServedStops(timetable) {
-  const { ids, names } = timetable.stops;
+  const { ids, names, isStation, parentIndexes } = timetable.stops;
+  const hasCalls = (stopIndex) => getStopCallIndexes(timetable, stopIndex).length > 0;
   return ids.flatMap((id, stopIndex) => {
-    const isServed = getStopCallIndexes(timetable, stopIndex).length > 0;
-    return isServed ? [{ id, name: names[stopIndex], ...getStopPoint(timetable, stopIndex) }] : [];
+    if (!getBayIndexes(timetable, stopIndex).some(hasCalls)) return [];
+    return {
+      id,
+      name: names[stopIndex],
+      isStation: isStation[stopIndex] === 1,
+      stationId: ids[parentIndexes[stopIndex]],
+      ...getStopPoint(timetable, stopIndex),
+    };
   });
 }
 
@@ -30,22 +38,25 @@ function listServedStops(timetable) {
  * with the arguments. A source is rebuilt only when its own part of `scene` changes.
  */
 export function useMarkSources({ scene, timetable, riderPosition }) {
+  const theme = useTheme();
   const [sources] = useState(createMarkSources);
   const { stops, passedStops, labelledStopId, selectedStop, showsNetworkStops, lines, waypoints, alerts } = scene;
   const networkStops = useMemo(
-    () => (timetable ? buildStopCollection({ stops: listServedStops(timetable) }) : EMPTY_COLLECTION),
+    () => (timetable ? buildStopCollection({ stops: listServedStops(timetable), groupsBays: true }) : EMPTY_COLLECTION),
     [timetable],
   );
+  // Only the network's stops include the stations that stand for bays.
+  const groupsBays = Boolean(showsNetworkStops && timetable);
 
   useEffect(
-    () => sources.stop.set(buildStopCollection({ stops, passedStops, labelledStopId, selectedStop })),
-    [sources, stops, passedStops, labelledStopId, selectedStop],
+    () => sources.stop.set(buildStopCollection({ stops, passedStops, labelledStopId, selectedStop, groupsBays })),
+    [sources, stops, passedStops, labelledStopId, selectedStop, groupsBays],
   );
   useEffect(
     () => sources.networkStop.set(showsNetworkStops ? networkStops : EMPTY_COLLECTION),
     [sources, showsNetworkStops, networkStops],
   );
-  useEffect(() => sources.line.set(buildLineCollection(lines)), [sources, lines]);
+  useEffect(() => sources.line.set(buildLineCollection(lines, theme)), [sources, lines, theme]);
   useEffect(() => sources.waypoint.set(buildWaypointCollection(waypoints)), [sources, waypoints]);
   useEffect(() => sources.alert.set(buildAlertCollection(alerts)), [sources, alerts]);
   useEffect(() => sources.rider.set(buildRiderCollection(riderPosition)), [sources, riderPosition]);

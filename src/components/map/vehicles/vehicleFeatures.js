@@ -3,8 +3,8 @@ import { createCollection, createPointFeature } from '../marks/features';
 import { getRouteTextColour } from '../../../utils/routeColours';
 
 const MAX_NUMBER_LENGTH = 4;
-/** A disc whose centre is nearer than this, in points, covers part of another disc's number. */
-const COVER_DISTANCE = 26;
+/** A disc whose centre is nearer than this, in points, covers more than the rim of another. */
+const COVER_DISTANCE = 31;
 
 /** The text for a disc: the route's number, or the initials of a name that does not fit. */
 function getMarkerNumber({ shortName, longName }) {
@@ -22,25 +22,27 @@ export function describeVehicleMarker({ id, route }, isSelected) {
   return { id, number, textSize, colour: route.colour, textColour: getRouteTextColour(route), isSelected };
 }
 
-/**
- * `markers` is `[{ pose, properties }]`, bottom first. MapLibre draws all numbers above all discs, so the number of a
- * vehicle beneath another is flagged `isCovered` and not drawn.
- */
-export function buildVehicleCollection(markers, zoom) {
-  const positions = markers.map(({ pose }) => projectPoint(pose, zoom));
-  const features = markers.map(({ pose, properties }, index) => {
+/** For each of `positions`, bottom first, whether a disc above it would cover it. A covered vehicle has no disc. */
+function listCoverFlags(positions) {
+  const discPositions = [];
+  const flags = [];
+  for (let index = positions.length - 1; index >= 0; index--) {
     const { x, y } = positions[index];
-    let isCovered = false;
-    for (let aboveIndex = index + 1; aboveIndex < positions.length && !isCovered; aboveIndex++) {
-      const deltaX = positions[aboveIndex].x - x;
-      const deltaY = positions[aboveIndex].y - y;
-      isCovered = deltaX * deltaX + deltaY * deltaY < COVER_DISTANCE * COVER_DISTANCE;
-    }
-    return createPointFeature(pose, {
+    flags[index] = discPositions.some((disc) => (disc.x - x) ** 2 + (disc.y - y) ** 2 < COVER_DISTANCE ** 2);
+    if (!flags[index]) discPositions.push(positions[index]);
+  }
+  return flags;
+}
+
+/** `markers` is `[{ pose, properties }]`, bottom first. A vehicle flagged `isCovered` is drawn as a small dot. */
+export function buildVehicleCollection(markers, zoom) {
+  const coverFlags = listCoverFlags(markers.map(({ pose }) => projectPoint(pose, zoom)));
+  const features = markers.map(({ pose, properties }, index) =>
+    createPointFeature(pose, {
       ...properties,
-      isCovered,
+      isCovered: coverFlags[index],
       ...(pose.bearing !== null && { bearing: pose.bearing }),
-    });
-  });
+    }),
+  );
   return createCollection(features);
 }

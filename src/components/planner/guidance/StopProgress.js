@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
 import { radii } from '../../../config/theme';
-import { createStyles } from '../../../hooks/useTheme';
+import { createStyles, useTheme } from '../../../hooks/useTheme';
+import { getRouteLineColour } from '../../../utils/routeColours';
 
 /** One segment for each stop of a ride, filled up to the one being approached. It repeats the headline. */
 export function StopProgress({ stopCount, remainingStopCount, colour }) {
   const styles = useStyles();
+  const backgroundColor = getRouteLineColour(colour, useTheme());
   const currentIndex = stopCount - remainingStopCount;
   return (
     <View aria-hidden style={styles.track}>
@@ -14,7 +16,7 @@ export function StopProgress({ stopCount, remainingStopCount, colour }) {
           key={index}
           style={[
             styles.segment,
-            index <= currentIndex && { backgroundColor: colour },
+            index <= currentIndex && { backgroundColor },
             index === currentIndex && styles.current,
           ]}
         />

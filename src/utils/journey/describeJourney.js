@@ -22,21 +22,30 @@ export function formatDuration(totalMinutes, t) {
   return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
-/** The difference of the clock times shown for an option or a leg, at least 1. An option's `totalMin` can be 1 more. */
-export function getClockMinutes({ departAt, arriveAt }) {
+/** The minutes between two times as a rider would subtract them from their clock times, which omit the seconds. */
+export function subtractClockTimes(laterTime, earlierTime) {
   const getEpochMinute = (time) => Math.floor(Date.parse(time) / MS_PER_MINUTE);
-  return Math.max(1, getEpochMinute(arriveAt) - getEpochMinute(departAt));
+  return getEpochMinute(laterTime) - getEpochMinute(earlierTime);
 }
 
-/** The minutes shown for `leg`, at least 1. */
-export function getLegMinutes(leg) {
-  if (isRide(leg)) return getClockMinutes(leg);
-  return Math.max(1, Math.round((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MS_PER_MINUTE));
+/** The difference of the clock times shown for an option or a leg, at least 1. An option's `totalMin` can be 1 more. */
+export function getClockMinutes({ departAt, arriveAt }) {
+  return Math.max(1, subtractClockTimes(arriveAt, departAt));
+}
+
+/**
+ * The minutes shown for `leg`: at least 1, and never more than its clock times allow. A walk to or from a ride is
+ * rounded instead of read off the clock, where the same walk would often differ from one option to the next.
+ */
+export function getLegMinutes(leg, legs) {
+  if (isRide(leg) || legs.length === 1) return getClockMinutes(leg);
+  const roundedMinutes = Math.round((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MS_PER_MINUTE);
+  return Math.min(getClockMinutes(leg), Math.max(1, roundedMinutes));
 }
 
 /** The sum of the minutes shown for the walks of an option. Its `walkMin` is rounded once, and so can differ. */
 export function getWalkMinutes({ legs }) {
-  return legs.filter((leg) => !isRide(leg)).reduce((sum, leg) => sum + getLegMinutes(leg), 0);
+  return legs.filter((leg) => !isRide(leg)).reduce((sum, leg) => sum + getLegMinutes(leg, legs), 0);
 }
 
 export function formatTimeRange({ departAt, arriveAt }, { formatClock }) {
@@ -63,7 +72,11 @@ export function describeBoarding(ride, nowMs, format) {
 /** "6 min walk · 1 change" */
 export function describeEffort(option, t) {
   if (!option.legs.some(isRide)) return t('planner.option.walkOnly');
-  return joinDetails([t('stop.walkTime', { minutes: getWalkMinutes(option) }), describeChanges(option, t)]);
+  const minutes = getWalkMinutes(option);
+  return joinDetails([
+    minutes > 0 ? t('stop.walkTime', { minutes }) : t('planner.option.noWalking'),
+    describeChanges(option, t),
+  ]);
 }
 
 function describeChanges({ changes }, t) {

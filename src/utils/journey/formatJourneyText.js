@@ -9,7 +9,7 @@ export function formatJourneyText(option, destination, { t, formatClock, formatW
     const values = { time: formatClock(leg.departAt), from: leg.from.name, to: leg.to.name ?? destination };
     return isRide(leg)
       ? t('planner.share.ride', { ...values, service: describeService(leg.route, leg.headsign, t) })
-      : t('planner.share.walk', { ...values, duration: formatDuration(getLegMinutes(leg), t) });
+      : t('planner.share.walk', { ...values, duration: formatDuration(getLegMinutes(leg, option.legs), t) });
   }
 
   return [

@@ -20,6 +20,24 @@ test('a walk at a change carries the wait that follows it', () => {
   ]);
 });
 
+test('a wait is the difference of the clock times on either side of it', () => {
+  const legs = [
+    { ...FIRST_RIDE, arriveAt: '2026-03-10T09:05:50Z' },
+    { ...SECOND_RIDE, departAt: '2026-03-10T09:12:10Z', change: { spareSeconds: 380 } },
+  ];
+  expect(listTimelineSteps(legs)[1].waitMinutes).toBe(7);
+});
+
+test('a journey on foot has the same minutes in its step as in its total', () => {
+  const walk = { ...createWalk([0, 0], [500, 7]), departAt: '2026-03-10T09:05:50Z', arriveAt: '2026-03-10T09:12:10Z' };
+  expect(listTimelineSteps([walk])[0].walkMinutes).toBe(7);
+});
+
+test('a walk is never longer than the clock times on either side of it allow', () => {
+  const walk = { ...createWalk([0, 0], [500, 7]), departAt: '2026-03-10T09:11:10Z', arriveAt: '2026-03-10T09:18:50Z' };
+  expect(listTimelineSteps([walk, SECOND_RIDE])[0].walkMinutes).toBe(7);
+});
+
 test('staying aboard adds no wait step', () => {
   const steps = listTimelineSteps([FIRST_RIDE, { ...SECOND_RIDE, staysAboard: true }]);
   expect(steps.map(({ kind }) => kind)).toEqual(['ride', 'ride', 'arrival']);

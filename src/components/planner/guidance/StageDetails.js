@@ -7,6 +7,7 @@ import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import { describeGuidance } from '../../../utils/journey/describeGuidance';
 import { describeBoarding, describeRideDirection } from '../../../utils/journey/describeJourney';
+import { getWaitMinutes } from '../../../utils/journey/timelineSteps';
 import { Countdown } from '../../stop/Countdown';
 import { DepartureDetails } from '../../stop/DepartureDetails';
 import { LiveMark } from '../../stop/LiveMark';
@@ -29,7 +30,7 @@ function NextRide({ ride, guidance, isFresh, nowMs }) {
   return (
     <View accessible role="group" aria-label={isLastKnown ? undefined : description.spoken} style={styles.nextRide}>
       <RouteBadge route={ride.route} />
-      <View style={styles.rideTexts}>
+      <View style={isLargeText ? styles.stackedRideTexts : styles.rideTexts}>
         {guidance.progress.isAboard && (
           <Text variant="label" tone="secondary">
             {format.t('planner.go.changeTo')}
@@ -87,7 +88,9 @@ export function StageDetails({ guidance, legs, isFresh, nowMs }) {
         />
       )}
       {nextRide && <NextRide ride={nextRide} guidance={guidance} isFresh={isFresh} nowMs={nowMs} />}
-      {nextRide && progress.isAboard && <ChangeWarning ride={nextRide} />}
+      {nextRide && progress.isAboard && (
+        <ChangeWarning ride={nextRide} waitMinutes={getWaitMinutes(legs, legs.indexOf(nextRide))} />
+      )}
     </>
   );
 }
@@ -105,5 +108,6 @@ const useStyles = createStyles((theme) => ({
     borderWidth: 1,
     borderColor: theme.colours.border,
   },
+  stackedRideTexts: { width: '100%' },
   rideTexts: { flexGrow: 1, flexBasis: '42%' },
 }));

@@ -25,9 +25,8 @@ function listShownLegs(legs) {
 }
 
 /** A walk of about a minute or less has no number, which keeps the chain short. */
-function WalkDisc({ leg }) {
+function WalkDisc({ minutes }) {
   const styles = useStyles();
-  const minutes = getLegMinutes(leg);
   return (
     <View style={styles.walk}>
       <InlineIcon name="walk" size={16} tone="secondary" />
@@ -65,7 +64,7 @@ export function LegChain({ legs, alerts = [] }) {
     <View style={styles.chain}>
       {shownLegs.map((leg, index) => (
         <View key={index} style={styles.link}>
-          {isRide(leg) ? <RideBadge leg={leg} alerts={alerts} /> : <WalkDisc leg={leg} />}
+          {isRide(leg) ? <RideBadge leg={leg} alerts={alerts} /> : <WalkDisc minutes={getLegMinutes(leg, legs)} />}
           {index < shownLegs.length - 1 && <InlineIcon name="chevronRight" size={14} tone="outline" />}
         </View>
       ))}

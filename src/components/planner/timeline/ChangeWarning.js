@@ -3,10 +3,9 @@ import { describeService } from '../../../utils/describeDeparture';
 import { formatDuration } from '../../../utils/journey/describeJourney';
 import { Banner } from '../../ui/Banner';
 
-function describeSpareTime(spareSeconds, t) {
-  if (spareSeconds < 0) return t('planner.itinerary.missed');
-  if (spareSeconds < 60) return t('planner.itinerary.tightUnderMinute');
-  return t('planner.itinerary.tight', { duration: formatDuration(Math.floor(spareSeconds / 60), t) });
+function describeSpareTime(waitMinutes, t) {
+  if (waitMinutes === 0) return t('planner.itinerary.tightUnderMinute');
+  return t('planner.itinerary.tight', { duration: formatDuration(waitMinutes, t) });
 }
 
 function describeNextDeparture({ change: { nextDeparture }, departAt }, format) {
@@ -20,7 +19,7 @@ function describeNextDeparture({ change: { nextDeparture }, departAt }, format) 
 }
 
 /** Warns of a tight or missed change onto `ride`, and names the departure after it. Otherwise renders nothing. */
-export function ChangeWarning({ ride, style }) {
+export function ChangeWarning({ ride, waitMinutes }) {
   const format = useTextFormat();
   const isMissed = ride.change?.spareSeconds < 0;
   if (!ride.change?.tight && !isMissed) return null;
@@ -28,9 +27,8 @@ export function ChangeWarning({ ride, style }) {
     <Banner
       icon="clock"
       tone={isMissed ? 'red' : 'amber'}
-      title={describeSpareTime(ride.change.spareSeconds, format.t)}
+      title={isMissed ? format.t('planner.itinerary.missed') : describeSpareTime(waitMinutes, format.t)}
       message={describeNextDeparture(ride, format)}
-      style={style}
     />
   );
 }

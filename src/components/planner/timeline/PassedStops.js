@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
-import { formatDuration, getLegMinutes, joinDetails } from '../../../utils/journey/describeJourney';
+import { formatDuration, getClockMinutes, joinDetails } from '../../../utils/journey/describeJourney';
 import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -28,11 +28,11 @@ function PassedStop({ stop, colour }) {
 }
 
 /** The stop count and duration of `ride`, which unfold to the stops that it passes. */
-export function PassedStops({ ride }) {
+export function PassedStops({ ride, colour }) {
   const { t } = useTextFormat();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const duration = formatDuration(getLegMinutes(ride), t);
+  const duration = formatDuration(getClockMinutes(ride), t);
 
   if (ride.stops.length === 0) {
     return (
@@ -60,7 +60,7 @@ export function PassedStops({ ride }) {
       {isExpanded && (
         <View style={styles.stops}>
           {ride.stops.map((stop) => (
-            <PassedStop key={stop.stopSequence} stop={stop} colour={ride.route.colour} />
+            <PassedStop key={stop.stopSequence} stop={stop} colour={colour} />
           ))}
         </View>
       )}

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { radii, spacing, TOUCH_TARGET } from '../../../config/theme';
 import { useTextFormat } from '../../../hooks/useTextFormat';
-import { createStyles } from '../../../hooks/useTheme';
+import { createStyles, useTheme } from '../../../hooks/useTheme';
 import { describeStop } from '../../../utils/describeStop';
 import { formatDistance } from '../../../utils/formatDistance';
-import { formatDuration, getLegMinutes, joinDetails } from '../../../utils/journey/describeJourney';
+import { formatDuration, joinDetails } from '../../../utils/journey/describeJourney';
+import { getRouteLineColour } from '../../../utils/routeColours';
 import { AlertLine } from '../../alerts/AlertLine';
 import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -24,22 +25,22 @@ const RIDE_RAIL_WIDTH = 6;
 const WALK_RAIL_WIDTH = 4;
 
 /** The line from the node of `step` to the node of the next step. */
-function Rail({ step }) {
+function Rail({ step, colour }) {
   const { railCentreX, titleHeight } = useTimelineLayout();
   const nodeCentreY = spacing.sm + titleHeight / 2;
   const width = step.kind === 'ride' ? RIDE_RAIL_WIDTH : WALK_RAIL_WIDTH;
   const frame = { position: 'absolute', left: railCentreX - width / 2, top: nodeCentreY, bottom: -nodeCentreY };
-  if (step.kind === 'ride') return <View style={[frame, { width, backgroundColor: step.leg.route.colour }]} />;
+  if (step.kind === 'ride') return <View style={[frame, { width, backgroundColor: colour }]} />;
   return <DottedRail width={width} style={[frame, { marginTop: NODE_SIZE / 2 + spacing.xs }]} />;
 }
 
-function describeTransfer({ kind, leg, waitMinutes }, t) {
+function describeTransfer({ kind, leg, walkMinutes, waitMinutes }, t) {
   const wait = { duration: formatDuration(waitMinutes, t) };
   if (kind === 'wait') {
     return joinDetails([t('planner.itinerary.changeHere'), waitMinutes > 0 && t('planner.itinerary.wait', wait)]);
   }
   return joinDetails([
-    t('planner.itinerary.walk', { duration: formatDuration(getLegMinutes(leg), t) }),
+    t('planner.itinerary.walk', { duration: formatDuration(walkMinutes, t) }),
     formatDistance(leg.metres, t),
     waitMinutes > 0 && t('planner.itinerary.wait', wait),
   ]);
@@ -52,15 +53,13 @@ function describeTransfer({ kind, leg, waitMinutes }, t) {
 export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, onPress, onPressAlert }) {
   const { t, formatClock } = useTextFormat();
   const styles = useStyles();
+  const theme = useTheme();
   const viewRef = useRef(null);
   const { kind, place, leg, previousLeg } = step;
   const stopDetails = kind === 'ride' && describeStop(place, t);
-  const nodeColour = (leg?.route ?? previousLeg?.route)?.colour;
-  const node = end ? (
-    <EndDot end={end} size={NODE_SIZE} />
-  ) : (
-    <View style={[styles.node, { borderColor: nodeColour }]} />
-  );
+  const route = leg?.route ?? previousLeg?.route;
+  const colour = route && getRouteLineColour(route.colour, theme);
+  const node = end ? <EndDot end={end} size={NODE_SIZE} /> : <View style={[styles.node, { borderColor: colour }]} />;
   const time = (
     <Text variant="bodyStrong" isTabular>
       {formatClock(step.time)}
@@ -69,7 +68,7 @@ export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, on
 
   return (
     <View ref={viewRef} collapsable={false} style={isSelected && styles.selected}>
-      {kind !== 'arrival' && <Rail step={step} />}
+      {kind !== 'arrival' && <Rail step={step} colour={colour} />}
       <Touchable
         testID={`timeline-${kind}`}
         feedback="highlight"
@@ -87,7 +86,7 @@ export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, on
           {kind === 'ride' && (
             <View style={styles.ride}>
               <RideSummary ride={leg} nowMs={nowMs} />
-              <ChangeWarning ride={leg} />
+              <ChangeWarning ride={leg} waitMinutes={step.waitMinutes} />
             </View>
           )}
           {(kind === 'walk' || kind === 'wait') && (
@@ -107,7 +106,7 @@ export function TimelineStep({ step, end, endName, alerts, isSelected, nowMs, on
           </View>
         </TimelineRow>
       )}
-      {kind === 'ride' && <PassedStops ride={leg} />}
+      {kind === 'ride' && <PassedStops ride={leg} colour={colour} />}
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { BookingFormSkeleton, PriceBarSkeleton } from '../../components/bookings/BookingSkeletons';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
-import { Section } from '../../components/ui/Section';
-import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useTranslateLocality } from '../../hooks/useTranslateLocality';
 import { translateCatalogue } from './translateCatalogue';
@@ -27,13 +26,8 @@ export function BookingFormLoader({ service, params = {}, Form }) {
   }
   if (!catalogue) {
     return (
-      <Page>
-        <Section>
-          <SkeletonRows rowCount={2} />
-        </Section>
-        <Section>
-          <SkeletonRows rowCount={3} />
-        </Section>
+      <Page footer={<PriceBarSkeleton />} scrollEnabled={false}>
+        <BookingFormSkeleton service={service} />
       </Page>
     );
   }

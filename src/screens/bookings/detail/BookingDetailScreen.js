@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
+import { TicketSkeleton } from '../../../components/bookings/BookingSkeletons';
 import { FareSection } from '../../../components/bookings/FareSection';
 import { Ticket } from '../../../components/bookings/Ticket';
 import { Banner } from '../../../components/ui/Banner';
@@ -9,8 +10,6 @@ import { ErrorState } from '../../../components/ui/ErrorState';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { Section } from '../../../components/ui/Section';
-import { Skeleton, SkeletonRows } from '../../../components/ui/Skeleton';
-import { radii, spacing } from '../../../config/theme';
 import { useFreshQuery } from '../../../hooks/useFreshQuery';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -51,12 +50,7 @@ function MissingBooking({ query, isGuest, onSignIn }) {
     );
   }
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} style={styles.fill} />;
-  return (
-    <Section>
-      <SkeletonRows rowCount={5} />
-      <Skeleton width={170} height={170} radius={radii.card} style={styles.qrSkeleton} />
-    </Section>
-  );
+  return <TicketSkeleton />;
 }
 
 function DirectionsSection({ booking: { service, status, pickup, travelAt } }) {
@@ -109,7 +103,4 @@ export function BookingDetailScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  qrSkeleton: { alignSelf: 'center', margin: spacing.xl },
-});
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -7,6 +7,8 @@ export const motionMs = { fast: 150, normal: 250, slow: 400 };
 export const TOUCH_TARGET = 44;
 export const PAGE_MAX_WIDTH = 640;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+/** A phone on its side is at least this wide and at most this high. */
+export const LANDSCAPE_PHONE = { minWidth: 560, maxHeight: 500 };
 
 export const fonts = {
   regular: 'Outfit_400Regular',

@@ -19,3 +19,8 @@ export function describeStop(stop, t) {
     .filter(Boolean)
     .join(SEPARATOR);
 }
+
+/** The heading of the bays listed with `stop`: a station's own, or a bay's neighbours. */
+export function getBaysLabel({ isStation }, t) {
+  return t(isStation ? 'stop.siblings.stationBays' : 'stop.siblings.bays');
+}

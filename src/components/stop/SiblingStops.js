@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
+import { getBaysLabel } from '../../utils/describeStop';
 import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -48,10 +49,11 @@ function comparePlatforms(first, second) {
 }
 
 /**
- * The stop across the road and a terminus's other bays, each with its badges from `routes`. `stationId`, or null, adds
- * a row for the combined board of all the bays.
+ * The stop across the road and a terminus's other bays, each with its badges from `routes`. For a bay of a
+ * station, it adds a row for the combined board of all the bays.
  */
-export function SiblingStops({ siblings, stationId, routes, onPressStop }) {
+export function SiblingStops({ stop, siblings, routes, onPressStop }) {
+  const { stationId } = stop;
   const { t } = useTranslation();
   const styles = useStyles();
   const oppositeStops = siblings.filter(({ relation }) => relation === 'opposite');
@@ -63,7 +65,7 @@ export function SiblingStops({ siblings, stationId, routes, onPressStop }) {
     <>
       {oppositeStops.length > 0 && <SectionLabel style={styles.label}>{t('stop.siblings.opposite')}</SectionLabel>}
       {oppositeStops.map(renderRow)}
-      {bays.length > 0 && <SectionLabel style={styles.label}>{t('stop.siblings.bays')}</SectionLabel>}
+      {bays.length > 0 && <SectionLabel style={styles.label}>{getBaysLabel(stop, t)}</SectionLabel>}
       {Boolean(stationId) && (
         <ListRow
           leading={<SignTile icon="list" />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { describeService } from '../../utils/describeDeparture';
+import { getBaysLabel } from '../../utils/describeStop';
 import { RouteBadge } from '../ui/RouteBadge';
 import { MapPill } from './MapPill';
 
@@ -30,14 +31,14 @@ export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehic
 }
 
 /** Opens the stop across the road, or reveals the list of a terminus's other bays. */
-export function SiblingsPill({ siblings, onOpenStop, onShowBays }) {
+export function SiblingsPill({ stop, siblings, onOpenStop, onShowBays }) {
   const { t } = useTranslation();
   if (siblings.length === 0) return null;
   const oppositeStop = siblings.find(({ relation }) => relation === 'opposite');
   return oppositeStop ? (
     <MapPill icon="swap" label={t('stop.siblings.opposite')} onPress={() => onOpenStop(oppositeStop.id)} />
   ) : (
-    <MapPill icon="list" label={t('stop.siblings.bays')} onPress={onShowBays} />
+    <MapPill icon="list" label={getBaysLabel(stop, t)} onPress={onShowBays} />
   );
 }
 

@@ -5,6 +5,9 @@ import { createStyles } from '../../hooks/useTheme';
 import { describeStopLocation } from '../../utils/describeStop';
 import { Text } from '../ui/Text';
 
+// A shorter code could be read as a route number, so its tag says that it is a stop's.
+const MIN_BARE_CODE_LENGTH = 4;
+
 /** Locality, direction and code tag, on as many lines as they need. `children` stay beside the code tag. */
 export function StopSubtitle({ stop, children }) {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function StopSubtitle({ stop, children }) {
         {Boolean(stop.code) && (
           <View style={[styles.codeTag, styles.shrinkable]}>
             <Text variant="caption" tone="secondary" isTabular>
-              {stop.code}
+              {stop.code.length < MIN_BARE_CODE_LENGTH ? t('stop.code', { code: stop.code }) : stop.code}
             </Text>
           </View>
         )}

@@ -1,19 +1,22 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
-import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { motionMs, radii, spacing } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { radii, spacing } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
 import { useMapInset } from '../map/useMapInset';
+import { SHEET_TIMING, useEntranceStyle } from './motion';
 import { SheetHandle } from './SheetHandle';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { useSnapHeights } from './useSnapHeights';
 
-const ANIMATION_CONFIG = { duration: motionMs.normal, easing: Easing.out(Easing.cubic) };
-const MOUNT_ANIMATION_CONFIG = { duration: 0 };
-/** A sheet above this fraction of the map's height hides the map: the camera ignores it and the controls fade out. */
-const MAX_MAP_COVER = 0.66;
+const MOUNT_TIMING = { duration: 0 };
+/**
+ * At its highest snap point, or above this fraction of the map's height, a sheet hides the map: the camera ignores it
+ * and the controls fade out.
+ */
+const MAX_MAP_COVER = 0.8;
 /** The gap beneath the floating controls, which leaves the data credit visible. */
 const CONTROLS_GAP = spacing.xl;
 const CONTROLS_FADE_LENGTH = 60;
@@ -34,18 +37,20 @@ export function SheetDrawer({
   children,
 }) {
   const styles = useStyles();
+  const entranceStyle = useEntranceStyle('bottom');
   const sheetRef = useRef(null);
   const snapHeights = useSnapHeights(snapPoints, mapHeight);
   const sheetTop = useSharedValue(mapHeight - snapHeights[initialIndex]);
   const containerLayout = useSharedValue({ height: mapHeight, offset: { top: 0, bottom: 0, left: 0, right: 0 } });
   const [settledIndex, setSettledIndex] = useState(initialIndex);
   // With a known container height, BottomSheet snaps to `index` on mount, and would animate that snap.
-  const animationConfig = useDeferredValue(ANIMATION_CONFIG, MOUNT_ANIMATION_CONFIG);
+  const animationConfig = useDeferredValue(SHEET_TIMING, MOUNT_TIMING);
   const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
 
   const index = Math.min(settledIndex, snapHeights.length - 1);
   const isExpanded = index === snapHeights.length - 1;
-  const maxCoverHeight = snapHeights.findLast((height) => height <= mapHeight * MAX_MAP_COVER) ?? snapHeights[0];
+  const maxCoverHeight =
+    snapHeights.slice(0, -1).findLast((height) => height <= mapHeight * MAX_MAP_COVER) ?? snapHeights[0];
   const minContentHeight = snapHeights[0];
 
   useMapInset('bottom', Math.min(snapHeights[index], maxCoverHeight));
@@ -71,43 +76,47 @@ export function SheetDrawer({
     [onChange],
   );
 
+  // Reanimated makes styles inline, where a browser ignores 'box-none', so `pointerEvents` is a prop here.
   return (
     <>
       <Animated.View
         aria-hidden={snapHeights[index] > maxCoverHeight}
+        pointerEvents="box-none"
         onLayout={handleControlsLayout}
         style={[styles.controls, controlsStyle]}
       >
         {floatingControls}
       </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        index={initialIndex}
-        snapPoints={snapHeights}
-        // With a known height and no entrance, the content is on screen without waiting for a layout pass or a slide.
-        containerLayoutState={containerLayout}
-        animateOnMount={false}
-        animatedPosition={sheetTop}
-        animationConfigs={animationConfig}
-        enableDynamicSizing={false}
-        handleComponent={null}
-        backgroundComponent={SheetBackground}
-        // The defaults make the whole sheet one element, which hides its rows from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        onChange={handleChange}
-      >
-        <Animated.View role="region" aria-label={accessibilityLabel} style={contentStyle}>
-          <View ref={suppressClickAfterDrag} style={styles.content}>
-            <SheetHandle
-              isExpanded={isExpanded}
-              onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : index + 1)}
-            />
-            {children}
-          </View>
-        </Animated.View>
-      </BottomSheet>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, entranceStyle]}>
+        <BottomSheet
+          ref={sheetRef}
+          index={initialIndex}
+          snapPoints={snapHeights}
+          // Its own entrance would wait for a layout pass, and then start off screen.
+          containerLayoutState={containerLayout}
+          animateOnMount={false}
+          animatedPosition={sheetTop}
+          animationConfigs={animationConfig}
+          enableDynamicSizing={false}
+          handleComponent={null}
+          backgroundComponent={SheetBackground}
+          // The defaults make the whole sheet one element, which hides its rows from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onChange={handleChange}
+        >
+          <Animated.View role="region" aria-label={accessibilityLabel} style={contentStyle}>
+            <View ref={suppressClickAfterDrag} style={styles.content}>
+              <SheetHandle
+                isExpanded={isExpanded}
+                onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : index + 1)}
+              />
+              {children}
+            </View>
+          </Animated.View>
+        </BottomSheet>
+      </Animated.View>
     </>
   );
 }
@@ -125,6 +134,5 @@ const useStyles = createStyles((theme) => ({
     left: OVERLAY_MARGIN,
     right: OVERLAY_MARGIN,
     bottom: CONTROLS_GAP,
-    pointerEvents: 'box-none',
   },
 }));

@@ -5,7 +5,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
 /** The height that the handle takes from the sheet. Its touch target reaches further, over the header's middle. */
-const SHEET_HANDLE_HEIGHT = 18;
+export const SHEET_HANDLE_HEIGHT = 18;
 
 /** The grabber of a sheet. It is also a button, for riders who cannot drag. */
 export function SheetHandle({ isExpanded, onPress }) {

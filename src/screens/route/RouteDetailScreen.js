@@ -6,31 +6,32 @@ import { RailRow } from '../../components/route/RailRow';
 import { RouteHeader } from '../../components/route/RouteHeader';
 import { BusCard } from '../../components/stop/BusCard';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ErrorState } from '../../components/ui/ErrorState';
 import { Sheet, SheetFlashList } from '../../components/ui/Sheet';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { FavouriteButton } from '../favourites/FavouriteButton';
+import { LookupError } from '../stop/LookupError';
 import { useBusSelection } from '../stop/useBusSelection';
-import { SNAP_INDEXES, useSnapPoints } from '../stop/useSnapPoints';
+import { SNAP_INDEXES } from '../stop/useSnapPoints';
 import { RouteControls } from './RouteControls';
 import { useRouteScene } from './useRouteScene';
 import { useRouteView } from './useRouteView';
 
+const SNAP_POINTS = [0.3, 0.6, 0.9];
 const TALL_WINDOW_MIN_HEIGHT = 780;
 
 /** The stops that stay visible above the rider's, so that an arriving bus is in view. */
 function useLeadingStopCount() {
   const { height } = useWindowDimensions();
-  if (useIsLargeText()) return 0;
+  if (!useCanPinHeader()) return 0;
   return height >= TALL_WINDOW_MIN_HEIGHT ? 2 : 1;
 }
 
 function RailPlaceholder({ view }) {
   const { t } = useTranslation();
-  if (view.error) return <ErrorState isCompact error={view.error} onRetry={view.refetch} />;
+  if (view.error) return <LookupError error={view.error} onRetry={view.refetch} />;
   if (view.isLoading) return <SkeletonRows rowCount={6} />;
   return <EmptyState isCompact icon="route" title={t('route.empty')} />;
 }
@@ -38,9 +39,8 @@ function RailPlaceholder({ view }) {
 function RouteDetail({ params, navigation }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const leadingStopCount = useLeadingStopCount();
-  const snapPoints = useSnapPoints();
   const sheetRef = useRef(null);
   const view = useRouteView(params);
   const { route, run, items, alerts, vehicles, riderStop } = view;
@@ -61,7 +61,7 @@ function RouteDetail({ params, navigation }) {
   return (
     <Sheet
       ref={sheetRef}
-      snapPoints={snapPoints}
+      snapPoints={SNAP_POINTS}
       initialIndex={SNAP_INDEXES.middle}
       accessibilityLabel={t('route.sheetLabel')}
       header={
@@ -73,7 +73,7 @@ function RouteDetail({ params, navigation }) {
             favouriteButton={route && <FavouriteButton kind="route" subject={route} />}
             onClose={() => navigation.goBack()}
           />
-          {!isLargeText && controls}
+          {canPinHeader && controls}
         </>
       }
       floatingControls={
@@ -105,7 +105,7 @@ function RouteDetail({ params, navigation }) {
         )}
         ListHeaderComponent={
           <>
-            {isLargeText && controls}
+            {!canPinHeader && controls}
             {alerts && <AlertLine alerts={alerts} onPressAlert={openAlert} style={styles.alerts} />}
           </>
         }

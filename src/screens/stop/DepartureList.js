@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DepartureRow } from '../../components/stop/DepartureRow';
@@ -13,9 +14,14 @@ import { findById } from '../../utils/findById';
 import { listRowsByRoute, listRowsByTime } from './boardRows';
 
 const ROW_TRANSITION = LinearTransition.duration(motionMs.normal);
+const LEADING_ROW_COUNT = 4;
 
-/** The rows of `board`, ticking between fetches. A row slides to its new position when the order changes. */
-export function DepartureList({ board, walk, maxRowCount, onPressDeparture, onOpenTimetable }) {
+/**
+ * The rows of `board`, ticking between fetches. A row slides to its new position when the order changes.
+ * `onLeadingHeightChange` receives the total height of the first LEADING_ROW_COUNT rows.
+ */
+export function DepartureList({ board, walk, maxRowCount, onPressDeparture, onOpenTimetable, onLeadingHeightChange }) {
+  const heightsByKeyRef = useRef(new Map());
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { stop, routes, departures, nextDeparture, now: answeredAt } = board.answer;
   const currentDepartures = getCurrentDepartures(departures, { answeredAt, nowMs });
@@ -31,8 +37,18 @@ export function DepartureList({ board, walk, maxRowCount, onPressDeparture, onOp
       ? listRowsByRoute(currentDepartures, routes, board.perRoute)
       : listRowsByTime(currentDepartures, walk && nowMs + walk.seconds * 1000);
 
+  function handleRowHeightChange(rowKey, height) {
+    const heightsByKey = heightsByKeyRef.current.set(rowKey, height);
+    const leadingRows = rows.slice(0, LEADING_ROW_COUNT);
+    onLeadingHeightChange(leadingRows.reduce((sum, { key }) => sum + (heightsByKey.get(key) ?? 0), 0));
+  }
+
   return rows.slice(0, maxRowCount).map(({ key, departure, following, isUnreachable }, index) => (
-    <Animated.View key={key} layout={ROW_TRANSITION}>
+    <Animated.View
+      key={key}
+      layout={ROW_TRANSITION}
+      onLayout={({ nativeEvent }) => handleRowHeightChange(key, nativeEvent.layout.height)}
+    >
       <DepartureRow
         departure={departure}
         route={findById(routes, departure.routeId)}

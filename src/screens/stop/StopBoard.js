@@ -7,7 +7,8 @@ import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { RouteChips } from '../../components/stop/RouteChips';
 import { SiblingStops } from '../../components/stop/SiblingStops';
 import { StopFacts } from '../../components/stop/StopHeader';
-import { ErrorState } from '../../components/ui/ErrorState';
+import { AnimatedHeightView } from '../../components/ui/AnimatedHeightView';
+import { createHeightHandler } from '../../components/ui/createHeightHandler';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -16,20 +17,19 @@ import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { getRunParams } from '../route/runParams';
 import { BoardFooter } from './BoardFooter';
 import { DepartureList } from './DepartureList';
+import { LookupError } from './LookupError';
 
 const FIRST_RENDER_CHIP_COUNT = 6;
 const FIRST_RENDER_ROW_COUNT = 5;
 
-function Siblings({ siblings, stationId, onOpenStop }) {
+function Siblings({ stop, siblings, onOpenStop }) {
   const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });
-  return (
-    <SiblingStops siblings={siblings} stationId={stationId} routes={data?.routes ?? []} onPressStop={onOpenStop} />
-  );
+  return <SiblingStops stop={stop} siblings={siblings} routes={data?.routes ?? []} onPressStop={onOpenStop} />;
 }
 
 /**
  * The scrolling content of Stop Detail. `board` is the result of `useBoard`.
- * While `isFirstRender`, it omits what starts off screen.
+ * While `isFirstRender`, it omits what starts off screen. `onHeightChange` is `reportHeight` of `useSnapPoints`.
  */
 export function StopBoard({
   board,
@@ -39,15 +39,17 @@ export function StopBoard({
   onShowBusesChange,
   onOpenStop,
   onSiblingsOffsetChange,
+  onHeightChange,
 }) {
   const openScreen = useOpenScreen();
   const isLargeText = useIsLargeText();
   const openRun = useCallback((departure) => openScreen('RouteDetail', getRunParams(departure)), [openScreen]);
 
-  if (board.error) return <ErrorState isCompact error={board.error} onRetry={board.refetch} />;
+  if (board.error) return <LookupError error={board.error} onRetry={board.refetch} />;
   if (!board.answer) return <SkeletonRows rowCount={6} />;
 
   const { stop, routes, alerts, siblings, realtime } = board.answer;
+  const measurePart = (part) => createHeightHandler((height) => onHeightChange(part, height));
   const openTimetable = (date) =>
     openScreen('Timetable', {
       stopId: stop.id,
@@ -59,50 +61,53 @@ export function StopBoard({
     <>
       <View onLayout={({ nativeEvent }) => onSiblingsOffsetChange(nativeEvent.layout.height)}>
         {isLargeText && (
-          <View style={[styles.inset, styles.facts]}>
+          <View onLayout={measurePart('facts')} style={styles.facts}>
             <StopFacts stop={stop} walk={walk} />
           </View>
         )}
-        <LiveDataNotice
-          isOffline={board.isOffline}
-          realtime={board.isFromTimetable ? null : realtime}
-          isRetrying={board.isFetching}
-          onRetry={board.refetch}
-          style={styles.inset}
-        />
-        <AlertLine
-          alerts={alerts}
-          onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
-          style={styles.inset}
-        />
-        <RouteChips
-          routes={isFirstRender ? routes.slice(0, FIRST_RENDER_CHIP_COUNT) : routes}
-          selectedRouteId={board.routeId}
-          onSelect={board.selectRoute}
-        />
-        <BoardControls
-          showsBuses={showsBuses}
-          onShowBusesChange={onShowBusesChange}
-          grouping={board.grouping}
-          onGroupingChange={board.selectGrouping}
-        />
+        <AnimatedHeightView onHeightChange={(height) => onHeightChange('notices', height)}>
+          <LiveDataNotice
+            isOffline={board.isOffline}
+            realtime={board.isFromTimetable ? null : realtime}
+            isRetrying={board.isFetching}
+            onRetry={board.refetch}
+            style={styles.inset}
+          />
+          <AlertLine
+            alerts={alerts}
+            onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
+            style={styles.inset}
+          />
+        </AnimatedHeightView>
+        <View onLayout={measurePart('controls')}>
+          <RouteChips
+            routes={isFirstRender ? routes.slice(0, FIRST_RENDER_CHIP_COUNT) : routes}
+            selectedRouteId={board.routeId}
+            onSelect={board.selectRoute}
+          />
+          <BoardControls
+            showsBuses={showsBuses}
+            onShowBusesChange={onShowBusesChange}
+            grouping={board.grouping}
+            onGroupingChange={board.selectGrouping}
+          />
+        </View>
         <DepartureList
           board={board}
           walk={walk}
           maxRowCount={isFirstRender ? FIRST_RENDER_ROW_COUNT : undefined}
           onPressDeparture={openRun}
           onOpenTimetable={openTimetable}
+          onLeadingHeightChange={(height) => onHeightChange('rows', height)}
         />
         {!isFirstRender && <BoardFooter board={board} onOpenTimetable={openTimetable} />}
       </View>
-      {!isFirstRender && siblings.length > 0 && (
-        <Siblings siblings={siblings} stationId={stop.stationId} onOpenStop={onOpenStop} />
-      )}
+      {!isFirstRender && siblings.length > 0 && <Siblings stop={stop} siblings={siblings} onOpenStop={onOpenStop} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { paddingBottom: spacing.sm },
-  inset: { marginHorizontal: spacing.lg, marginBottom: 2 },
+  facts: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  inset: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 });

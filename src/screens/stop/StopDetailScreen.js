@@ -1,8 +1,9 @@
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMapScene } from '../../components/map/useMapScene';
 import { StopHeader } from '../../components/stop/StopHeader';
+import { createHeightHandler } from '../../components/ui/createHeightHandler';
 import { Divider } from '../../components/ui/Divider';
 import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
 import { spacing } from '../../config/theme';
@@ -19,8 +20,8 @@ function StopDetail({ stopId, navigation }) {
   // The first render has only what the rider sees at once. The rest follows in a background render.
   const isFirstRender = useDeferredValue(false, true);
   const walk = useStopWalk(stopId);
-  const snapPoints = useSnapPoints();
   const [showsBuses, setShowsBuses] = useState(false);
+  const { snapPoints, reportHeight } = useSnapPoints({ grouping: board.grouping, showsBuses });
   const [isScrolled, setIsScrolled] = useState(false);
   const sheetRef = useRef(null);
   const snapIndexRef = useRef(SNAP_INDEXES.middle);
@@ -55,7 +56,7 @@ function StopDetail({ stopId, navigation }) {
       onChange={handleSnapIndexChange}
       accessibilityLabel={t('stop.sheetLabel')}
       header={
-        <>
+        <View onLayout={createHeightHandler((height) => reportHeight('header', height))}>
           <StopHeader
             stop={stop}
             walk={walk}
@@ -63,7 +64,7 @@ function StopDetail({ stopId, navigation }) {
             onClose={() => navigation.goBack()}
           />
           {isScrolled && <Divider style={styles.headerEdge} />}
-        </>
+        </View>
       }
       floatingControls={
         stop &&
@@ -93,6 +94,7 @@ function StopDetail({ stopId, navigation }) {
           showsBuses={showsBuses}
           onShowBusesChange={handleShowBusesChange}
           onOpenStop={openStop}
+          onHeightChange={reportHeight}
           onSiblingsOffsetChange={(offset) => {
             siblingsOffsetRef.current = offset;
           }}

@@ -76,7 +76,7 @@ export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, o
           onSelectVehicle={selection.selectVehicle}
         />
       )}
-      <SiblingsPill siblings={siblings} onOpenStop={onOpenStop} onShowBays={onShowBays} />
+      <SiblingsPill stop={stop} siblings={siblings} onOpenStop={onOpenStop} onShowBays={onShowBays} />
     </MapPillRow>
   );
 }

@@ -18,7 +18,7 @@ import { Pill } from '../../components/ui/Pill';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -35,7 +35,7 @@ export function TimetableScreen({ route, navigation }) {
   const { t, i18n } = useTranslation();
   const { timeZone, zoneNote } = useTimeFormat();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const openScreen = useOpenScreen();
   const nowMs = useNowMs(TICK_MS);
 
@@ -104,7 +104,7 @@ export function TimetableScreen({ route, navigation }) {
 
   return (
     <Page isScrollable={false}>
-      {!isLargeText && pickers}
+      {canPinHeader && pickers}
       <FlashList
         key={routeId}
         data={data ? listTimetableItems(data, { timeZone, nowMs }) : []}
@@ -112,7 +112,7 @@ export function TimetableScreen({ route, navigation }) {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={isLargeText ? pickers : null}
+        ListHeaderComponent={canPinHeader ? null : pickers}
         ListEmptyComponent={renderPlaceholder()}
         contentContainerStyle={{ paddingBottom: spacing.xl + insets.bottom }}
       />

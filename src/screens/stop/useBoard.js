@@ -8,6 +8,7 @@ import { useTransit } from '../../hooks/useTransit';
 import { selectGrouping, setGrouping } from '../../store/boardSlice';
 import { removeLiveData } from '../../utils/departureFreshness';
 import { buildInterimAnswer } from './boardRows';
+import { useAnswerWithSavedAlerts } from './useAnswerWithSavedAlerts';
 
 const FIRST_PAGE_SIZE = 10;
 const LATER_PAGE_SIZE = 15;
@@ -46,6 +47,7 @@ export function useBoard(stopId) {
     showSavedFirst: true,
   });
   const resolved = resolveAnswer(result, useLastServerAnswer(result, stopId), query);
+  const savedAnswer = useAnswerWithSavedAlerts(resolved.isFromTimetable ? resolved.answer : null);
 
   // At a large terminus the limit would cut off infrequent routes, so each route gets fewer times instead.
   if (isByRoute && result.data?.hasMore && perRoute > 1) setPerRoute(perRoute - 1);
@@ -58,6 +60,7 @@ export function useBoard(stopId) {
 
   return {
     ...resolved,
+    answer: savedAnswer ?? resolved.answer,
     isOffline: result.isOffline,
     isFetching: result.isFetching,
     refetch: result.refetch,

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { SheetTitle } from '../ui/SheetTitle';
 
 export function NearbyHeader({ title, alertCount, onOpenAlerts }) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <Text variant="sheetTitle" role="heading" style={styles.title}>
+      <SheetTitle focusesOnlyOnReturn style={styles.title}>
         {title}
-      </Text>
+      </SheetTitle>
       <Chip
         icon="alert"
         label={alertCount > 0 ? t('alerts.shortCount', { count: alertCount }) : t('alerts.shortTitle')}

@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 
 function TitledScreen({ route }) {
-  return <SheetTitle>{route.name}</SheetTitle>;
+  return <SheetTitle focusesOnlyOnReturn={route.name === 'Home'}>{route.name}</SheetTitle>;
 }
 
 function getLastAccessibilityEvent() {
@@ -20,22 +20,32 @@ function getLastAccessibilityEvent() {
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
   renderWithProviders(
     <NavigationContainer ref={navigation}>
       <Stack.Navigator>
-        <Stack.Screen name="Stop" component={TitledScreen} />
+        <Stack.Screen name="Home" component={TitledScreen} />
         <Stack.Screen name="Route" component={TitledScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
   );
-  await act(async () => navigation.navigate('Route'));
+  await act(async () => {});
 });
 
-test('takes the focus when its screen opens', () => {
+const openRoute = () => act(async () => navigation.navigate('Route'));
+
+test('with focusesOnlyOnReturn, leaves the focus alone at launch', () => {
+  act(() => jest.advanceTimersByTime(1000));
+  expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
+});
+
+test('takes the focus when its screen opens', async () => {
+  await openRoute();
   expect(getLastAccessibilityEvent()).toEqual({ type: 'focus', title: 'Route' });
 });
 
-test('takes the focus back when the screen above it closes', () => {
+test('takes the focus back when the screen above it closes', async () => {
+  await openRoute();
   act(() => navigation.goBack());
-  expect(getLastAccessibilityEvent()).toEqual({ type: 'focus', title: 'Stop' });
+  expect(getLastAccessibilityEvent()).toEqual({ type: 'focus', title: 'Home' });
 });

@@ -14,7 +14,7 @@ const DOT_TOP = (TOUCH_TARGET - DOT_SIZE) / 2;
 const UNFOCUSED_SELECTION = Platform.select({ android: { start: 0, end: 0 } });
 
 /** The input of the 'from' or 'to' end. It shows `name`, or the typed `query` while `isEditing`. */
-export function EndField({ ref, end, name, query, isEditing, error, onFocus, onChangeQuery }) {
+export function EndField({ ref, end, name, query, hasRail, isEditing, error, onFocus, onChangeQuery }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -22,7 +22,7 @@ export function EndField({ ref, end, name, query, isEditing, error, onFocus, onC
     <View style={styles.row}>
       <View style={styles.marker}>
         <EndDot end={end} size={DOT_SIZE} />
-        {end === 'from' && <DottedRail width={3} style={styles.rail} />}
+        {hasRail && <DottedRail width={3} style={styles.rail} />}
       </View>
       <View style={styles.field}>
         <TextInput
@@ -32,6 +32,7 @@ export function EndField({ ref, end, name, query, isEditing, error, onFocus, onC
           placeholder={name ?? t(`planner.ends.prompt.${end}`)}
           placeholderTextColor={theme.colours.secondary}
           selection={isEditing ? undefined : UNFOCUSED_SELECTION}
+          disableFullscreenUI
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="search"

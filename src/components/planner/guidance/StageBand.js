@@ -8,6 +8,7 @@ import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncemen
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useTitleFocus } from '../../ui/useTitleFocus';
 import { getStageAppearance } from './stageAppearance';
 
 /** The coloured band of Go: the stage, its place, and the journey's arrival time. */
@@ -15,6 +16,7 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
   const { t, formatClock } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const titleRef = useTitleFocus();
   const { background, foreground } = getStageAppearance(guidance);
   const textStyle = { color: foreground };
   const showsArrival = guidance.stage !== 'arrived' && !guidance.problem && !isLargeText;
@@ -26,7 +28,7 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
       <Touchable aria-label={t('planner.go.minimise')} onPress={onMinimise} style={styles.minimise}>
         <Icon name="chevronDown" colour={foreground} />
       </Touchable>
-      <View accessible role="heading" aria-live="polite" style={styles.titles}>
+      <View ref={titleRef} accessible role="heading" aria-live="polite" style={styles.titles}>
         <Text variant="label" style={textStyle}>
           {stageLabel}
         </Text>

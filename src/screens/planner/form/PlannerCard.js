@@ -6,8 +6,9 @@ import { MapTopBar } from '../../../components/map/MapTopBar';
 import { EndField } from '../../../components/planner/form/EndField';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
-import { Text } from '../../../components/ui/Text';
+import { SheetTitle } from '../../../components/ui/SheetTitle';
 import { spacing } from '../../../config/theme';
+import { useIsLandscapePhone } from '../../../hooks/useIsLandscapePhone';
 import { useAndroidBack } from '../useAndroidBack';
 import { EndSuggestions } from './EndSuggestions';
 import { SearchControls } from './SearchControls';
@@ -19,6 +20,7 @@ import { SearchControls } from './SearchControls';
 export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const isLandscapePhone = useIsLandscapePhone();
   const editedInputRef = useRef(null);
   const [editedEnd, setEditedEnd] = useState(null);
   const [query, setQuery] = useState('');
@@ -43,6 +45,8 @@ export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
     stopEditing();
   }
 
+  // On a phone's side, the keyboard leaves room for one field and its suggestions.
+  const shownEnds = isLandscapePhone && editedEnd ? [editedEnd] : ['from', 'to'];
   const handleClose = editedEnd ? stopEditing : onClose;
   useAndroidBack(handleClose);
 
@@ -52,20 +56,19 @@ export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
         <MapTopBar>
           <Card isFloating isPadded={false} style={[styles.card, editedEnd && { height: windowHeight }]}>
             <View style={styles.row}>
-              <Text variant="sheetTitle" role="heading" style={styles.title}>
-                {t('planner.title')}
-              </Text>
+              <SheetTitle style={styles.title}>{t('planner.title')}</SheetTitle>
               <IconButton icon="close" label={t(editedEnd ? 'common.cancel' : 'common.close')} onPress={handleClose} />
             </View>
             <View style={[styles.row, styles.ends]}>
               <View style={[styles.fill, styles.fields]}>
-                {['from', 'to'].map((end) => (
+                {shownEnds.map((end) => (
                   <EndField
                     key={end}
                     ref={end === editedEnd ? editedInputRef : null}
                     end={end}
                     name={names[end]}
                     query={query}
+                    hasRail={end !== shownEnds.at(-1)}
                     isEditing={end === editedEnd}
                     error={form.errors[end] && t(form.errors[end].message)}
                     onFocus={() => startEditing(end)}

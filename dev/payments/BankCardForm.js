@@ -7,6 +7,7 @@ import { Chip } from '../../src/components/ui/Chip';
 import { Field } from '../../src/components/ui/Field';
 import { Text } from '../../src/components/ui/Text';
 import { spacing } from '../../src/config/theme';
+import { useIsLargeText } from '../../src/hooks/useIsLargeText';
 import { useClock } from '../../src/hooks/useNowMs';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { createUuid } from '../../src/services/createUuid';
@@ -55,6 +56,7 @@ function NumericField({ control, name, messages, formatText, ...props }) {
 /** Calls `onToken` with a local token. The number and the security code go nowhere. */
 export function BankCardForm({ messages, onToken }) {
   const clock = useClock();
+  const isLargeText = useIsLargeText();
   const form = useSchemaForm({
     schema: createSchema(clock),
     defaultValues: { cardNumber: '', expiry: '', securityCode: '' },
@@ -71,21 +73,21 @@ export function BankCardForm({ messages, onToken }) {
   return (
     <>
       <NumericField {...fieldProps} name="cardNumber" icon="card" maxLength={23} formatText={formatCardNumber} />
-      <View style={styles.row}>
+      <View style={[styles.pair, !isLargeText && styles.row]}>
         <NumericField
           {...fieldProps}
           name="expiry"
           placeholder={messages.expiryPlaceholder}
           maxLength={5}
           formatText={formatExpiry}
-          style={styles.half}
+          style={!isLargeText && styles.half}
         />
         <NumericField
           {...fieldProps}
           name="securityCode"
           maxLength={4}
           formatText={extractDigits}
-          style={styles.half}
+          style={!isLargeText && styles.half}
         />
       </View>
       <View>
@@ -106,7 +108,8 @@ export function BankCardForm({ messages, onToken }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  pair: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   half: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

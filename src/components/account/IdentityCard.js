@@ -57,7 +57,7 @@ export function GuestCard({ onSignIn }) {
   return (
     <Card style={styles.column}>
       <View style={styles.row}>
-        <IconTile icon="user" size={AVATAR_SIZE} />
+        {!useIsLargeText() && <IconTile icon="user" size={AVATAR_SIZE} />}
         <Text style={styles.texts}>{t('account.guestMessage')}</Text>
       </View>
       <Button label={t('account.signIn')} onPress={onSignIn} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { cardGradients } from '../../config/artwork';
 import { radii, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatExpiry, getBrandName, getPaymentLabel } from '../../utils/describeSource';
@@ -55,6 +56,7 @@ function Figure({ label, value }) {
 /** A travel card or a bank card, drawn as a card. With `isOffline`, a balance carries the time when it was read. */
 export function CardFace({ source, isOffline, showsOfferCount = false }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { brand, last4 } = getPaymentLabel(source);
   const hasBalance = isTravelCard(source);
   return (
@@ -67,8 +69,8 @@ export function CardFace({ source, isOffline, showsOfferCount = false }) {
       <RoutePattern />
       <View style={styles.header}>
         <View style={styles.title}>
-          <Icon name={hasBalance ? 'bus' : 'card'} tone="white" />
-          <Text variant="sheetTitle" tone="white" style={styles.shrinking}>
+          {!isLargeText && <Icon name={hasBalance ? 'bus' : 'card'} tone="white" />}
+          <Text variant={isLargeText ? 'rowTitle' : 'sheetTitle'} tone="white" style={styles.shrinking}>
             {getBrandName(brand, t)}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNowMs } from '../../hooks/useNowMs';
 import { isAnswerStale, removeLiveData } from '../../utils/departureFreshness';
 import { describeCrowding, describeService } from '../../utils/describeDeparture';
@@ -56,7 +57,13 @@ export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollow
   const nowMs = useNowMs(1000);
   // Large text on a small phone would otherwise push the card's Close button off the screen.
   const maxHeight = useWindowDimensions().height / 2;
+  const isLargeText = useIsLargeText();
   const occupancy = describeOccupancy(vehicle.occupancy, t);
+  const nextStop = Boolean(vehicle.nextStopName) && (
+    <Text variant="detail" tone="secondary">
+      {t('stop.buses.nextStop', { name: vehicle.nextStopName })}
+    </Text>
+  );
   return (
     <Card isFloating isPadded={false} role="region" aria-label={t('stop.buses.cardLabel')}>
       <ScrollView bounces={false} style={{ maxHeight }}>
@@ -68,17 +75,13 @@ export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollow
                 ? t('stop.to', { headsign: vehicle.headsign })
                 : describeService(vehicle.route, null, t)}
             </Text>
-            {Boolean(vehicle.nextStopName) && (
-              <Text variant="detail" tone="secondary">
-                {t('stop.buses.nextStop', { name: vehicle.nextStopName })}
-              </Text>
-            )}
+            {!isLargeText && nextStop}
           </View>
           <IconButton icon="close" label={t('stop.buses.close')} onPress={onClose} style={styles.close} />
         </View>
         <Divider />
         <View style={styles.body}>
-          <View style={styles.summary}>
+          <View style={[styles.summary, isLargeText && styles.fullWidth]}>
             {hasRiderStop && (
               <Approach
                 approach={vehicle.approach}
@@ -86,6 +89,7 @@ export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollow
                 nowMs={nowMs}
               />
             )}
+            {isLargeText && nextStop}
             <View style={styles.facts}>
               {occupancy && <Note {...occupancy} />}
               <Note icon="clock" label={describePositionAge(vehicle, nowMs, t)} />
@@ -117,6 +121,7 @@ const styles = StyleSheet.create({
   close: { marginLeft: -spacing.md },
   body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   baseline: { alignItems: 'baseline' },
   shrinkable: { flexShrink: 1 },

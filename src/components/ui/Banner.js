@@ -1,28 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A tinted notice: `title`, an optional `message` beneath it, and an optional action. */
+/** A tinted notice: `title`, an optional `message` beneath it, and an optional action, beneath with large text. */
 export function Banner({ tone = 'amber', icon = 'info', title, message, actionLabel, onAction, style }) {
   const backgroundColor = useTheme().tones[tone].tint;
+  const isLargeText = useIsLargeText();
+  const action = onAction && (
+    <Touchable onPress={onAction} style={[styles.action, !isLargeText && styles.trailingAction]}>
+      <Text variant="detailStrong" tone={tone === 'neutral' ? 'blue' : tone} isCentred={!isLargeText}>
+        {actionLabel}
+      </Text>
+    </Touchable>
+  );
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} size={20} tone={tone} />
-      {/* Android would flatten this view, and lose its live region. */}
-      <View role="status" aria-live="polite" collapsable={false} style={styles.texts}>
-        {Boolean(title) && <Text variant="detailStrong">{title}</Text>}
-        {Boolean(message) && <Text variant="detail">{message}</Text>}
+      <View style={styles.body}>
+        {/* Android would flatten this view, and lose its live region. */}
+        <View role="status" aria-live="polite" collapsable={false} style={styles.texts}>
+          {Boolean(title) && <Text variant="detailStrong">{title}</Text>}
+          {Boolean(message) && <Text variant="detail">{message}</Text>}
+        </View>
+        {isLargeText && action}
       </View>
-      {onAction && (
-        <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="detailStrong" tone={tone === 'neutral' ? 'blue' : tone} isCentred>
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && action}
     </View>
   );
 }
@@ -36,6 +42,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },
-  texts: { flex: 1, paddingVertical: spacing.sm },
-  action: { minWidth: TOUCH_TARGET, maxWidth: '40%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  body: { flex: 1 },
+  texts: { paddingVertical: spacing.sm },
+  action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  trailingAction: { maxWidth: '40%' },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -18,17 +19,19 @@ export function Button({
   ...props
 }) {
   const colours = useTheme().tones[tone];
+  // With large text, the label needs the whole width.
+  const isLargeText = useIsLargeText();
   const foreground = variant === 'filled' ? colours.contrast : colours.text;
   const backgroundColor = { filled: colours.text, tinted: colours.tint, plain: 'transparent' }[variant];
   return (
     <Touchable
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      style={[styles.button, (isCompact || isLargeText) && styles.compact, { backgroundColor }, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator size="small" color={foreground} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 20} colour={foreground} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} size={isCompact ? 18 : 20} colour={foreground} />}
       <Text variant={isCompact ? 'bodyStrong' : 'rowTitle'} isCentred style={[styles.label, { color: foreground }]}>
         {label}
       </Text>

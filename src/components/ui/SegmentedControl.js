@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,8 +8,9 @@ import { Touchable } from './Touchable';
 /** One choice among `options`, each `{ value, label }`. `label` is the spoken name of the group. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrapping, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -17,7 +19,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="detailStrong" tone={isSelected ? 'ink' : 'secondary'} isCentred>
@@ -38,7 +40,10 @@ const useStyles = createStyles((theme) => ({
     backgroundColor: theme.tones.neutral.tint,
     boxShadow: `inset 0 0 0 1px ${theme.colours.hairline}`,
   },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: spacing.xs },
+  // With large text, equal widths would break a long word.
+  wrapping: { flexWrap: 'wrap' },
+  equalWidth: { flexBasis: 0 },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

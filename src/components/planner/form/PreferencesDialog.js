@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { Dialog } from '../../ui/Dialog';
 import { Divider } from '../../ui/Divider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -16,7 +15,6 @@ const EXAMPLE_WALK_METRES = 500;
 /** `onChange` receives the changed fields of `preferences`. */
 export function PreferencesDialog({ isVisible, preferences, onChange, onClose }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const exampleMinutes = Math.round(getWalkSeconds(EXAMPLE_WALK_METRES, preferences.pace) / 60);
   return (
     <Dialog
@@ -31,7 +29,6 @@ export function PreferencesDialog({ isVisible, preferences, onChange, onClose })
           label={t('planner.preferences.pace')}
           options={WALKING_PACES.map((pace) => ({ value: pace, label: t(`planner.preferences.paces.${pace}`) }))}
           value={preferences.pace}
-          style={isLargeText && styles.stacked}
           onChange={(pace) => onChange({ pace })}
         />
         <Text variant="detail" tone="secondary">
@@ -62,5 +59,4 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
-  stacked: { flexDirection: 'column' },
 });

@@ -23,7 +23,7 @@ export function StageBar({ guidance, headline, targetName, onPress }) {
       onPress={onPress}
       style={[styles.bar, { backgroundColor: background }]}
     >
-      <Icon name={icon} colour={foreground} />
+      {!isLargeText && <Icon name={icon} colour={foreground} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" style={{ color: foreground }}>
           {headline}

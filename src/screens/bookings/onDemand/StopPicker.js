@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
 import { PAGE_MAX_WIDTH, spacing } from '../../../config/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
 import { describeStop } from '../../../utils/describeStop';
 import { formatDistance } from '../../../utils/formatDistance';
@@ -25,6 +26,7 @@ function sortByDistance(stops, position) {
 
 function StopRow({ stop, isSelected, onPress }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const distance = stop.distanceMetres !== undefined && (
     <Text variant="detail" tone="secondary">
       {formatDistance(stop.distanceMetres, t)}
@@ -36,9 +38,11 @@ function StopRow({ stop, isSelected, onPress }) {
       tone={isSelected ? 'green' : 'blue'}
       title={stop.name}
       subtitle={describeStop(stop, t)}
-      trailing={distance}
+      trailing={isLargeText ? null : distance}
       onPress={onPress}
-    />
+    >
+      {isLargeText && distance}
+    </ListRow>
   );
 }
 

@@ -24,8 +24,7 @@ module.exports = function createExpoConfig({ projectRoot }) {
     icon: getImagePath('icon'),
     primaryColor: BRAND_COLOUR,
     userInterfaceStyle: 'automatic',
-    // The phone layout has no side insets for a notch, and a Modal on iPhone is portrait. An iPad still rotates.
-    orientation: 'portrait',
+    orientation: 'default',
     locales: {
       en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.en } },
       mt: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASONS.mt } },

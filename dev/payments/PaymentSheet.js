@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useObservable } from '../../src/components/map/observable';
 import { Banner } from '../../src/components/ui/Banner';
 import { IconButton } from '../../src/components/ui/IconButton';
+import { Modal } from '../../src/components/ui/Modal';
 import { Text } from '../../src/components/ui/Text';
 import { radii, spacing } from '../../src/config/theme';
 import { createStyles } from '../../src/hooks/useTheme';
@@ -22,7 +23,7 @@ export function PaymentSheet() {
   const messages = SHEET_MESSAGES[i18n.language];
   const dismissSheet = () => request.close(null);
   return (
-    <Modal transparent statusBarTranslucent aria-label={messages.title} onRequestClose={dismissSheet}>
+    <Modal transparent aria-label={messages.title} onRequestClose={dismissSheet}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

@@ -2,6 +2,7 @@ const CONTEXT_OPTIONS_BY_VARIANT = {
   phone: {},
   narrow: { viewport: { width: 320, height: 640 } },
   wide: { viewport: { width: 1280, height: 800 } },
+  landscape: { viewport: { width: 844, height: 390 } },
   maltese: { locale: 'mt-MT' },
   largeText: { fontScale: 2 },
 };

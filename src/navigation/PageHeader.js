@@ -4,16 +4,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/ui/IconButton';
 import { Text } from '../components/ui/Text';
 import { spacing, TOUCH_TARGET } from '../config/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles } from '../hooks/useTheme';
 
 export function PageHeader({ title, onBack }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
+  const insetStyle = {
+    paddingTop: insets.top + spacing.xs,
+    paddingLeft: insets.left + spacing.xs,
+    paddingRight: insets.right + spacing.xs,
+  };
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+    <View style={[styles.header, insetStyle]}>
       <IconButton icon="chevronLeft" label={t('common.back')} tone="ink" onPress={onBack} />
-      <Text variant="sheetTitle" role="heading" isCentred style={styles.title}>
+      <Text
+        variant={isLargeText ? 'bodyStrong' : 'sheetTitle'}
+        role="heading"
+        isCentred={!isLargeText}
+        style={[styles.title, !isLargeText && styles.centredTitle]}
+      >
         {title}
       </Text>
     </View>
@@ -29,5 +41,6 @@ const useStyles = createStyles((theme) => ({
     borderBottomColor: theme.colours.hairline,
     backgroundColor: theme.colours.surface,
   },
-  title: { flex: 1, marginRight: TOUCH_TARGET },
+  title: { flex: 1 },
+  centredTitle: { marginRight: TOUCH_TARGET },
 }));

@@ -15,7 +15,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   const isRail = focusedOptions.tabBarPosition === 'left';
   const insetStyle = isRail
-    ? { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top + spacing.lg }
+    ? {
+        width: RAIL_WIDTH + insets.left,
+        paddingLeft: insets.left,
+        paddingTop: insets.top + spacing.lg,
+        paddingBottom: insets.bottom,
+      }
     : { paddingBottom: insets.bottom };
 
   function handlePress(route, isFocused) {
@@ -37,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={() => handlePress(route, isFocused)}
-            style={[styles.tab, !isRail && styles.barTab]}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
           >
             {isFocused && <View style={[styles.tick, isRail ? styles.railTick : styles.barTick]} />}
             <View style={[styles.lozenge, isFocused && styles.focusedLozenge]}>
@@ -55,9 +60,10 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
 const useStyles = createStyles(({ colours, tones }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.hairline, backgroundColor: colours.surface },
-  rail: { gap: spacing.md, borderRightWidth: 1, borderColor: colours.hairline, backgroundColor: colours.surface },
+  rail: { borderRightWidth: 1, borderColor: colours.hairline, backgroundColor: colours.surface },
   tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
   barTab: { flex: 1 },
+  railTab: { height: 74, flexShrink: 1 },
   tick: { position: 'absolute', borderRadius: radii.full, backgroundColor: tones.blue.bright },
   barTick: { top: -1, width: 24, height: 3 },
   railTick: { top: 11, left: 0, width: 3, height: 24 },

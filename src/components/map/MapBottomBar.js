@@ -1,26 +1,38 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { OVERLAY_MARGIN, SIDE_COLUMN_INSET, SIDE_COLUMN_WIDTH, useMeasuredHeight } from './overlayLayout';
+import { OVERLAY_MARGIN, useMeasuredHeight, useSideColumn, useTopBarEnd } from './overlayLayout';
 import { useMapInset } from './useMapInset';
-import { useMapSafeBottom } from './useMapSafeBottom';
+import { useMapSafeArea } from './useMapSafeArea';
 
-/** Floats its children at the bottom of a screen that has no sheet, and pads the camera for them. */
+/** The strip above the bar in which the data credit would cover a mark's name. */
+const CREDIT_HEIGHT = 20;
+
+/**
+ * Floats its children at the bottom of a screen that has no sheet, and pads the camera for them. It never reaches the
+ * top bar, so a child with `flexShrink` can scroll.
+ */
 export function MapBottomBar({ children }) {
   const isWideLayout = useIsWideLayout();
-  const bottom = useMapSafeBottom() + OVERLAY_MARGIN;
+  const column = useSideColumn();
+  const top = useTopBarEnd();
+  const bottom = useMapSafeArea().bottom + OVERLAY_MARGIN;
   const [height, handleLayout] = useMeasuredHeight();
-  useMapInset(isWideLayout ? 'left' : 'bottom', isWideLayout ? SIDE_COLUMN_INSET : bottom + height);
+  useMapInset('bottom', isWideLayout ? 0 : bottom + height);
+  useMapInset('controls', isWideLayout ? 0 : CREDIT_HEIGHT);
 
   return (
-    <View style={[styles.bar, isWideLayout ? styles.column : styles.fullWidth, { bottom }]} onLayout={handleLayout}>
-      {children}
+    <View style={[styles.area, isWideLayout ? column : styles.fullWidth, { top, bottom }]}>
+      <View style={[styles.bar, !isWideLayout && styles.limited]} onLayout={handleLayout}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: OVERLAY_MARGIN, maxHeight: '70%', gap: spacing.sm, pointerEvents: 'box-none' },
-  fullWidth: { right: OVERLAY_MARGIN },
-  column: { width: SIDE_COLUMN_WIDTH },
+  area: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fullWidth: { left: OVERLAY_MARGIN, right: OVERLAY_MARGIN },
+  limited: { maxHeight: '80%' },
+  bar: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
 });

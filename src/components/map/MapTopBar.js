@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { OVERLAY_MARGIN, SIDE_COLUMN_WIDTH, useMeasuredHeight } from './overlayLayout';
+import { OVERLAY_MARGIN, useMeasuredHeight, useSideColumn } from './overlayLayout';
 import { useMapInset } from './useMapInset';
+import { useMapSafeArea } from './useMapSafeArea';
 
 /**
  * Floats its children under the status bar and pads the camera for them. It is never taller than the map, so a child
@@ -11,12 +11,15 @@ import { useMapInset } from './useMapInset';
  */
 export function MapTopBar({ children }) {
   const isWideLayout = useIsWideLayout();
-  const top = useSafeAreaInsets().top + OVERLAY_MARGIN;
+  const column = useSideColumn();
+  const safeArea = useMapSafeArea();
+  const top = safeArea.top + OVERLAY_MARGIN;
+  const bottom = Math.max(safeArea.bottom, OVERLAY_MARGIN);
   const [height, handleLayout] = useMeasuredHeight();
   useMapInset(isWideLayout ? 'columnTop' : 'top', top + height);
 
   return (
-    <View style={[styles.area, isWideLayout ? styles.column : styles.fullWidth, { top }]}>
+    <View style={[styles.area, isWideLayout ? column : styles.fullWidth, { top, bottom }]}>
       <View style={styles.bar} onLayout={handleLayout}>
         {children}
       </View>
@@ -25,8 +28,7 @@ export function MapTopBar({ children }) {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', left: OVERLAY_MARGIN, bottom: OVERLAY_MARGIN, pointerEvents: 'box-none' },
-  fullWidth: { right: OVERLAY_MARGIN },
-  column: { width: SIDE_COLUMN_WIDTH },
+  area: { position: 'absolute', pointerEvents: 'box-none' },
+  fullWidth: { left: OVERLAY_MARGIN, right: OVERLAY_MARGIN },
   bar: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -16,7 +16,7 @@ export function createMapScope(viewport) {
     handlers: createObservable({}),
     // The points covered at each edge. `controls` is the height of the controls that float above `bottom`, and
     // `columnTop` is where the top bar ends in the side column of a wide layout.
-    insets: createObservable({ statusBar: 0, top: 0, bottom: 0, left: 0, controls: 0, columnTop: 0 }),
+    insets: createObservable({ statusBar: 0, top: 0, bottom: 0, left: 0, right: 0, controls: 0, columnTop: 0 }),
     // See resolveCameraRequest. Null once the rider has moved the map.
     cameraRequest: createObservable(null),
   };

@@ -29,6 +29,7 @@ export function SearchBar({ text, onChangeText, onBack }) {
         value={text}
         onChangeText={onChangeText}
         autoFocus
+        disableFullscreenUI
         autoCorrect={false}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,8 +1,10 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { radii, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from './Button';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 /** A modal question or small form. `onClose` also handles the scrim and Android's back button. */
@@ -20,13 +22,17 @@ export function Dialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Modal visible={isVisible} transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal visible={isVisible} transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text variant="sheetTitle" role="heading" aria-level={2}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isLargeText && styles.largeTextContent]}
+          >
+            <Text variant={isLargeText ? 'rowTitle' : 'sheetTitle'} role="heading" aria-level={2}>
               {title}
             </Text>
             {Boolean(message) && <Text tone="secondary">{message}</Text>}
@@ -59,5 +65,6 @@ const useStyles = createStyles((theme) => ({
     ...theme.shadows.floating,
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  largeTextContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 }));

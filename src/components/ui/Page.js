@@ -3,6 +3,9 @@ import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MAX_WIDTH, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
 import { createStyles } from '../../hooks/useTheme';
 import { Text } from './Text';
 
@@ -13,37 +16,42 @@ import { Text } from './Text';
 export function Page({ title, titleAction, footer, isScrollable = true, children, ...scrollProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
+  const isWideLayout = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  const bottomInset = isInsideTabs && !isWideLayout ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.page, isInsideTabs && { paddingTop: insets.top }]}>
-      {Boolean(title) && (
-        <View style={[styles.column, styles.titleRow]}>
-          <Text variant="tabTitle" role="heading" style={styles.fill}>
-            {title}
-          </Text>
-          {titleAction}
-        </View>
-      )}
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            Boolean(title) && styles.contentUnderTitle,
-            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
-          ]}
-          {...scrollProps}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.column, styles.fill]}>{children}</View>
-      )}
+    <View style={styles.page}>
+      <View style={[styles.fill, sideInsetStyle, isInsideTabs && { paddingTop: insets.top, paddingLeft: 0 }]}>
+        {Boolean(title) && (
+          <View style={[styles.column, styles.titleRow]}>
+            <Text variant={isLargeText ? 'sheetTitle' : 'tabTitle'} role="heading" style={styles.fill}>
+              {title}
+            </Text>
+            {titleAction}
+          </View>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              Boolean(title) && styles.contentUnderTitle,
+              { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+            ]}
+            {...scrollProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+      </View>
       {footer && (
-        <View style={[styles.footerBar, { paddingBottom: bottomInset }]}>
+        <View style={[styles.footerBar, sideInsetStyle, { paddingBottom: bottomInset }]}>
           <View style={[styles.column, styles.footer]}>{footer}</View>
         </View>
       )}

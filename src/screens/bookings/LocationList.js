@@ -25,6 +25,7 @@ export function LocationList({ locations, searchLabel, emptyMessage, renderLocat
         icon="search"
         value={query}
         trailing={query !== '' && clearButton}
+        disableFullscreenUI
         autoCorrect={false}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,4 +1,6 @@
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { Modal } from '../../components/ui/Modal';
+import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
 import { createStyles } from '../../hooks/useTheme';
 import { PageHeader } from '../../navigation/PageHeader';
 
@@ -6,10 +8,10 @@ import { PageHeader } from '../../navigation/PageHeader';
 export function PickerModal({ title, onClose, children }) {
   const styles = useStyles();
   return (
-    <Modal statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.picker}>
         <PageHeader title={title} onBack={onClose} />
-        {children}
+        <View style={[styles.picker, useSideInsetStyle()]}>{children}</View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -10,7 +10,7 @@ import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
 import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
 import { useToast } from '../../components/ui/Toast';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -49,7 +49,7 @@ export function MapHomeScreen() {
   const { t, i18n } = useTranslation();
   const openScreen = useOpenScreen();
   const showToast = useToast();
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const { requestPermission } = useRiderLocation();
   const origin = useNearbyOrigin();
   const nearby = useNearbyBoards(origin);
@@ -103,12 +103,11 @@ export function MapHomeScreen() {
         snapPoints={SNAP_POINTS}
         initialIndex={1}
         accessibilityLabel={title}
-        // With large text the header scrolls with the list, which it would otherwise crowd out.
-        header={!isLargeText && header}
+        header={canPinHeader && header}
         floatingControls={controls}
       >
         <SheetScrollView scrollEnabled={Boolean(nearby.data || nearby.error)}>
-          {isLargeText && header}
+          {!canPinHeader && header}
           <NearbyList nearby={nearby} showsWalkTimes={origin.isRider} />
         </SheetScrollView>
       </Sheet>

@@ -17,7 +17,7 @@ import { SectionLabel } from '../../components/ui/Section';
 import { Sheet, SheetFlashList, SheetScrollView } from '../../components/ui/Sheet';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -58,7 +58,7 @@ function RoutesPlaceholder({ isLoading, error, onRetry }) {
 function PlaceSheet({ point, name, onMovePin, onClose }) {
   const { t, i18n } = useTranslation();
   const openScreen = useOpenScreen();
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const { pace, stepFree } = useJourneyPreferences();
   const path = getPlacePath(point, { pace, stepFree, lang: i18n.language });
   const { data, error, isLoading, isOffline, refetch } = useTransit(path, { showSavedFirst: true });
@@ -79,7 +79,7 @@ function PlaceSheet({ point, name, onMovePin, onClose }) {
   );
   const listHeader = (
     <>
-      {isLargeText && header}
+      {!canPinHeader && header}
       <PlaceActions
         onPlanTo={() => openScreen('Planner', { to: formatPoint(point), toName: title })}
         onPlanFrom={() => openScreen('Planner', { from: formatPoint(point), fromName: title })}
@@ -102,7 +102,7 @@ function PlaceSheet({ point, name, onMovePin, onClose }) {
       snapPoints={SNAP_POINTS}
       initialIndex={1}
       accessibilityLabel={t('map.place.label')}
-      header={!isLargeText && header}
+      header={canPinHeader && header}
     >
       <SheetFlashList
         key={path}

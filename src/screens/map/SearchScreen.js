@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchBar } from '../../components/search/SearchBar';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PAGE_MAX_WIDTH, spacing } from '../../config/theme';
+import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
 import { createStyles } from '../../hooks/useTheme';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { createPlaceParams } from './placeParams';
@@ -23,7 +24,7 @@ export function SearchScreen({ navigation }) {
   }
 
   return (
-    <View style={[styles.page, { paddingTop: useSafeAreaInsets().top }]}>
+    <View style={[styles.page, useSideInsetStyle(), { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.column}>
         <View style={styles.bar}>
           <SearchBar text={query} onChangeText={setQuery} onBack={navigation.goBack} />

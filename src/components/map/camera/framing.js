@@ -15,7 +15,7 @@ const MIN_FIT_LENGTH = 64;
 /** The rectangle of the map that no bar, sheet or panel covers, in points from the map's top left corner. */
 export function getUncoveredArea(size, insets) {
   const top = Math.max(insets.top, insets.statusBar);
-  const width = size.width - insets.left;
+  const width = size.width - insets.left - insets.right;
   const height = Math.max(0, size.height - top - insets.bottom - insets.controls);
   return { width, height, centreX: insets.left + width / 2, centreY: top + height / 2 };
 }

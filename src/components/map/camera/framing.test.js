@@ -3,7 +3,7 @@ import { getUncoveredCentre, resolveCameraRequest } from './framing';
 import { projectPoint } from './mercator';
 
 const SIZE = { width: 400, height: 800 };
-const SHEET_INSETS = { statusBar: 50, top: 100, bottom: 350, controls: 50, left: 0 };
+const SHEET_INSETS = { statusBar: 50, top: 100, bottom: 350, controls: 50, left: 0, right: 0 };
 const VALLETTA = { lat: 35.8969, lon: 14.5106 };
 
 function getScreenPosition(point, { centre, zoom }, size = SIZE) {
@@ -22,7 +22,7 @@ test('without a top bar, centres a point beneath the status bar', () => {
   expect(getScreenPosition(VALLETTA, view).y).toBe(225);
 });
 
-test('centres a point beside the side panel', () => {
+test('centres a point between the side panel and a notch', () => {
   const size = { width: 1200, height: 800 };
   const view = resolveCameraRequest({ point: VALLETTA, zoom: 15 }, size, {
     statusBar: 0,
@@ -30,8 +30,9 @@ test('centres a point beside the side panel', () => {
     bottom: 0,
     controls: 0,
     left: 400,
+    right: 40,
   });
-  expect(getScreenPosition(VALLETTA, view, size)).toEqual({ x: 800, y: 400 });
+  expect(getScreenPosition(VALLETTA, view, size)).toEqual({ x: 780, y: 400 });
 });
 
 test('fits tall bounds to the uncovered height, less a margin', () => {

@@ -11,7 +11,7 @@ import { LiveDataNotice } from '../../../components/stop/LiveDataNotice';
 import { Divider } from '../../../components/ui/Divider';
 import { SheetScrollView } from '../../../components/ui/Sheet';
 import { spacing } from '../../../config/theme';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../../hooks/useCanPinHeader';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { playLightHaptic } from '../../../services/haptics';
 import { startJourney } from '../../../store/activeJourneySlice';
@@ -28,7 +28,7 @@ export function ItineraryContent({ link, result, onRevealMap, onPlanAgain }) {
   const dispatch = useDispatch();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { data, vehicles, isOffline, isFromTimetable, isFetching, refetch } = result;
   const { option } = data;
@@ -57,12 +57,12 @@ export function ItineraryContent({ link, result, onRevealMap, onPlanAgain }) {
   const header = <ItineraryHeader option={option} isBroken={isBroken} nowMs={nowMs} />;
   return (
     <>
-      {!isLargeText && header}
-      {!isLargeText && <Divider />}
+      {canPinHeader && header}
+      {canPinHeader && <Divider />}
       {/* The key returns the list to its top, where the notice of a broken plan appears. */}
       <SheetScrollView key={String(isBroken)} ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {isLargeText && header}
+          {!canPinHeader && header}
           <LiveDataNotice
             isOffline={isOffline}
             realtime={data.realtime}

@@ -9,7 +9,7 @@ import { ResultsHeader } from '../../../components/planner/options/ResultsHeader
 import { SearchSummary } from '../../../components/planner/options/SearchSummary';
 import { Sheet, SheetScrollView } from '../../../components/ui/Sheet';
 import { spacing } from '../../../config/theme';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useCanPinHeader } from '../../../hooks/useCanPinHeader';
 import { useJourneyPreferences } from '../../../hooks/useJourneyPreferences';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useTransit } from '../../../hooks/useTransit';
@@ -29,7 +29,7 @@ export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
   const { t, i18n } = useTranslation();
   const openItinerary = useOpenItinerary();
   const preferences = useJourneyPreferences();
-  const isLargeText = useIsLargeText();
+  const canPinHeader = useCanPinHeader();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const [pages, setPages] = useState([]);
 
@@ -62,11 +62,11 @@ export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
       <Sheet
         snapPoints={SNAP_POINTS}
         initialIndex={1}
-        header={!isLargeText && header}
+        header={canPinHeader && header}
         accessibilityLabel={t('planner.results.label')}
       >
         <SheetScrollView key={pages.length} scrollEnabled={!result.isLoading} contentContainerStyle={styles.content}>
-          {isLargeText && header}
+          {!canPinHeader && header}
           <OptionList
             result={result}
             direction={page?.direction}

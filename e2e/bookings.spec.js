@@ -82,11 +82,11 @@ test('acceptance 12: offline, booking and linking are disabled, and a saved tick
 }) => {
   const login = await createRider();
   const booking = await createBooking(login);
-  await openSignedIn({ page, t }, login, 'cards');
+  await openSignedIn({ page, t }, login, 'account');
   await expect.poll(() => readDeviceStorage(page)).toContain(booking.id);
   await expect.poll(() => readDeviceStorage(page)).toContain('paymentMethods');
   await firebasePorts.block();
-  await page.reload();
+  await page.goto('/cards');
 
   await expect(getButton(page, 'Link travel card')).toBeDisabled();
   await openTab({ page, t }, 'book');

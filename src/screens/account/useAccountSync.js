@@ -10,6 +10,8 @@ import { refreshFavourites } from '../../store/favouritesSlice';
 import { synchroniseProfile } from '../../store/profileThunks';
 import { selectUser } from '../../store/sessionSlice';
 import { followAuthUser } from '../../store/sessionThunks';
+import { useGetWalletQuery } from '../../store/walletApi';
+import { selectWallet } from '../../store/walletSlice';
 
 /** Keeps the language, the session, the profile and the favourites current. Mounted once, at the root. */
 export function useAccountSync() {
@@ -20,6 +22,10 @@ export function useAccountSync() {
   const language = useSelector((state) => state.device.language) ?? getDeviceLanguage();
   const isInForeground = useIsWatched();
   const isOffline = useIsOffline();
+
+  // The first wallet is fetched here, so that My Cards opens offline. Its screens refresh it.
+  const hasWallet = useSelector((state) => selectWallet(state) !== null);
+  useGetWalletQuery(undefined, { skip: !uid || hasWallet || isOffline });
 
   useLayoutEffect(() => {
     if (i18n.language !== language) i18n.changeLanguage(language);

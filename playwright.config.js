@@ -20,7 +20,8 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    // A Tuesday at 10:00 in Malta, so that no result depends on when the tests run.
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js', use: { startTimeMs: Date.parse('2026-03-10T09:00Z') } },
     {
       name: 'screens',
       testDir: 'e2e/screens',
@@ -31,7 +32,7 @@ export default defineConfig({
   ],
   webServer: {
     command: 'npm run dev',
-    env: { WASLET_MINIFY: '1' },
+    env: { WASLET_PRODUCTION: '1' },
     url: READY_URL,
     reuseExistingServer: true,
     timeout: 420_000,

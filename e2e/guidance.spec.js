@@ -1,11 +1,9 @@
 import { expect, test } from './support/fixtures.js';
 import { findEnds, findOption, getButton, listRides, moveRider, openItinerary } from './support/journeys.js';
-import { setClockToTomorrow } from './support/stops.js';
 
 /** Opens a punctual journey of walk, ride, walk, ride, walk, with the rider at its start. Resolves to its option. */
 async function openJourneyWithChange({ page, context, operator }) {
   await operator.setDisruptions({ isEnabled: false });
-  await setClockToTomorrow(operator, { hour: 10 });
   const ends = await findEnds('Mosta Rotunda', 'Marsaxlokk');
   const option = await findOption(ends, {
     isSuitable: ({ legs, changes }) =>

@@ -2,7 +2,6 @@ import { expect, test } from './support/fixtures.js';
 import { chooseEnd, findEnds, getButton, getOptionCards, openResults } from './support/journeys.js';
 import { getDrawnMarks } from './support/map.js';
 import { waitForSavedTimetable } from './support/savedTimetable.js';
-import { setClockToTomorrow } from './support/stops.js';
 
 /** The query of each journey search that `page` sends from now on. */
 function recordSearches(page) {
@@ -27,8 +26,7 @@ test('acceptance 5: equal From and To show a validation error and send no reques
   expect(searches).toEqual([]);
 });
 
-test('a search leads to an itinerary whose link survives a reload', async ({ page, operator }) => {
-  await setClockToTomorrow(operator, { hour: 10 });
+test('a search leads to an itinerary whose link survives a reload', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Plan' }).click();
   await chooseEnd(page, 'To', 'Mosta');
@@ -51,8 +49,7 @@ test('a search leads to an itinerary whose link survives a reload', async ({ pag
 test.describe('on a phone in another time zone', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('an arrive-by time is validated and sent in the time zone of the network', async ({ page, operator }) => {
-    const nowMs = await setClockToTomorrow(operator, { hour: 10 });
+  test('an arrive-by time is validated and sent in the time zone of the network', async ({ page, startTimeMs }) => {
     const searches = recordSearches(page);
     await page.goto('/plan');
     await chooseEnd(page, 'To', 'Mosta');
@@ -67,7 +64,7 @@ test.describe('on a phone in another time zone', () => {
     await getButton(page, 'Search').click();
     await expect(getOptionCards(page).last()).toContainText(/– (17:\d\d|18:00)/);
     await expect(page.getByText('Arrive by 18:00 · Today · Malta time')).toBeVisible();
-    expect(searches[0].arriveBy).toBe(new Date(nowMs + 8 * 3_600_000).toISOString());
+    expect(searches[0].arriveBy).toBe(new Date(startTimeMs + 8 * 3_600_000).toISOString());
   });
 });
 

@@ -8,13 +8,13 @@ import {
   getDepartureRows,
   getLiveBadges,
   openStop,
-  startPunctualMorning,
+  startPunctualService,
 } from './support/stops.js';
 
 let stop;
 
 test.beforeEach(async ({ operator }) => {
-  stop = await startPunctualMorning(operator);
+  stop = await startPunctualService(operator);
 });
 
 async function listDrawnVehicleIds(page) {

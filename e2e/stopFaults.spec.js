@@ -9,7 +9,7 @@ import {
   getLiveBadges,
   getStopUrl,
   openStop,
-  startPunctualMorning,
+  startPunctualService,
 } from './support/stops.js';
 
 const OFFLINE_NOTICE = 'Offline – showing timetable';
@@ -19,7 +19,7 @@ const FORMAT_VERSION_OFFSET = 4;
 let stop;
 
 test.beforeEach(async ({ page, operator }) => {
-  stop = await startPunctualMorning(operator);
+  stop = await startPunctualService(operator);
   await page.clock.install();
 });
 

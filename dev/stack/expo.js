@@ -4,26 +4,20 @@ import { APP_URL, LOOPBACK_HOST, PORTS } from '../addresses.js';
 import { ROOT_DIRECTORY } from '../paths.js';
 import { fetchText, isResponding } from './http.js';
 
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const DEV_APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app');
 
 /** `host` is the address at which the app reaches this computer. */
-export function startExpo(supervisor, { host, isMinified }) {
+export function startExpo(supervisor, host) {
   const isLoopback = host === LOOPBACK_HOST;
   return supervisor.startService({
     name: 'Expo',
     command: process.execPath,
-    args: [
-      EXPO_CLI_PATH,
-      'start',
-      '--port',
-      String(PORTS.app),
-      isLoopback ? '--localhost' : '--lan',
-      ...(isMinified ? ['--no-dev', '--minify'] : []),
-    ],
-    cwd: path.join(ROOT_DIRECTORY, 'dev/app'),
+    args: [EXPO_CLI_PATH, 'start', '--port', String(PORTS.app), isLoopback ? '--localhost' : '--lan'],
+    cwd: DEV_APP_DIRECTORY,
     env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_EMULATOR_HOST: host,
       REACT_NATIVE_PACKAGER_HOSTNAME: isLoopback ? undefined : host,
     },

@@ -9,17 +9,24 @@ import { buildDevRegion } from './region.js';
 import { startScheduler } from './scheduledFunctions.js';
 import { createSupervisor } from './supervisor.js';
 import { watchFunctionSources } from './watchFunctions.js';
+import { serveWebExport } from './webExport.js';
 
 const LABEL_WIDTH = 16;
 
 // The browser tests set this: a production bundle loads faster, and functions that never reload keep their workers.
-const isMinified = process.env.WASLET_MINIFY === '1';
+const isProduction = process.env.WASLET_PRODUCTION === '1';
 
-async function startApp(supervisor, regionBuild) {
+async function startProductionApp(regionBuild) {
+  await regionBuild;
+  await serveWebExport();
+  return { App: APP_URL };
+}
+
+async function startDevelopmentApp(supervisor, regionBuild) {
   const host = process.env.WASLET_HOST || LOOPBACK_HOST;
   const isLoopback = host === LOOPBACK_HOST;
   if (!isLoopback) await forwardPorts(host, [PORTS.functions, PORTS.firestore, PORTS.auth]);
-  await Promise.all([startExpo(supervisor, { host, isMinified }), regionBuild]);
+  await Promise.all([startExpo(supervisor, host), regionBuild]);
   // Metro rebuilds after the next edit, so a bundling error does not stop the stack.
   const isBundled = await warmWebBundle();
   return {
@@ -43,11 +50,11 @@ console.log('Starting the Firebase emulators, the local operator and Expo…');
 let isReady = false;
 const regionBuild = buildDevRegion(flags);
 const [appRows, seedRows] = await Promise.all([
-  startApp(supervisor, regionBuild),
+  isProduction ? startProductionApp(regionBuild) : startDevelopmentApp(supervisor, regionBuild),
   startBackend({ supervisor, flags, regionBuild, isStackReady: () => isReady }),
 ]);
 startScheduler(supervisor.printError);
-if (!isMinified) watchFunctionSources();
+if (!isProduction) watchFunctionSources();
 isReady = true;
 
 printSummary({

@@ -20,6 +20,19 @@ export const test = baseTest.extend({
   /** The browser's text size as a factor. */
   fontScale: [1, { option: true }],
 
+  /** The time at which the dev clock starts in each test. Null leaves the clock as it is. */
+  startTimeMs: [null, { option: true }],
+
+  devClock: [
+    async ({ startTimeMs }, runTest) => {
+      if (startTimeMs === null) return runTest();
+      await localOperator.setClock({ nowMs: startTimeMs });
+      await runTest();
+      return localOperator.reset();
+    },
+    { auto: true },
+  ],
+
   /** Fails the test on a request that leaves loopback and on an uncaught error. */
   page: async ({ page, context, fontScale }, runTest) => {
     const faults = [];

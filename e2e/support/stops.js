@@ -74,9 +74,8 @@ export async function openStop(page, stop) {
   await expect(page.getByRole('heading', { name: stop.name })).toBeVisible();
 }
 
-/** Starts a morning on which every bus is tracked and punctual. Resolves to a busy stop. */
-export async function startPunctualMorning(operator) {
-  await setClockToTomorrow(operator, { hour: 10 });
+/** Makes every bus tracked and punctual. Resolves to a busy stop. */
+export async function startPunctualService(operator) {
   await operator.setDisruptions({ isEnabled: false });
   return findBusyStop();
 }

@@ -21,14 +21,15 @@ function searchRides(plan, criteria, maxWalkMetres) {
 /** Returns the options with a ride, in the order of rankJourneys: the best first. */
 function listRideOptions(plan, criteria) {
   const nearResult = searchRides(plan, criteria, MAX_END_WALK_METRES);
-  const { query, candidates } = nearResult.hasRide
+  const { query, network, candidates } = nearResult.hasRide
     ? nearResult
     : searchRides(plan, criteria, MAX_WIDENED_END_WALK_METRES);
 
   const journeys = rankJourneys(candidates).slice(0, MAX_OPTIONS);
-  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, query, journey)));
+  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, network, journey)));
   options.forEach((option, index) => {
-    option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, journey: journeys[index] }, options);
+    const path = { network, rides: journeys[index].rides };
+    option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, path }, options);
   });
   return options;
 }

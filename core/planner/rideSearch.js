@@ -1,14 +1,17 @@
 // Translates between a rider's request and the search. The search always reads as arrive-by, so a depart-at request
 // runs on the mirrored network, from the destination to the origin.
+import { getOrCreate } from '../gtfs/collections.js';
 import { getDatedRun } from './network/runs.js';
+import { getScheduleSlice } from './network/scheduleSlice.js';
 import { listWalksToStops } from './network/stopWalks.js';
 import { getTransfers } from './network/transfers.js';
-import { computeLowerBounds } from './raptor/lowerBounds.js';
+import { computeLowerBounds, findMinBoardings } from './raptor/lowerBounds.js';
 import { createRangeSearch, getNextDepartureTime, searchNextDeparture } from './raptor/rangeSearch.js';
 import { replayPath } from './raptor/replayPath.js';
-import { getCallPosition, getSearchNetwork, UNREACHED } from './raptor/searchNetwork.js';
+import { UNREACHED } from './raptor/runTimes.js';
+import { getCallPosition, getSearchNetwork } from './raptor/searchNetwork.js';
 import { getWalkSeconds, SEARCH_WINDOW_SECONDS } from './rules.js';
-import { collectCandidates } from './selection.js';
+import { collectCandidates, isSelectionFinal } from './selection.js';
 
 function listEndWalks({ planner, schedule, preferences: { pace, stepFree } }, { location }, maxMetres) {
   const { nodesByStop } = schedule.nodes;
@@ -20,55 +23,71 @@ function listEndWalks({ planner, schedule, preferences: { pace, stepFree } }, { 
 }
 
 /** Returns the search time of `timeMs`, which has a fraction when `timeMs` is not a whole second. */
-function convertToSearchTime({ schedule, network }, timeMs) {
-  return (network.isMirrored ? schedule.originMs - timeMs : timeMs - schedule.originMs) / 1000;
+function convertToSearchTime({ schedule, isMirrored }, timeMs) {
+  return (isMirrored ? schedule.originMs - timeMs : timeMs - schedule.originMs) / 1000;
 }
 
 /** Prepares the search of `plan` (see planContext.js), with a first and a last walk of up to `maxWalkMetres`. */
 export function createRideQuery(plan, { arriveBy, maxWalkMetres }) {
-  const { planner, timetable, schedule, from, to, preferences } = plan;
+  const { planner, schedule, from, to, preferences } = plan;
   const isMirrored = !arriveBy;
-  const network = getSearchNetwork(timetable, schedule, isMirrored);
   const { outgoing, incoming } = getTransfers(planner, schedule, preferences.pace);
-  const transfers = isMirrored ? { outgoing: incoming, incoming: outgoing } : { outgoing, incoming };
-  const sources = listEndWalks(plan, isMirrored ? to : from, maxWalkMetres);
-  const targets = listEndWalks(plan, isMirrored ? from : to, maxWalkMetres);
   return {
     schedule,
-    network,
-    transfers,
-    sources,
-    targets,
-    bounds: computeLowerBounds({ network, transfers, targets }),
+    isMirrored,
+    transfers: isMirrored ? { outgoing: incoming, incoming: outgoing } : { outgoing, incoming },
+    sources: listEndWalks(plan, isMirrored ? to : from, maxWalkMetres),
+    targets: listEndWalks(plan, isMirrored ? from : to, maxWalkMetres),
+    boundsByNetwork: new Map(),
   };
 }
 
-/** Searches the 24 hours from `timeMs`, or back to `earliestMs` for arrive-by. Returns what collectCandidates does. */
-export function findCandidates(query, { timeMs, earliestMs, savesWalking }) {
-  const { bounds, network, sources } = query;
-  const latestArrivalTime = Math.floor(convertToSearchTime(query, timeMs));
-  const connectedSources = sources.filter(({ node }) => bounds.nodeSeconds[node] !== UNREACHED);
+function startSearch({ transfers, sources, targets, boundsByNetwork }, network, latestArrivalTime) {
+  const bounds = getOrCreate(boundsByNetwork, network, () => computeLowerBounds({ network, transfers, targets }));
+  return createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime);
+}
 
-  // The window limits when the rider sets out, which is the arrival of a mirrored journey.
-  return collectCandidates(createRangeSearch(query, latestArrivalTime), {
-    earliestDepartureTime: network.isMirrored ? -UNREACHED : convertToSearchTime(query, earliestMs),
-    earliestArrivalTime: network.isMirrored ? latestArrivalTime - SEARCH_WINDOW_SECONDS : -UNREACHED,
-    minBoardings: Math.min(...connectedSources.map(({ node }) => bounds.nodeBoardings[node])),
+/** Searches `schedule`, or a slice of it, for the journeys that set out at `earliestDepartureTime` or later. */
+function searchSchedule(query, schedule, { timeMs, savesWalking }, earliestDepartureTime) {
+  const network = getSearchNetwork(schedule, query.isMirrored);
+  const latestArrivalTime = Math.floor(convertToSearchTime(query, timeMs));
+  const search = startSearch(query, network, latestArrivalTime);
+  const { candidates, hasRide } = collectCandidates(search, {
+    earliestDepartureTime,
+    // The window limits when the rider sets out, which is the arrival of a mirrored journey.
+    earliestArrivalTime: query.isMirrored ? latestArrivalTime - SEARCH_WINDOW_SECONDS : -UNREACHED,
+    minBoardings: findMinBoardings(search.bounds, query.sources),
     savesWalking,
   });
+  return { network, candidates, hasRide };
 }
 
 /**
- * Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. The path of
- * `knownJourney`, a result of `query`, is tried first, which usually saves the search.
+ * Searches the 24 hours from `timeMs`, or back to `earliestMs` for arrive-by. The nearest hours are searched first, and
+ * usually settle the selection. Returns what collectCandidates does, and the `network` that the candidates refer to.
  */
-export function hasJourneyBetween(query, fromMs, toMs, knownJourney) {
+export function findCandidates(query, criteria) {
+  const { schedule, isMirrored } = query;
+  const earliestDepartureTime = isMirrored ? -UNREACHED : convertToSearchTime(query, criteria.earliestMs);
+  const slice = getScheduleSlice(schedule, criteria.timeMs, !isMirrored);
+  const sliceStartTime = convertToSearchTime(query, isMirrored ? slice.endMs : slice.startMs);
+
+  const result = searchSchedule(query, slice, criteria, Math.max(sliceStartTime, earliestDepartureTime));
+  const isFinal = sliceStartTime <= earliestDepartureTime || isSelectionFinal(result.candidates, sliceStartTime);
+  return isFinal ? result : searchSchedule(query, schedule, criteria, earliestDepartureTime);
+}
+
+/**
+ * Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. The path of `rides`,
+ * which `query` found on `network`, is tried first, which usually saves the search.
+ */
+export function hasJourneyBetween(query, fromMs, toMs, { network, rides }) {
   const times = [convertToSearchTime(query, fromMs), convertToSearchTime(query, toMs)];
   const earliestDepartureTime = Math.min(...times);
   const latestArrivalTime = Math.max(...times);
-  if (replayPath(query, knownJourney.rides, earliestDepartureTime) <= latestArrivalTime) return true;
+  if (replayPath(network, query, rides, earliestDepartureTime) <= latestArrivalTime) return true;
 
-  const search = createRangeSearch(query, latestArrivalTime);
+  const search = startSearch(query, getSearchNetwork(query.schedule, query.isMirrored), latestArrivalTime);
   while (getNextDepartureTime(search) >= earliestDepartureTime) {
     if (searchNextDeparture(search).length > 0) return true;
   }
@@ -76,7 +95,7 @@ export function hasJourneyBetween(query, fromMs, toMs, knownJourney) {
 }
 
 /** Converts a journey of the search into an itinerary (see itinerary/option.js), in the rider's order. */
-export function buildItinerary(timetable, { network }, { rides, lastWalkMetres }) {
+export function buildItinerary(timetable, network, { rides, lastWalkMetres }) {
   // Connection `i` precedes ride `i`, and the last one follows the last ride.
   const connections = [...rides, { walkMetres: lastWalkMetres, staysAboard: false }];
   const orderedRides = network.isMirrored ? rides.slice().reverse() : rides;

@@ -24,15 +24,24 @@ function supersedesJourney(journey, other) {
  * journey with the fewest changes can still be selected.
  */
 function getUsefulBoardingLimit(candidates, bestRemainingScore) {
+  if (candidates.length < MAX_OPTIONS) return MAX_BOARDINGS;
   const finalCandidates = candidates.filter((candidate) => getScore(candidate) >= bestRemainingScore);
-  const areFirstFinal =
-    candidates.length >= MAX_OPTIONS && finalCandidates[MAX_OPTIONS - 1] === candidates[MAX_OPTIONS - 1];
+  const areFirstFinal = finalCandidates[MAX_OPTIONS - 1] === candidates[MAX_OPTIONS - 1];
   return areFirstFinal ? findSimplestJourney(finalCandidates).boardingCount - 1 : MAX_BOARDINGS;
 }
 
 /** Returns the journey with the fewest changes; of equals, the first. */
 function findSimplestJourney(journeys) {
   return journeys.reduce((simplest, journey) => (journey.boardingCount < simplest.boardingCount ? journey : simplest));
+}
+
+/** Returns the journey with the best score; of equals, the first. */
+function findBestJourney(journeys) {
+  return journeys.reduce((best, journey) => (getScore(journey) > getScore(best) ? journey : best));
+}
+
+function isNearBest({ departureTime }, best) {
+  return best.departureTime - departureTime <= FEWEST_CHANGES_WINDOW_SECONDS;
 }
 
 /**
@@ -73,8 +82,22 @@ export function collectCandidates(search, { earliestDepartureTime, earliestArriv
  */
 export function rankJourneys(candidates) {
   if (candidates.length === 0) return [];
-  const best = candidates.reduce((first, second) => (getScore(second) > getScore(first) ? second : first));
+  const best = findBestJourney(candidates);
   const simplest = findSimplestJourney(candidates);
-  const isSimplestNear = best.departureTime - simplest.departureTime <= FEWEST_CHANGES_WINDOW_SECONDS;
-  return Array.from(new Set(isSimplestNear ? [best, simplest, ...candidates] : [best, ...candidates]));
+  return Array.from(new Set(isNearBest(simplest, best) ? [best, simplest, ...candidates] : [best, ...candidates]));
+}
+
+/** Whether the selection among `candidates` stands, whatever journeys set out before `departureTime`. */
+export function isSelectionFinal(candidates, departureTime) {
+  const bestRemaining = { departureTime, boardingCount: 1 };
+  const boardingLimit = getUsefulBoardingLimit(candidates, getScore(bestRemaining));
+  if (boardingLimit === 0) return true;
+  if (boardingLimit === MAX_BOARDINGS) return false;
+
+  // A remaining journey may have the fewest changes. That matters if it could be offered for it, or if a candidate is
+  // offered for that reason alone. The walk-only option may take one of the five.
+  const best = findBestJourney(candidates);
+  const simplest = findSimplestJourney(candidates);
+  const certainOptions = Array.from(new Set([best, ...candidates])).slice(0, MAX_OPTIONS - 1);
+  return !isNearBest(bestRemaining, best) && (!isNearBest(simplest, best) || certainOptions.includes(simplest));
 }

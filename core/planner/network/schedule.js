@@ -56,6 +56,11 @@ function groupIntoRoutes(timetable, runs, { nodes, inSeatLinks, stepFree }) {
   );
 }
 
+/** Returns the empty caches of what derives from a schedule's routes. */
+function createRouteCaches() {
+  return { routesByStop: null, slices: new Map(), searchNetworks: new Map() };
+}
+
 function buildTimetabledSchedule(timetable, { firstDay, lastDay, stepFree }) {
   const originMs = getServiceDayStartMs(timetable.timeZone, firstDay);
   // Earlier service days reach into `firstDay` through times past 24:00 and through delays.
@@ -77,8 +82,7 @@ function buildTimetabledSchedule(timetable, { firstDay, lastDay, stepFree }) {
     inSeatLinks,
     stepFree,
     transfersByPace: new Map(),
-    routesByStop: new Map(),
-    searchNetworks: new Map(),
+    ...createRouteCaches(),
   };
 }
 
@@ -106,7 +110,7 @@ function applyLiveRuns(timetable, schedule, liveRuns) {
     }
     if (updatedKeys.length === 0) return timetabledRoute;
 
-    const route = { ...timetabledRoute, minHopSeconds: timetabledRoute.minHopSeconds.slice(), runs: unchangedRuns };
+    const route = { ...timetabledRoute, runs: unchangedRuns };
     for (const key of updatedKeys) {
       const run = updatedRunByKey.get(key);
       if (run && !hasRestrictedCalls(timetable, run.liveRun) && insertRun(route, run)) unplacedRuns.delete(run);
@@ -116,11 +120,19 @@ function applyLiveRuns(timetable, schedule, liveRuns) {
 
   const updatedRoutes = schedule.routes.map(updateRoute).filter((route) => route.runs.length > 0);
   const addedRoutes = groupIntoRoutes(timetable, Array.from(unplacedRuns), schedule);
-  return { ...schedule, routes: updatedRoutes.concat(addedRoutes), routesByStop: new Map(), searchNetworks: new Map() };
+  return { ...schedule, routes: updatedRoutes.concat(addedRoutes), ...createRouteCaches() };
 }
 
-export function listStopRoutes({ routes, routesByStop }, stopIndex) {
-  return getOrCreate(routesByStop, stopIndex, () => routes.filter((route) => route.stopIndexes.includes(stopIndex)));
+function groupRoutesByStop({ nodes, routes }) {
+  const routesByStop = nodes.nodesByStop.map(() => []);
+  for (const route of routes) route.stopIndexes.forEach((stopIndex) => routesByStop[stopIndex].push(route));
+  return routesByStop;
+}
+
+/** Lists the route of each call at stop `stopIndex`. */
+export function listStopRoutes(schedule, stopIndex) {
+  schedule.routesByStop ??= groupRoutesByStop(schedule);
+  return schedule.routesByStop[stopIndex];
 }
 
 /** Returns the schedule that covers `fromMs` to `toMs`, with `liveRuns` (see realtime/freshness.js) applied. */

@@ -1,20 +1,24 @@
-// The labels of a range search, as `labels[round][index]`, where `round` counts from 1 and `index` is a node or a call.
-// A label holds the best value with at most `round` boardings, and is kept from one departure to the next.
+// The labels of a range search, as `labels[round][index]`, where `round` counts from 1. A label holds what at most
+// `round` boardings achieve, and is kept from one departure to the next.
 //
-//   readyTimes    by node: the earliest time at which the rider can make the round's boarding there
-//   earliestRuns  by call: the earliest run on which the rider can arrive there
-//   arrivalTimes  by node: the earliest time at which the rider can alight there
-import { MAX_BOARDINGS } from '../rules.js';
-import { UNREACHED } from './searchNetwork.js';
+//   readyTimes         by node: the earliest time at which the rider can make the round's boarding there
+//   boardingDeadlines  by entry of `network.boardings`: a rider gains a run at that call only if ready before this time
+//   earliestRuns       by call: the earliest run on which the rider can arrive there
+//   arrivalTimes       by node: the earliest time at which the rider can alight there
+import { UNREACHED } from './runTimes.js';
 
 export function createLabels(count) {
-  const values = new Int32Array(count * MAX_BOARDINGS).fill(UNREACHED);
-  const labels = [null];
-  for (let round = 1; round <= MAX_BOARDINGS; round++) labels.push(values.subarray((round - 1) * count, round * count));
-  return labels;
+  return [null, new Int32Array(count).fill(UNREACHED)];
 }
 
-/** Lowers the label of `index` to `value` for `round` and every later round. */
+/** Adds the labels of one more round. Few searches need every round, so each is allocated when it is first reached. */
+export function addRound({ readyTimes, boardingDeadlines, earliestRuns, arrivalTimes }) {
+  for (const labels of [readyTimes, boardingDeadlines, earliestRuns, arrivalTimes]) {
+    labels.push(labels[labels.length - 1].slice());
+  }
+}
+
+/** Lowers the label of `index` to `value` for `round` and every later round, which then need not find it again. */
 export function lowerLabel(labels, index, round, value) {
   for (let laterRound = round; laterRound < labels.length && value < labels[laterRound][index]; laterRound++) {
     labels[laterRound][index] = value;

@@ -5,7 +5,8 @@
 // remaining ride (null at a target) and `walkMetres` the walk to it. A bag is a node's Pareto set in time and cost.
 // A ride is `{ run, fromCall, toCall, nextRide, nextLabel }`, with `nextRide` when the rider stays aboard.
 import { CAN_BOARD } from '../../timetable/callFlags.js';
-import { getArrivalTime, getDepartureTime, HAS_PREVIOUS_RUN } from './searchNetwork.js';
+import { getArrivalTime, getDepartureTime } from './runTimes.js';
+import { HAS_PREVIOUS_RUN } from './searchNetwork.js';
 
 // Cost is walked metres. To break ties, each second that a change's wait is short of comfortable adds a micrometre.
 const COMFORTABLE_WAIT_SECONDS = 300;

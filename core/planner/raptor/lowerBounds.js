@@ -1,7 +1,8 @@
 // Lower bounds on what remains of a journey: RAPTOR's rounds, run backwards from the targets on a network where nobody
 // waits and every hop takes its least time.
 import { MAX_BOARDINGS } from '../rules.js';
-import { HAS_PREVIOUS_RUN, UNREACHED } from './searchNetwork.js';
+import { UNREACHED } from './runTimes.js';
+import { HAS_PREVIOUS_RUN } from './searchNetwork.js';
 
 /** Math.min for integers that differ by less than 2^31. It has no branch, which the CPU would mispredict here. */
 function getMinInteger(first, second) {
@@ -86,4 +87,10 @@ export function computeLowerBounds({ network, transfers, targets }) {
     if (round < MAX_BOARDINGS) relaxTransfersBackwards(state, transfers.incoming);
   }
   return bounds;
+}
+
+/** Returns the least number of boardings of a journey from `sources`: Infinity when none reaches the targets. */
+export function findMinBoardings({ nodeSeconds, nodeBoardings }, sources) {
+  const connectedSources = sources.filter(({ node }) => nodeSeconds[node] !== UNREACHED);
+  return Math.min(...connectedSources.map(({ node }) => nodeBoardings[node]));
 }

@@ -5,8 +5,8 @@ import { MAX_BOARDINGS } from '../rules.js';
 import { createLabels } from './labels.js';
 import { findLeastWalkingJourney } from './leastWalking.js';
 import { NodeSet } from './NodeSet.js';
-import { findEarliestRun, relaxTransfers, scanRoutes, scanRun } from './rounds.js';
-import { getDepartureTime, UNREACHED } from './searchNetwork.js';
+import { relaxTransfers, scanRoutes, scanRun } from './rounds.js';
+import { findLastRunBefore, getDepartureTime, UNREACHED } from './runTimes.js';
 import { findEarliestEndTime, lowerTargetTimes } from './targetTimes.js';
 
 /** Queues `departure` at the time when the rider must set out, unless its route has no such run. */
@@ -19,12 +19,13 @@ function queueDeparture({ network, departureQueue }, departure) {
 
 /** Queues, for each call at a source, the last run that could end the journey before the target time. */
 function queueLastDepartures(search) {
-  const { boardings, callRoutes, routeRunOffsets } = search.network;
+  const { network } = search;
+  const { boardings } = network;
   for (const { node, seconds } of search.sources) {
     for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
       const call = boardings.indexes[offset];
       const tooLateTime = search.targetTimes[1] - search.bounds.callSeconds[call + 1];
-      const run = findEarliestRun(search, call, tooLateTime, routeRunOffsets[callRoutes[call] + 1]) - 1;
+      const run = findLastRunBefore(network, network.departures, call, tooLateTime);
       queueDeparture(search, { call, run, walkSeconds: seconds });
     }
   }
@@ -42,6 +43,7 @@ export function createRangeSearch({ network, transfers, sources, targets, bounds
     targets,
     bounds,
     readyTimes: createLabels(network.nodeCount),
+    boardingDeadlines: createLabels(network.callCount),
     earliestRuns: createLabels(network.callCount),
     arrivalTimes: createLabels(network.nodeCount),
     // A label's round plus its lower bound on boardings can exceed the limit. Those entries prune every label.

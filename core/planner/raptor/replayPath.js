@@ -1,4 +1,4 @@
-import { getArrivalTime, getDepartureTime } from './searchNetwork.js';
+import { getArrivalTime, getDepartureTime } from './runTimes.js';
 
 function findTransferSeconds({ offsets, neighbours, seconds }, fromNode, toNode) {
   return seconds[neighbours.indexOf(toNode, offsets[fromNode])];
@@ -21,7 +21,7 @@ function findRideArrivalTime(network, { fromCall, toCall }, time) {
  * Returns when a rider who sets out at `departureTime` arrives by the calls of `rides` (see leastWalking.js), on the
  * first runs available. It is Infinity when a route has no run left, and for a path that stays aboard.
  */
-export function replayPath({ network, transfers, sources, targets }, rides, departureTime) {
+export function replayPath(network, { transfers, sources, targets }, rides, departureTime) {
   if (rides.some((ride) => ride.staysAboard)) return Infinity;
   const { callNodes } = network;
   let time = departureTime + findWalkSeconds(sources, callNodes[rides[0].fromCall]);

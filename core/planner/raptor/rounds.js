@@ -2,49 +2,34 @@
 // `targetTimes[k]` is the earliest end of the journey with at most `k` boardings. A label is pruned when, with its
 // lower bounds (see lowerBounds.js), it cannot improve a target time.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
-import { lowerLabel } from './labels.js';
-import { getDepartureTime, HAS_NEXT_RUN } from './searchNetwork.js';
-
-/**
- * Returns the first run before `endRun` that leaves `call` at `time` or later, or `endRun` when there is none.
- * Successive look-ups on a route are close in time, so stepping from the previous result beats a binary search.
- */
-export function findEarliestRun({ network, runCursors }, call, time, endRun) {
-  const { runStarts, runTimeOffsets, departures } = network;
-  const route = network.callRoutes[call];
-  const firstRun = network.routeRunOffsets[route];
-  const lastRun = endRun - 1;
-  if (lastRun < firstRun || runStarts[lastRun] + departures[runTimeOffsets[lastRun] + call] < time) return endRun;
-
-  let run = Math.min(runCursors[route], lastRun);
-  while (runStarts[run] + departures[runTimeOffsets[run] + call] < time) run++;
-  while (run > firstRun && runStarts[run - 1] + departures[runTimeOffsets[run - 1] + call] >= time) run--;
-  runCursors[route] = run;
-  return run;
-}
+import { addRound, lowerLabel } from './labels.js';
+import { UNREACHED } from './runTimes.js';
+import { HAS_NEXT_RUN } from './searchNetwork.js';
 
 /** Rides `run` onwards from `boardingCall`, until a run that is no later has been there before. */
 export function scanRun(search, round, run, boardingCall) {
-  const { network, bounds, earliestRuns, arrivalTimes, targetTimes, alightedNodes } = search;
+  const { network, bounds, earliestRuns, targetTimes, alightedNodes } = search;
   const { callNodes, callFlags, arrivals } = network;
   const { callSeconds, callBoardings } = bounds;
   const endCall = network.routeCallOffsets[network.callRoutes[boardingCall] + 1];
   const runStart = network.runStarts[run];
   const timeOffset = network.runTimeOffsets[run];
   const roundRuns = earliestRuns[round];
-  const roundArrivalTimes = arrivalTimes[round];
+  const arrivalTimes = search.arrivalTimes[round];
 
   for (let call = boardingCall + 1; call < endCall && run < roundRuns[call]; call++) {
     const time = runStart + arrivals[timeOffset + call];
     if (time + callSeconds[call] >= targetTimes[round + callBoardings[call]]) return;
-    lowerLabel(earliestRuns, call, round, run);
+    roundRuns[call] = run;
+    lowerLabel(earliestRuns, call, round + 1, run);
 
     const node = callNodes[call];
-    if (callFlags[call] & CAN_ALIGHT && time < roundArrivalTimes[node]) {
-      lowerLabel(arrivalTimes, node, round, time);
+    const flags = callFlags[call];
+    if (flags & CAN_ALIGHT && time < arrivalTimes[node]) {
+      arrivalTimes[node] = time;
       alightedNodes.add(node);
     }
-    if (callFlags[call] & HAS_NEXT_RUN) scanNextRuns(search, round, call);
+    if (flags & HAS_NEXT_RUN) scanNextRuns(search, round, call);
   }
 }
 
@@ -58,45 +43,74 @@ function scanNextRuns(search, round, call) {
 
 /** Takes the transfers from the nodes at which `round` improved the arrival, and marks those where it helps. */
 export function relaxTransfers(search, round) {
-  const { arrivalTimes, readyTimes, targetTimes, alightedNodes, readyNodes } = search;
+  if (round + 1 === search.readyTimes.length) addRound(search);
+  const { alightedNodes, readyNodes } = search;
   const { offsets, neighbours, seconds } = search.transfers.outgoing;
-  const { nodeSeconds, nodeBoardings } = search.bounds;
-  const nextReadyTimes = readyTimes[round + 1];
+  const arrivalTimes = search.arrivalTimes[round];
+  const readyTimes = search.readyTimes[round + 1];
 
   for (let index = 0; index < alightedNodes.size; index++) {
     const fromNode = alightedNodes.nodes[index];
-    const arrivalTime = arrivalTimes[round][fromNode];
+    const arrivalTime = arrivalTimes[fromNode];
     const endOffset = offsets[fromNode + 1];
     for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
       const node = neighbours[offset];
       const time = arrivalTime + seconds[offset];
-      if (time >= nextReadyTimes[node]) continue;
-      if (time + nodeSeconds[node] >= targetTimes[round + nodeBoardings[node]]) continue;
-      lowerLabel(readyTimes, node, round + 1, time);
+      if (time >= readyTimes[node]) continue;
+      readyTimes[node] = time;
       readyNodes.add(node);
     }
   }
 }
 
-/** Boards the earliest run of each route at the marked nodes, where it is earlier than the run already known. */
+/**
+ * Boards the first run that leaves `call` at `time` or later, if it is earlier than the run already known. Returns the
+ * call's boarding deadline (see labels.js).
+ */
+function boardEarliestRun(search, round, call, time) {
+  const { network, bounds, runCursors } = search;
+  const { runStarts, runTimeOffsets, departures, routeRunOffsets } = network;
+  const prunedTime = search.targetTimes[round + bounds.callBoardings[call + 1]] - bounds.callSeconds[call + 1];
+  if (time >= prunedTime) return prunedTime;
+
+  const route = network.callRoutes[call];
+  const firstRun = routeRunOffsets[route];
+  const endRun = Math.min(search.earliestRuns[round][call + 1], routeRunOffsets[route + 1]);
+
+  // Successive look-ups on a route are close in time, so stepping from the previous result beats a binary search.
+  let run = Math.min(runCursors[route], endRun);
+  while (run < endRun && runStarts[run] + departures[runTimeOffsets[run] + call] < time) run++;
+  let deadline = -UNREACHED;
+  for (; run > firstRun; run--) {
+    const previousTime = runStarts[run - 1] + departures[runTimeOffsets[run - 1] + call];
+    if (previousTime < time) {
+      deadline = previousTime + 1;
+      break;
+    }
+  }
+  runCursors[route] = run;
+  if (run < endRun && runStarts[run] + departures[runTimeOffsets[run] + call] < prunedTime)
+    scanRun(search, round, run, call);
+  return deadline;
+}
+
+/** Boards the routes at the marked nodes. */
 export function scanRoutes(search, round) {
-  const { network, readyTimes, earliestRuns, targetTimes, readyNodes } = search;
-  const { callRoutes, routeRunOffsets } = network;
-  const { offsets, indexes: calls } = network.boardings;
-  const { callSeconds, callBoardings } = search.bounds;
-  const roundRuns = earliestRuns[round];
+  const { readyTimes, targetTimes, readyNodes } = search;
+  const { offsets, indexes: calls } = search.network.boardings;
+  const { nodeSeconds, nodeBoardings } = search.bounds;
+  const roundReadyTimes = readyTimes[round];
+  const deadlines = search.boardingDeadlines[round];
 
   for (let index = 0; index < readyNodes.size; index++) {
     const node = readyNodes.nodes[index];
-    const time = readyTimes[round][node];
+    const time = roundReadyTimes[node];
+    if (time + nodeSeconds[node] >= targetTimes[round - 1 + nodeBoardings[node]]) continue;
+    lowerLabel(readyTimes, node, round + 1, time);
+
     const endOffset = offsets[node + 1];
     for (let offset = offsets[node]; offset < endOffset; offset++) {
-      const call = calls[offset];
-      const prunedTime = targetTimes[round + callBoardings[call + 1]] - callSeconds[call + 1];
-      if (time >= prunedTime) continue;
-      const endRun = Math.min(roundRuns[call + 1], routeRunOffsets[callRoutes[call] + 1]);
-      const run = findEarliestRun(search, call, time, endRun);
-      if (run < endRun && getDepartureTime(network, run, call) < prunedTime) scanRun(search, round, run, call);
+      if (time < deadlines[offset]) deadlines[offset] = boardEarliestRun(search, round, calls[offset], time);
     }
   }
   readyNodes.clear();

@@ -7,21 +7,12 @@ import { getOrCreate } from '../../gtfs/collections.js';
 import { CAN_ALIGHT, CAN_BOARD } from '../../timetable/callFlags.js';
 import { groupIndexesByKey } from '../../timetable/groups.js';
 import { getArrivalSeconds, getDepartureSeconds } from '../network/runs.js';
+import { buildRunTimes } from './runTimes.js';
 
 /** Call flag: the vehicle continues as another run, at the calls in `nextCallsByCall`. */
 export const HAS_NEXT_RUN = 4;
 /** Call flag: the vehicle comes from another run, at the calls in `previousCallsByCall`. */
 export const HAS_PREVIOUS_RUN = 8;
-/** A time or duration that no journey reaches. Sums of two stay within 31 bits. */
-export const UNREACHED = 1 << 28;
-
-export function getArrivalTime(network, run, call) {
-  return network.runStarts[run] + network.arrivals[network.runTimeOffsets[run] + call];
-}
-
-export function getDepartureTime(network, run, call) {
-  return network.runStarts[run] + network.departures[network.runTimeOffsets[run] + call];
-}
 
 /** Returns the position of `call` in the timetable's order. */
 export function getCallPosition({ isMirrored, callRoutes, routeCallOffsets }, call) {
@@ -49,70 +40,25 @@ function flattenCalls(routes, isMirrored) {
   const callRoutes = new Int32Array(callCount);
   const callNodes = new Int32Array(callCount);
   const callFlags = new Uint8Array(callCount);
-  const callMinHopSeconds = new Int32Array(callCount).fill(UNREACHED);
 
-  routes.forEach(({ nodes, flags, minHopSeconds }, route) => {
+  routes.forEach(({ nodes, flags }, route) => {
     const lastPosition = nodes.length - 1;
     for (let position = 0; position <= lastPosition; position++) {
       const call = routeCallOffsets[route] + (isMirrored ? lastPosition - position : position);
       callRoutes[call] = route;
       callNodes[call] = nodes[position];
       callFlags[call] = isMirrored ? mirrorFlags(flags[position]) : flags[position];
-      // A hop belongs to the call that it leaves.
-      if (position < lastPosition) callMinHopSeconds[isMirrored ? call - 1 : call] = minHopSeconds[position];
     }
   });
-  return { routeCallOffsets, callCount, callRoutes, callNodes, callFlags, callMinHopSeconds };
+  return { routeCallOffsets, callCount, callRoutes, callNodes, callFlags };
 }
 
-function mirrorTimes(times) {
-  const { length } = times.reverse();
-  for (let index = 0; index < length; index++) times[index] = -times[index];
-  return times;
-}
-
-/** The time arrays hold the timetable's shared profiles, followed by the times of each live run. */
-function flattenRuns(routes, routeCallOffsets, timetableTimes, isMirrored) {
+function flattenRuns(routes, isMirrored) {
   const runs = [];
   for (const route of routes) {
     for (const run of isMirrored ? route.runs.slice().reverse() : route.runs) runs.push(run);
   }
-  const profileLength = timetableTimes.arrivalSeconds.length;
-  const timeCount = runs.reduce((count, run) => count + (run.liveRun?.stopIndexes.length ?? 0), profileLength);
-  const arrivals = new Int32Array(timeCount);
-  const departures = new Int32Array(timeCount);
-  const runStarts = new Int32Array(runs.length);
-  const runTimeOffsets = new Int32Array(runs.length);
-  let usedTimeCount = 0;
-
-  function appendTimes(times) {
-    const timeOffset = usedTimeCount;
-    arrivals.set(times.arrivalSeconds, timeOffset);
-    departures.set(times.departureSeconds, timeOffset);
-    usedTimeCount += times.arrivalSeconds.length;
-    return timeOffset;
-  }
-
-  appendTimes(timetableTimes);
-  const routeRunOffsets = buildOffsets(routes.map((route) => route.runs.length));
-  routes.forEach(({ nodes }, route) => {
-    for (let index = routeRunOffsets[route]; index < routeRunOffsets[route + 1]; index++) {
-      const run = runs[index];
-      const timeOffset = run.liveRun ? appendTimes(run.times) : run.timeOffset;
-      runStarts[index] = isMirrored ? -run.startSeconds : run.startSeconds;
-      runTimeOffsets[index] =
-        (isMirrored ? timeCount - timeOffset - nodes.length : timeOffset) - routeCallOffsets[route];
-    }
-  });
-
-  return {
-    routeRunOffsets,
-    runs,
-    runStarts,
-    runTimeOffsets,
-    arrivals: isMirrored ? mirrorTimes(departures) : arrivals,
-    departures: isMirrored ? mirrorTimes(arrivals) : departures,
-  };
+  return { routeRunOffsets: buildOffsets(routes.map((route) => route.runs.length)), runs };
 }
 
 /** Returns the node of each call with `flag`. The other calls get the sentinel node `nodeCount`, which leads nowhere. */
@@ -142,16 +88,18 @@ function addInSeatLinks(network, { routes, inSeatLinks }) {
   }
 }
 
-function buildSearchNetwork(timetable, schedule, isMirrored) {
+function buildSearchNetwork(schedule, isMirrored) {
   const nodeCount = schedule.nodes.count;
   const calls = flattenCalls(schedule.routes, isMirrored);
+  const runs = flattenRuns(schedule.routes, isMirrored);
   const callBoardingNodes = maskCallNodes(calls, nodeCount, CAN_BOARD);
   const callAlightingNodes = maskCallNodes(calls, nodeCount, CAN_ALIGHT);
   const network = {
     isMirrored,
     nodeCount,
     ...calls,
-    ...flattenRuns(schedule.routes, calls.routeCallOffsets, timetable.times, isMirrored),
+    ...runs,
+    ...buildRunTimes({ isMirrored, ...calls, ...runs }),
     callBoardingNodes,
     callAlightingNodes,
     boardings: groupIndexesByKey(callBoardingNodes, nodeCount + 1),
@@ -163,6 +111,7 @@ function buildSearchNetwork(timetable, schedule, isMirrored) {
   return network;
 }
 
-export function getSearchNetwork(timetable, schedule, isMirrored) {
-  return getOrCreate(schedule.searchNetworks, isMirrored, () => buildSearchNetwork(timetable, schedule, isMirrored));
+/** `schedule` is a whole schedule or a slice of one. */
+export function getSearchNetwork(schedule, isMirrored) {
+  return getOrCreate(schedule.searchNetworks, isMirrored, () => buildSearchNetwork(schedule, isMirrored));
 }

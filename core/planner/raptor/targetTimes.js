@@ -1,23 +1,15 @@
 // `targetTimes[k]` is the time before which a new journey with at most `k` boardings must end. A journey can end only
 // when a run arrives at a target, so each time is moved back over the gap in service that precedes it. That prunes the
 // wait for a rare bus, or for the first of the morning, which the lower bounds do not count.
-import { getArrivalTime, UNREACHED } from './searchNetwork.js';
+import { findLastRunBefore, getArrivalTime, UNREACHED } from './runTimes.js';
 
 /** A shorter gap prunes too little to pay for finding its start. */
 const MIN_GAP_SECONDS = 90;
 
 /** Returns the last arrival at `call` before `time`, or -UNREACHED when there is none. */
 function findPreviousArrivalTime(network, call, time) {
-  const route = network.callRoutes[call];
-  const firstRun = network.routeRunOffsets[route];
-  let low = firstRun;
-  let high = network.routeRunOffsets[route + 1];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (getArrivalTime(network, middle, call) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low > firstRun ? getArrivalTime(network, low - 1, call) : -UNREACHED;
+  const run = findLastRunBefore(network, network.arrivals, call, time);
+  return run === -1 ? -UNREACHED : getArrivalTime(network, run, call);
 }
 
 /** Returns a time, at most `endTime`, from which no journey can end until `endTime`. */

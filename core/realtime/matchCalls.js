@@ -29,11 +29,25 @@ function selectNearestPosition(run, update, positions) {
   return positions.reduce((best, position) => (measureGap(position) < measureGap(best) ? position : best));
 }
 
+/** The update of each position when every update has the sequence of a call, as in most feeds. Otherwise null. */
+function matchBySequence({ sequences }, updates) {
+  const updateByPosition = new Array(sequences.length).fill(null);
+  for (const update of updates) {
+    const position = sequences.indexOf(update.stopSequence);
+    if (position < 0) return null;
+    updateByPosition[position] = update;
+  }
+  return updateByPosition;
+}
+
 /**
  * Returns the stop time update of each position of `run`, or null. Updates that match no call are ignored. An update
  * that matches several visits to a stop gets one that lies between its neighbours in `updates`.
  */
 export function matchUpdatesToCalls(timetable, run, updates) {
+  const sequenceMatches = matchBySequence(run, updates);
+  if (sequenceMatches) return sequenceMatches;
+
   const matches = updates
     .map((update) => ({ update, positions: listCallPositions(timetable, run, update) }))
     .filter(({ positions }) => positions.length > 0);

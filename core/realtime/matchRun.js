@@ -63,6 +63,13 @@ function estimateStartEpochSeconds(timetable, runIndex, updates, nowMs) {
   return nowMs / 1000 - template.arrivalSeconds.at(-1) / 2;
 }
 
+function selectNearestCandidate(timetable, candidates, updates, nowMs) {
+  if (candidates.length === 1) return candidates[0];
+  const estimate = estimateStartEpochSeconds(timetable, candidates[0].runIndex, updates, nowMs);
+  const measureGap = ({ run, serviceDay }) => Math.abs(serviceDay.startMs / 1000 + run.startSeconds - estimate);
+  return candidates.reduce((best, other) => (measureGap(other) < measureGap(best) ? other : best));
+}
+
 /**
  * The timetabled dated run that a trip descriptor denotes, or null. Where the descriptor leaves the date or the start
  * time open, it is the run nearest to the clock times of the stop time `updates`, or else nearest to `nowMs`.
@@ -71,15 +78,14 @@ export function matchRun(timetable, descriptor, updates, nowMs) {
   const { day, startSeconds } = parseRunStart(descriptor);
   const runs = listCandidateRuns(timetable, descriptor, startSeconds);
   const serviceDays = day === null ? listServiceDays(timetable, nowMs, nowMs) : [getServiceDay(timetable, day)];
-  const candidates = serviceDays.flatMap((serviceDay) =>
-    runs
-      .filter(({ runIndex }) => serviceDay.activeServices[timetable.runs.serviceIndexes[runIndex]])
-      .map((run) => ({ ...run, day: serviceDay.day, startEpochSeconds: serviceDay.startMs / 1000 + run.startSeconds })),
-  );
+  const candidates = [];
+  for (const serviceDay of serviceDays) {
+    for (const run of runs) {
+      if (serviceDay.activeServices[timetable.runs.serviceIndexes[run.runIndex]]) candidates.push({ run, serviceDay });
+    }
+  }
   if (candidates.length === 0) return null;
 
-  const estimate = estimateStartEpochSeconds(timetable, candidates[0].runIndex, updates, nowMs);
-  const measureGap = (candidate) => Math.abs(candidate.startEpochSeconds - estimate);
-  const nearest = candidates.reduce((best, other) => (measureGap(other) < measureGap(best) ? other : best));
-  return createDatedRun(timetable, nearest.runIndex, nearest.day, nearest.startSeconds);
+  const { run, serviceDay } = selectNearestCandidate(timetable, candidates, updates, nowMs);
+  return createDatedRun(timetable, run.runIndex, serviceDay.day, run.startSeconds);
 }

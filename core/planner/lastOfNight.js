@@ -14,10 +14,10 @@ function getNightEndMs(timeZone, timeMs) {
 }
 
 /**
- * Whether a rider who misses `option`, one of the ride `options` of `query`, cannot arrive until the morning. `path` is
- * the `{ network, rides }` of the search result that `option` describes.
+ * Whether a rider who misses `option`, one of the ride `options` of `query`, cannot arrive until the morning. `journey`
+ * is the search result that `option` describes.
  */
-export function isLastOfNight(timeZone, query, { option, path }, options) {
+export function isLastOfNight(timeZone, query, { option, journey }, options) {
   const departMs = Date.parse(option.departAt);
   const arriveMs = Date.parse(option.arriveAt);
   const nightEndMs = getNightEndMs(timeZone, departMs);
@@ -27,5 +27,5 @@ export function isLastOfNight(timeZone, query, { option, path }, options) {
   const hasLaterOption = options.some(
     (other) => other.departAt > option.departAt && Date.parse(other.arriveAt) <= morningMs,
   );
-  return !hasLaterOption && !hasJourneyBetween(query, departMs + 1000, morningMs, path);
+  return !hasLaterOption && !hasJourneyBetween(query, departMs + 1000, morningMs, journey);
 }

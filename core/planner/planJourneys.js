@@ -1,3 +1,4 @@
+import { compareText } from '../gtfs/collections.js';
 import { createDirectWalk } from './directWalk.js';
 import { describeItinerary, describeWalkOnly } from './itinerary/option.js';
 import { isLastOfNight } from './lastOfNight.js';
@@ -21,15 +22,14 @@ function searchRides(plan, criteria, maxWalkMetres) {
 /** Returns the options with a ride, in the order of rankJourneys: the best first. */
 function listRideOptions(plan, criteria) {
   const nearResult = searchRides(plan, criteria, MAX_END_WALK_METRES);
-  const { query, network, candidates } = nearResult.hasRide
+  const { query, candidates } = nearResult.hasRide
     ? nearResult
     : searchRides(plan, criteria, MAX_WIDENED_END_WALK_METRES);
 
   const journeys = rankJourneys(candidates).slice(0, MAX_OPTIONS);
-  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, network, journey)));
+  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, journey)));
   options.forEach((option, index) => {
-    const path = { network, rides: journeys[index].rides };
-    option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, path }, options);
+    option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, journey: journeys[index] }, options);
   });
   return options;
 }
@@ -54,7 +54,7 @@ function findWalkOption(plan, { timeMs, earliestMs, arriveBy }, metres, bestRide
 }
 
 function compareByArrival(first, second) {
-  return Date.parse(first.arriveAt) - Date.parse(second.arriveAt) || first.changes - second.changes;
+  return compareText(first.arriveAt, second.arriveAt) || first.changes - second.changes;
 }
 
 /**
@@ -68,8 +68,7 @@ export function planJourneys(planner, request, context) {
   const earliestMs = arriveBy ? Math.max(context.nowMs, timeMs - SEARCH_WINDOW_SECONDS * 1000) : timeMs;
   const plan = createPlanContext(planner, request, context, { earliestMs, timeMs });
   const directWalk = createDirectWalk(plan);
-  const savesWalking = (journey) => directWalk.isLongerThan(journey.totalWalkMetres);
-  const criteria = { timeMs, earliestMs, arriveBy, savesWalking };
+  const criteria = { timeMs, earliestMs, arriveBy, savesWalking: directWalk.isLongerThan };
 
   const rideOptions = listRideOptions(plan, criteria);
   const walkOption = findWalkOption(plan, criteria, directWalk.getMetresWithin(MAX_WALK_ONLY_METRES), rideOptions[0]);

@@ -5,7 +5,7 @@ import { getDatedRun } from './network/runs.js';
 import { getScheduleSlice } from './network/scheduleSlice.js';
 import { listWalksToStops } from './network/stopWalks.js';
 import { getTransfers } from './network/transfers.js';
-import { computeLowerBounds, findMinBoardings } from './raptor/lowerBounds.js';
+import { computeLowerBounds } from './raptor/lowerBounds.js';
 import { createRangeSearch, getNextDepartureTime, searchNextDeparture } from './raptor/rangeSearch.js';
 import { replayPath } from './raptor/replayPath.js';
 import { UNREACHED } from './raptor/runTimes.js';
@@ -42,52 +42,56 @@ export function createRideQuery(plan, { arriveBy, maxWalkMetres }) {
   };
 }
 
-function startSearch({ transfers, sources, targets, boundsByNetwork }, network, latestArrivalTime) {
-  const bounds = getOrCreate(boundsByNetwork, network, () => computeLowerBounds({ network, transfers, targets }));
-  return createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime);
+/** Starts a search of `schedule`, which is that of `query` or a slice of it. */
+function startSearch(query, schedule, latestArrivalTime, progress) {
+  const { transfers, sources, targets } = query;
+  const network = getSearchNetwork(schedule, query.isMirrored);
+  const bounds = getOrCreate(query.boundsByNetwork, network, () => computeLowerBounds({ network, transfers, targets }));
+  return createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime, progress);
 }
 
-/** Searches `schedule`, or a slice of it, for the journeys that set out at `earliestDepartureTime` or later. */
-function searchSchedule(query, schedule, { timeMs, savesWalking }, earliestDepartureTime) {
-  const network = getSearchNetwork(schedule, query.isMirrored);
-  const latestArrivalTime = Math.floor(convertToSearchTime(query, timeMs));
-  const search = startSearch(query, network, latestArrivalTime);
-  const { candidates, hasRide } = collectCandidates(search, {
-    earliestDepartureTime,
-    // The window limits when the rider sets out, which is the arrival of a mirrored journey.
-    earliestArrivalTime: query.isMirrored ? latestArrivalTime - SEARCH_WINDOW_SECONDS : -UNREACHED,
-    minBoardings: findMinBoardings(search.bounds, query.sources),
-    savesWalking,
-  });
-  return { network, candidates, hasRide };
+function findShortestMetres(walks) {
+  return walks.reduce((metres, walk) => Math.min(metres, walk.metres), Infinity);
 }
 
 /**
  * Searches the 24 hours from `timeMs`, or back to `earliestMs` for arrive-by. The nearest hours are searched first, and
- * usually settle the selection. Returns what collectCandidates does, and the `network` that the candidates refer to.
+ * usually settle the selection. Returns what collectCandidates does.
  */
-export function findCandidates(query, criteria) {
-  const { schedule, isMirrored } = query;
-  const earliestDepartureTime = isMirrored ? -UNREACHED : convertToSearchTime(query, criteria.earliestMs);
-  const slice = getScheduleSlice(schedule, criteria.timeMs, !isMirrored);
-  const sliceStartTime = convertToSearchTime(query, isMirrored ? slice.endMs : slice.startMs);
+export function findCandidates(query, { timeMs, earliestMs, savesWalking }) {
+  const { schedule, isMirrored, sources, targets } = query;
+  const minWalkMetres = findShortestMetres(sources) + findShortestMetres(targets);
+  if (minWalkMetres === Infinity || !savesWalking(minWalkMetres)) return { candidates: [], hasRide: false };
 
-  const result = searchSchedule(query, slice, criteria, Math.max(sliceStartTime, earliestDepartureTime));
-  const isFinal = sliceStartTime <= earliestDepartureTime || isSelectionFinal(result.candidates, sliceStartTime);
-  return isFinal ? result : searchSchedule(query, schedule, criteria, earliestDepartureTime);
+  const latestArrivalTime = Math.floor(convertToSearchTime(query, timeMs));
+  // The window limits when the rider sets out, which is the arrival of a mirrored journey.
+  const criteria = {
+    earliestDepartureTime: isMirrored ? -UNREACHED : convertToSearchTime(query, earliestMs),
+    earliestArrivalTime: isMirrored ? latestArrivalTime - SEARCH_WINDOW_SECONDS : -UNREACHED,
+    savesWalking,
+  };
+
+  const slice = getScheduleSlice(schedule, timeMs, !isMirrored);
+  const sliceStartTime = convertToSearchTime(query, isMirrored ? slice.endMs : slice.startMs);
+  const sliceSearch = startSearch(query, slice, latestArrivalTime);
+  if (sliceStartTime <= criteria.earliestDepartureTime) return collectCandidates(sliceSearch, criteria);
+
+  const result = collectCandidates(sliceSearch, { ...criteria, earliestDepartureTime: sliceStartTime });
+  if (isSelectionFinal(result.candidates, sliceStartTime)) return result;
+  return collectCandidates(startSearch(query, schedule, latestArrivalTime, sliceSearch.progress), criteria);
 }
 
 /**
- * Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. The path of `rides`,
- * which `query` found on `network`, is tried first, which usually saves the search.
+ * Whether any journey sets out at `fromMs` or later and arrives by `toMs`. Both are whole seconds. The path of
+ * `knownJourney`, a result of `query`, is tried first, which usually saves the search.
  */
-export function hasJourneyBetween(query, fromMs, toMs, { network, rides }) {
+export function hasJourneyBetween(query, fromMs, toMs, knownJourney) {
   const times = [convertToSearchTime(query, fromMs), convertToSearchTime(query, toMs)];
   const earliestDepartureTime = Math.min(...times);
   const latestArrivalTime = Math.max(...times);
-  if (replayPath(network, query, rides, earliestDepartureTime) <= latestArrivalTime) return true;
+  if (replayPath(knownJourney, earliestDepartureTime) <= latestArrivalTime) return true;
 
-  const search = startSearch(query, getSearchNetwork(query.schedule, query.isMirrored), latestArrivalTime);
+  const search = startSearch(query, query.schedule, latestArrivalTime);
   while (getNextDepartureTime(search) >= earliestDepartureTime) {
     if (searchNextDeparture(search).length > 0) return true;
   }
@@ -95,7 +99,7 @@ export function hasJourneyBetween(query, fromMs, toMs, { network, rides }) {
 }
 
 /** Converts a journey of the search into an itinerary (see itinerary/option.js), in the rider's order. */
-export function buildItinerary(timetable, network, { rides, lastWalkMetres }) {
+export function buildItinerary(timetable, { search: { network }, rides, lastWalkMetres }) {
   // Connection `i` precedes ride `i`, and the last one follows the last ride.
   const connections = [...rides, { walkMetres: lastWalkMetres, staysAboard: false }];
   const orderedRides = network.isMirrored ? rides.slice().reverse() : rides;

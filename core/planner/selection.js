@@ -1,5 +1,6 @@
 // Which journeys are offered. Times here are those of the search network, where every request reads as arrive-by:
 // journeys come latest departure first. For depart-at the network is mirrored, so that means earliest arrival first.
+import { findMinBoardings } from './raptor/lowerBounds.js';
 import { getNextDepartureTime, limitBoardings, searchNextDeparture } from './raptor/rangeSearch.js';
 import { resolveRepeatedRuns } from './repeatedRuns.js';
 import { CHANGE_PENALTY_SECONDS, FEWEST_CHANGES_WINDOW_SECONDS, MAX_BOARDINGS, MAX_OPTIONS } from './rules.js';
@@ -48,30 +49,33 @@ function isNearBest({ departureTime }, best) {
  * Runs `search` until no journey still to come can change the selection. Returns `{ candidates, hasRide }`: the
  * journeys worth offering in search order, and whether any journey at all lies in the window.
  *
- * The window is `earliestDepartureTime` and `earliestArrivalTime`. No journey has fewer than `minBoardings`.
- * `savesWalking(journey)` tells whether it walks less than walking all the way.
+ * The window is `earliestDepartureTime` and `earliestArrivalTime`. `savesWalking(metres)` tells whether that is less
+ * than walking all the way.
  */
-export function collectCandidates(search, { earliestDepartureTime, earliestArrivalTime, minBoardings, savesWalking }) {
+export function collectCandidates(search, { earliestDepartureTime, earliestArrivalTime, savesWalking }) {
+  const minBoardings = findMinBoardings(search.bounds, search.sources);
   let journeys = [];
   let candidates = [];
   let hasRide = false;
 
+  function addJourney(journey) {
+    journeys = journeys.filter((other) => !supersedesJourney(journey, other));
+    if (journey.arrivalTime >= earliestArrivalTime) {
+      hasRide = true;
+      if (savesWalking(journey.totalWalkMetres)) journeys.push(journey);
+    } else {
+      // Every journey still to come with as many boardings lies outside the window too.
+      limitBoardings(search, journey.boardingCount - 1);
+    }
+    candidates = resolveRepeatedRuns(journeys, savesWalking);
+  }
+
+  search.progress.journeys.forEach(addJourney);
   for (let time = getNextDepartureTime(search); time >= earliestDepartureTime; time = getNextDepartureTime(search)) {
     const bestRemainingScore = getScore({ departureTime: time, boardingCount: minBoardings });
     limitBoardings(search, getUsefulBoardingLimit(candidates, bestRemainingScore));
     if (search.maxBoardings < minBoardings) break;
-
-    for (const journey of searchNextDeparture(search)) {
-      journeys = journeys.filter((other) => !supersedesJourney(journey, other));
-      if (journey.arrivalTime >= earliestArrivalTime) {
-        hasRide = true;
-        if (savesWalking(journey)) journeys.push(journey);
-      } else {
-        // Every journey still to come with as many boardings lies outside the window too.
-        limitBoardings(search, journey.boardingCount - 1);
-      }
-      candidates = resolveRepeatedRuns(search, journeys, savesWalking);
-    }
+    searchNextDeparture(search).forEach(addJourney);
   }
   return { candidates, hasRide };
 }

@@ -4,7 +4,8 @@ import { countCrossings } from './segments.js';
 
 /** Counts how often the straight line between the points `from` and `to` crosses a coastline. */
 export function countCoastlineCrossings(streets, from, to) {
-  return findLineIndexes(streets.lines, getBounds([from, to]))
-    .filter((lineIndex) => lineIndex >= streets.edgeCount)
-    .reduce((count, lineIndex) => count + countCrossings(from, to, getLine(streets.lines, lineIndex).points), 0);
+  return findLineIndexes(streets.lines, getBounds([from, to]), streets.edgeCount).reduce(
+    (count, lineIndex) => count + countCrossings(from, to, getLine(streets.lines, lineIndex).points),
+    0,
+  );
 }

@@ -2,6 +2,7 @@
 import Pbf from 'pbf';
 import { getBounds } from '../geo/bounds.js';
 import { measureLine } from '../geo/line.js';
+import { getOrCreate } from '../gtfs/collections.js';
 
 const UNITS_PER_DEGREE = 1e6;
 const CELLS_PER_DEGREE = 1000;
@@ -84,36 +85,76 @@ export function loadLineIndex({ geometry, geometryOffsets, cellRows, cellColumns
     cellOffsets,
     cellLineIndexes,
     decodedLines: new Map(),
+    // Four entries a line: west, south, east and north in stored units. Each line's are decoded on first use.
+    lineBounds: new Int32Array(4 * geometryOffsets.length),
+    hasBounds: new Uint8Array(geometryOffsets.length),
   };
 }
 
-function decodeLine({ reader, geometryOffsets }, lineIndex) {
-  const points = [];
+/** Calls `visitPoint(latUnits, lonUnits)` for each point of line `lineIndex`. */
+function visitPoints({ reader, geometryOffsets }, lineIndex, visitPoint) {
+  const endOffset = geometryOffsets[lineIndex + 1];
   let latUnits = 0;
   let lonUnits = 0;
   reader.pos = geometryOffsets[lineIndex];
-  while (reader.pos < geometryOffsets[lineIndex + 1]) {
+  while (reader.pos < endOffset) {
     latUnits += reader.readSVarint();
     lonUnits += reader.readSVarint();
-    points.push({ lat: latUnits / UNITS_PER_DEGREE, lon: lonUnits / UNITS_PER_DEGREE });
+    visitPoint(latUnits, lonUnits);
   }
+}
+
+function decodeLine(lines, lineIndex) {
+  const points = [];
+  visitPoints(lines, lineIndex, (latUnits, lonUnits) => {
+    points.push({ lat: latUnits / UNITS_PER_DEGREE, lon: lonUnits / UNITS_PER_DEGREE });
+  });
   return measureLine(points);
 }
 
 /** Returns line `lineIndex` as a measured line (see geo/line.js). */
 export function getLine(lines, lineIndex) {
-  if (!lines.decodedLines.has(lineIndex)) lines.decodedLines.set(lineIndex, decodeLine(lines, lineIndex));
-  return lines.decodedLines.get(lineIndex);
+  return getOrCreate(lines.decodedLines, lineIndex, () => decodeLine(lines, lineIndex));
 }
 
-/** Returns the indexes of all lines that intersect `bounds`, and of some that pass nearby. */
-export function findLineIndexes({ cellIndexByKey, cellOffsets, cellLineIndexes }, bounds) {
+function decodeBounds(lines, lineIndex) {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  visitPoints(lines, lineIndex, (latUnits, lonUnits) => {
+    if (lonUnits < west) west = lonUnits;
+    if (latUnits < south) south = latUnits;
+    if (lonUnits > east) east = lonUnits;
+    if (latUnits > north) north = latUnits;
+  });
+  lines.lineBounds.set([west, south, east, north], 4 * lineIndex);
+  lines.hasBounds[lineIndex] = 1;
+}
+
+function overlapsBounds(lines, lineIndex, bounds) {
+  if (!lines.hasBounds[lineIndex]) decodeBounds(lines, lineIndex);
+  const { lineBounds } = lines;
+  const offset = 4 * lineIndex;
+  return (
+    lineBounds[offset] / UNITS_PER_DEGREE <= bounds[2] &&
+    lineBounds[offset + 1] / UNITS_PER_DEGREE <= bounds[3] &&
+    lineBounds[offset + 2] / UNITS_PER_DEGREE >= bounds[0] &&
+    lineBounds[offset + 3] / UNITS_PER_DEGREE >= bounds[1]
+  );
+}
+
+/** Returns the indexes, from `minLineIndex` on, of all lines that intersect `bounds`, and of some that pass nearby. */
+export function findLineIndexes(lines, bounds, minLineIndex = 0) {
+  const { cellIndexByKey, cellOffsets, cellLineIndexes } = lines;
   const lineIndexes = new Set();
   visitCells(bounds, (row, column) => {
     const cellIndex = cellIndexByKey.get(getCellKey(row, column));
     if (cellIndex === undefined) return;
-    for (let offset = cellOffsets[cellIndex]; offset < cellOffsets[cellIndex + 1]; offset++) {
-      lineIndexes.add(cellLineIndexes[offset]);
+    const endOffset = cellOffsets[cellIndex + 1];
+    for (let offset = cellOffsets[cellIndex]; offset < endOffset; offset++) {
+      const lineIndex = cellLineIndexes[offset];
+      if (lineIndex >= minLineIndex && overlapsBounds(lines, lineIndex, bounds)) lineIndexes.add(lineIndex);
     }
   });
   return Array.from(lineIndexes);

@@ -47,6 +47,7 @@ export function loadStreetGraph(bytes) {
       vertexMetres: new Float64Array(vertexCount).fill(Infinity),
       parentArcs: new Int32Array(vertexCount),
       visitedVertices: [],
+      visitedCount: 0,
       queue: new FlatQueue(),
     },
   };

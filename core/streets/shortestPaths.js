@@ -9,13 +9,14 @@ const NO_ARC = -1;
 function searchFrom(streets, source, { maxMetres, stepFree }) {
   const { firstArcs, nextArcs, arcTargets, edgeMetres, edgeFlags } = streets;
   const { vertexMetres, parentArcs, visitedVertices, queue } = streets.search;
-  while (visitedVertices.length > 0) vertexMetres[visitedVertices.pop()] = Infinity;
+  for (let index = 0; index < streets.search.visitedCount; index++) vertexMetres[visitedVertices[index]] = Infinity;
+  let visitedCount = 0;
 
   function relaxVertex(vertex, metres, parentArc) {
     if (metres > maxMetres || metres >= vertexMetres[vertex]) return;
     vertexMetres[vertex] = metres;
     parentArcs[vertex] = parentArc;
-    visitedVertices.push(vertex);
+    visitedVertices[visitedCount++] = vertex;
     queue.push(vertex, metres);
   }
 
@@ -25,11 +26,14 @@ function searchFrom(streets, source, { maxMetres, stepFree }) {
     const metres = queue.peekValue();
     const vertex = queue.pop();
     if (metres > vertexMetres[vertex]) continue;
+    const parentEdge = parentArcs[vertex] >> 1;
     for (let arc = firstArcs[vertex]; arc !== NO_ARC; arc = nextArcs[arc]) {
       const edge = arc >> 1;
+      if (edge === parentEdge) continue;
       if (!stepFree || edgeFlags[edge] & IS_STEP_FREE) relaxVertex(arcTargets[arc], metres + edgeMetres[edge], arc);
     }
   }
+  streets.search.visitedCount = visitedCount;
 }
 
 /**
@@ -59,10 +63,13 @@ function sliceEdge(streets, edge, fromMetres, toMetres) {
     : sliceLine(line, toMetres, fromMetres).reverse();
 }
 
-/** Returns the path length from `source` to each of `targets`. A length over `maxMetres` is only an upper bound. */
-export function measurePaths(streets, source, targets, options) {
+/**
+ * Searches from `source`, and returns `getPathMetres(target)`, which is valid until the next search of `streets`.
+ * A length over `maxMetres` is only an upper bound.
+ */
+export function measurePaths(streets, source, options) {
   searchFrom(streets, source, options);
-  return targets.map((target) => findEntry(streets, source, target).metres);
+  return (target) => findEntry(streets, source, target).metres;
 }
 
 /** Returns the points of the shortest path from `source` to `target`, which must lie within `maxMetres`. */
@@ -86,5 +93,7 @@ export function tracePath(streets, source, target, options) {
   const exitMetres = leavesByStart ? 0 : streets.edgeMetres[source.edge];
   sections.push(sliceEdge(streets, source.edge, source.offsetMetres, exitMetres));
 
-  return sections.reverse().flatMap((points, index) => (index === 0 ? points : points.slice(1)));
+  const path = sections.pop();
+  while (sections.length > 0) path.push(...sections.pop().slice(1));
+  return path;
 }

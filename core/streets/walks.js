@@ -28,17 +28,17 @@ function estimateOffStreetMetres(streets, from, to) {
 
 /** Returns the walked metres from `from` to each of `targets`; Infinity where they exceed `maxMetres`. */
 export function measureWalks(streets, from, targets, { maxMetres, stepFree }) {
-  const walkMetres = targets.map((target) => estimateOffStreetMetres(streets, from, target));
-  const streetIndexes = targets.map((_, index) => index).filter((index) => walkMetres[index] === null);
+  let getPathMetres = null;
 
-  if (streetIndexes.length > 0) {
-    const snaps = streetIndexes.map((index) => targets[index].snap);
-    const searchOptions = { maxMetres: maxMetres - from.snap.distanceMetres, stepFree };
-    measurePaths(streets, from.snap, snaps, searchOptions).forEach((pathMetres, index) => {
-      walkMetres[streetIndexes[index]] = from.snap.distanceMetres + pathMetres + snaps[index].distanceMetres;
-    });
+  function measureStreetWalk({ snap }) {
+    getPathMetres ??= measurePaths(streets, from.snap, { maxMetres: maxMetres - from.snap.distanceMetres, stepFree });
+    return from.snap.distanceMetres + getPathMetres(snap) + snap.distanceMetres;
   }
-  return walkMetres.map((metres) => (metres <= maxMetres ? metres : Infinity));
+
+  return targets.map((target) => {
+    const metres = estimateOffStreetMetres(streets, from, target) ?? measureStreetWalk(target);
+    return metres <= maxMetres ? metres : Infinity;
+  });
 }
 
 /** Returns the walked metres from `from` to `to`; Infinity when they exceed `maxMetres`. */

@@ -10,7 +10,7 @@ const WALK_PATTERN = /^walk,(\d{1,14})$/;
 const RIDE_PATTERN = /^([^,]+),(\d{4}-\d\d-\d\d),(\d{2,3}:\d\d:\d\d)?,(\d{1,10}),(\d{1,10})(,aboard)?$/;
 
 function escapeTripId(tripId) {
-  return tripId.replace(/[%,;]/g, encodeURIComponent);
+  return /[%,;]/.test(tripId) ? tripId.replace(/[%,;]/g, encodeURIComponent) : tripId;
 }
 
 function unescapeTripId(text) {

@@ -1,6 +1,6 @@
 // Routes in the sense of the RAPTOR paper: runs with the same calls, of which none overtakes another.
 // A route is `{ stopIndexes, nodes, flags, runs }`, with arrays by position and runs in order of time.
-import { getArrivalSeconds, getDepartureSeconds } from './runs.js';
+import { getDepartureSeconds } from './runs.js';
 
 function sharesTimeProfile(run, otherRun) {
   return run.times === otherRun.times && run.timeOffset === otherRun.timeOffset;
@@ -9,9 +9,15 @@ function sharesTimeProfile(run, otherRun) {
 /** Whether `run` is ahead of `leadingRun` at any call. */
 function overtakesRun(run, leadingRun, callCount) {
   if (sharesTimeProfile(run, leadingRun)) return run.startSeconds < leadingRun.startSeconds;
+  const { arrivalSeconds, departureSeconds } = run.times;
+  const leadingArrivalSeconds = leadingRun.times.arrivalSeconds;
+  const leadingDepartureSeconds = leadingRun.times.departureSeconds;
+  const gapSeconds = run.startSeconds - leadingRun.startSeconds;
   for (let position = 0; position < callCount; position++) {
-    if (getArrivalSeconds(run, position) < getArrivalSeconds(leadingRun, position)) return true;
-    if (getDepartureSeconds(run, position) < getDepartureSeconds(leadingRun, position)) return true;
+    const index = run.timeOffset + position;
+    const leadingIndex = leadingRun.timeOffset + position;
+    if (gapSeconds + arrivalSeconds[index] < leadingArrivalSeconds[leadingIndex]) return true;
+    if (gapSeconds + departureSeconds[index] < leadingDepartureSeconds[leadingIndex]) return true;
   }
   return false;
 }

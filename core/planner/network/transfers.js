@@ -32,14 +32,21 @@ function listTransfers(planner, { nodes: { nodesByStop, qualifiers }, stepFree }
 function buildTransfers(planner, schedule, pace) {
   const { fromNodes, toNodes, seconds, metres } = listTransfers(planner, schedule, pace);
 
-  function buildAdjacency(nodes, neighbours) {
+  function buildAdjacency(nodes, otherNodes) {
     const { offsets, indexes } = groupIndexesByKey(nodes, schedule.nodes.count);
-    return {
+    const adjacency = {
       offsets,
-      neighbours: indexes.map((index) => neighbours[index]),
-      seconds: indexes.map((index) => seconds[index]),
-      metres: new Float64Array(indexes).map((index) => metres[index]),
+      neighbours: new Int32Array(nodes.length),
+      seconds: new Int32Array(nodes.length),
+      metres: new Float64Array(nodes.length),
     };
+    for (let offset = 0; offset < nodes.length; offset++) {
+      const index = indexes[offset];
+      adjacency.neighbours[offset] = otherNodes[index];
+      adjacency.seconds[offset] = seconds[index];
+      adjacency.metres[offset] = metres[index];
+    }
+    return adjacency;
   }
 
   return { outgoing: buildAdjacency(fromNodes, toNodes), incoming: buildAdjacency(toNodes, fromNodes) };

@@ -5,7 +5,7 @@
 // remaining ride (null at a target) and `walkMetres` the walk to it. A bag is a node's Pareto set in time and cost.
 // A ride is `{ run, fromCall, toCall, nextRide, nextLabel }`, with `nextRide` when the rider stays aboard.
 import { CAN_BOARD } from '../../timetable/callFlags.js';
-import { getArrivalTime, getDepartureTime } from './runTimes.js';
+import { getArrivalTime, getDepartureTime, UNREACHED } from './runTimes.js';
 import { HAS_PREVIOUS_RUN } from './searchNetwork.js';
 
 // Cost is walked metres. To break ties, each second that a change's wait is short of comfortable adds a micrometre.
@@ -13,11 +13,14 @@ const COMFORTABLE_WAIT_SECONDS = 300;
 const COST_PER_SHORT_SECOND = 1e-6;
 
 function addToBag(bags, label) {
-  const bag = bags.get(label.node) ?? [];
-  if (bag.some((other) => other.latestTime >= label.latestTime && other.cost <= label.cost)) return;
-  const survivors = bag.filter((other) => other.latestTime > label.latestTime || other.cost < label.cost);
-  survivors.push(label);
-  bags.set(label.node, survivors);
+  const bag = bags.get(label.node);
+  if (bag === undefined) {
+    bags.set(label.node, [label]);
+  } else if (!bag.some((other) => other.latestTime >= label.latestTime && other.cost <= label.cost)) {
+    const survivors = bag.filter((other) => other.latestTime > label.latestTime || other.cost < label.cost);
+    survivors.push(label);
+    bags.set(label.node, survivors);
+  }
 }
 
 function listLabels(bags) {
@@ -113,30 +116,38 @@ function unrollPath(firstRide, firstWalkMetres) {
   return { rides, lastWalkMetres: walkMetres, totalWalkMetres };
 }
 
+/** Lists the labels of the targets from which a rider with `boardingCount` boardings arrives by `arrivalTime`. */
+function listTargetLabels({ targets, arrivalTimes }, arrivalTime, boardingCount) {
+  return targets
+    .filter(({ node, seconds }) => arrivalTimes[boardingCount][node] + seconds <= arrivalTime)
+    .map(({ node, seconds, metres }) => ({
+      node,
+      latestTime: arrivalTime - seconds,
+      cost: metres,
+      walkMetres: metres,
+      next: null,
+    }));
+}
+
 /**
  * Recovers the path of a journey that `search` has found, on runs other than `excludedRuns`. Returns its times with
- * `{ rides, lastWalkMetres, totalWalkMetres }`, or null when it needs an excluded run. A ride is `{ run, fromCall,
- * toCall, staysAboard, walkMetres }`, where `walkMetres` is the walk before it.
+ * `{ search, rides, lastWalkMetres, totalWalkMetres }`, or null when it needs an excluded run. A ride is `{ run,
+ * fromCall, toCall, staysAboard, walkMetres }`, where `walkMetres` is the walk before it.
  */
 export function findLeastWalkingJourney(search, { departureTime, arrivalTime, boardingCount }, excludedRuns = []) {
-  const sourcesByNode = new Map(search.sources.map((source) => [source.node, source]));
+  const { sourceByNode } = search;
   const getReadyTime = (round, node) =>
-    round === 1 ? departureTime + (sourcesByNode.get(node)?.seconds ?? Infinity) : search.readyTimes[round][node];
+    round === 1 ? departureTime + (sourceByNode.get(node)?.seconds ?? UNREACHED) : search.readyTimes[round][node];
 
-  let labels = search.targets.map(({ node, seconds, metres }) => ({
-    node,
-    latestTime: arrivalTime - seconds,
-    cost: metres,
-    walkMetres: metres,
-    next: null,
-  }));
+  let labels = listTargetLabels(search, arrivalTime, boardingCount);
   for (let round = boardingCount; round >= 1; round--) {
     labels = prependRides({ search, getReadyTime, excludedRuns }, round, labels);
     if (round > 1) labels = prependTransfers(search, round - 1, labels);
   }
   if (labels.length === 0) return null;
 
-  const getTotalCost = (label) => label.cost + sourcesByNode.get(label.node).metres;
+  const getTotalCost = (label) => label.cost + sourceByNode.get(label.node).metres;
   const best = labels.reduce((first, second) => (getTotalCost(second) < getTotalCost(first) ? second : first));
-  return { departureTime, arrivalTime, boardingCount, ...unrollPath(best.next, sourcesByNode.get(best.node).metres) };
+  const { rides, lastWalkMetres, totalWalkMetres } = unrollPath(best.next, sourceByNode.get(best.node).metres);
+  return { search, departureTime, arrivalTime, boardingCount, rides, lastWalkMetres, totalWalkMetres };
 }

@@ -17,14 +17,14 @@ function queueDeparture({ network, departureQueue }, departure) {
   departureQueue.push(departure, walkSeconds - getDepartureTime(network, run, call));
 }
 
-/** Queues, for each call at a source, the last run that could end the journey before the target time. */
-function queueLastDepartures(search) {
+/** Queues, for each call at a source, the last run before `endTime` that could end the journey by the target time. */
+function queueLastDepartures(search, endTime) {
   const { network } = search;
   const { boardings } = network;
   for (const { node, seconds } of search.sources) {
     for (let offset = boardings.offsets[node]; offset < boardings.offsets[node + 1]; offset++) {
       const call = boardings.indexes[offset];
-      const tooLateTime = search.targetTimes[1] - search.bounds.callSeconds[call + 1];
+      const tooLateTime = Math.min(endTime + seconds, search.targetTimes[1] - search.bounds.callSeconds[call + 1]);
       const run = findLastRunBefore(network, network.departures, call, tooLateTime);
       queueDeparture(search, { call, run, walkSeconds: seconds });
     }
@@ -34,14 +34,20 @@ function queueLastDepartures(search) {
 /**
  * Starts a search for journeys that end by `latestArrivalTime`. `sources` and `targets` are the first and last walks as
  * `{ node, seconds, metres }`, and `bounds` are the lower bounds towards `targets`.
+ *
+ * A search's `progress` is `{ departureTime, journeys }`: all the Pareto-optimal journeys that set out then or later.
+ * Given the progress of a search on part of the same schedule, this one continues from there.
  */
-export function createRangeSearch({ network, transfers, sources, targets, bounds }, latestArrivalTime) {
+export function createRangeSearch(query, latestArrivalTime, progress = { departureTime: UNREACHED, journeys: [] }) {
+  const { network, transfers, sources, targets, bounds } = query;
   const search = {
     network,
     transfers,
     sources,
+    sourceByNode: new Map(sources.map((source) => [source.node, source])),
     targets,
     bounds,
+    progress: { ...progress, journeys: progress.journeys.slice() },
     readyTimes: createLabels(network.nodeCount),
     boardingDeadlines: createLabels(network.callCount),
     earliestRuns: createLabels(network.callCount),
@@ -55,7 +61,8 @@ export function createRangeSearch({ network, transfers, sources, targets, bounds
     departureQueue: new FlatQueue(),
   };
   lowerTargetTimes(search, 1, latestArrivalTime + 1);
-  queueLastDepartures(search);
+  for (const { boardingCount, arrivalTime } of progress.journeys) lowerTargetTimes(search, boardingCount, arrivalTime);
+  queueLastDepartures(search, progress.departureTime);
   return search;
 }
 
@@ -100,6 +107,10 @@ export function searchNextDeparture(search) {
     if (hasNextRound) relaxTransfers(search, round);
     search.alightedNodes.clear();
     if (hasNextRound) scanRoutes(search, round + 1);
+  }
+  if (search.maxBoardings === MAX_BOARDINGS) {
+    search.progress.departureTime = departureTime;
+    search.progress.journeys.push(...journeys);
   }
   return journeys;
 }

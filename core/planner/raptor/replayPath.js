@@ -18,10 +18,11 @@ function findRideArrivalTime(network, { fromCall, toCall }, time) {
 }
 
 /**
- * Returns when a rider who sets out at `departureTime` arrives by the calls of `rides` (see leastWalking.js), on the
- * first runs available. It is Infinity when a route has no run left, and for a path that stays aboard.
+ * Returns when a rider who sets out at `departureTime` arrives by the calls of a journey (see leastWalking.js), on
+ * the first runs available. It is Infinity when a route has no run left, and for a path that stays aboard.
  */
-export function replayPath(network, { transfers, sources, targets }, rides, departureTime) {
+export function replayPath({ search, rides }, departureTime) {
+  const { network, transfers, sources, targets } = search;
   if (rides.some((ride) => ride.staysAboard)) return Infinity;
   const { callNodes } = network;
   let time = departureTime + findWalkSeconds(sources, callNodes[rides[0].fromCall]);

@@ -65,7 +65,7 @@ function estimateStartEpochSeconds(timetable, runIndex, updates, nowMs) {
 
 function selectNearestCandidate(timetable, candidates, updates, nowMs) {
   if (candidates.length === 1) return candidates[0];
-  const estimate = estimateStartEpochSeconds(timetable, candidates[0].runIndex, updates, nowMs);
+  const estimate = estimateStartEpochSeconds(timetable, candidates[0].run.runIndex, updates, nowMs);
   const measureGap = ({ run, serviceDay }) => Math.abs(serviceDay.startMs / 1000 + run.startSeconds - estimate);
   return candidates.reduce((best, other) => (measureGap(other) < measureGap(best) ? other : best));
 }

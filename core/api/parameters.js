@@ -30,8 +30,8 @@ export const LANGUAGE = createParserSchema(
 );
 
 export const WALKING_PREFERENCES = {
-  pace: z.prefault(z.enum(WALKING_PACES, `must be one of ${WALKING_PACES.join(', ')}`), 'normal'),
-  stepFree: z.prefault(z.stringbool('must be true or false'), 'false'),
+  pace: z._default(z.enum(WALKING_PACES, `must be one of ${WALKING_PACES.join(', ')}`), 'normal'),
+  stepFree: z._default(z.stringbool('must be true or false'), false),
 };
 
 export function createCountSchema(maxCount) {
@@ -41,7 +41,7 @@ export function createCountSchema(maxCount) {
 }
 
 export function createLimitSchema({ defaultCount, maxCount }) {
-  return z.prefault(createCountSchema(maxCount), String(defaultCount));
+  return z._default(createCountSchema(maxCount), defaultCount);
 }
 
 /** A repeatable parameter. Yields its distinct ids in order. */

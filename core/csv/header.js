@@ -1,4 +1,5 @@
 import { dsvFormat } from 'd3-dsv';
+import { appendLineEnd } from './appendLineEnd.js';
 import { CsvError } from './csvError.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -10,7 +11,7 @@ export function normaliseColumnName(name) {
 }
 
 function parseHeaderCandidate(lineText, line, separator, requiredColumns) {
-  const [values = []] = dsvFormat(separator).parseRows(lineText);
+  const [values = []] = dsvFormat(separator).parseRows(appendLineEnd(lineText, '\n'));
   const columnKeys = values.map(normaliseColumnName);
   const missingColumns = requiredColumns.filter((column) => !columnKeys.includes(normaliseColumnName(column)));
   return { line, separator, columnKeys, missingColumns };

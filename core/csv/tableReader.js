@@ -1,4 +1,5 @@
 import { dsvFormat } from 'd3-dsv';
+import { appendLineEnd } from './appendLineEnd.js';
 import { CsvError } from './csvError.js';
 import { findHeader, normaliseColumnName } from './header.js';
 import { Row } from './row.js';
@@ -47,7 +48,7 @@ function parseRows(text, separator) {
   const format = dsvFormat(separator);
   if (!text.includes('"')) return { rows: format.parseRows(text), hasQuotes: false, isQuoteOpen: false };
   // The appended CR parses as one more, empty row unless a quoted value is still open.
-  const rows = format.parseRows(`${normaliseQuotes(text, separator)}\r`);
+  const rows = format.parseRows(appendLineEnd(normaliseQuotes(text, separator), '\r'));
   return { rows, hasQuotes: true, isQuoteOpen: rows.pop().join(separator) !== '' };
 }
 
@@ -83,7 +84,7 @@ export class TableReader {
   /** Reads the remaining bytes. A table with no text at all has no rows. */
   endInput() {
     const text = this.#decoder.decode(this.#buffer.subarray(0, this.#pendingLength));
-    if (!isBlank(text)) this.#readLines(`${text}\n`, { mayContinue: false });
+    if (!isBlank(text)) this.#readLines(appendLineEnd(text, '\n'), { mayContinue: false });
   }
 
   #pushSlice(slice) {

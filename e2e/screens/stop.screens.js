@@ -90,6 +90,12 @@ defineScreen('stop-bays', async ({ page, t }) => {
   await page.getByRole('button', { name: t('stop.siblings.bays') }).click();
 });
 
+defineScreen('stop-station', async ({ page, t }) => {
+  const { stationId } = await findStop(({ stop }) => stop.stationId !== null);
+  await openAndWaitForText(page, getStopUrl({ id: stationId }), t('stop.siblings.stationBays'));
+  await waitForMap(page);
+});
+
 defineScreen('stop-loading', async ({ page }) => openLoading(page, getStopUrl(await findBusyStop())));
 
 defineScreen('stop-not-found', ({ page, t }) => openAndWaitForText(page, '/stops/unknown', t('errors.stop_not_found')));

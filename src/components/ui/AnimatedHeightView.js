@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createHeightHandler } from './createHeightHandler';
@@ -17,8 +17,11 @@ export function AnimatedHeightView({ onHeightChange, children }) {
 
   function handleHeightChange(nextHeight) {
     if (!isMeasured) height.set(nextHeight);
-    setContentHeight(nextHeight);
-    onHeightChange(nextHeight);
+    // One transition commits both, so that whatever the parent animates starts in the same frame.
+    startTransition(() => {
+      setContentHeight(nextHeight);
+      onHeightChange(nextHeight);
+    });
   }
 
   return (

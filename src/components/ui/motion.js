@@ -1,4 +1,4 @@
-import { Easing, useReducedMotion } from 'react-native-reanimated';
+import { css, Easing, useReducedMotion } from 'react-native-reanimated';
 import { motionMs } from '../../config/theme';
 
 /** The `withTiming` configuration of a sheet, and of whatever must move in step with one. */
@@ -6,8 +6,8 @@ export const SHEET_TIMING = { duration: motionMs.normal, easing: Easing.out(Easi
 
 // The distances are short, so that the content can be read from its first frame.
 const ENTRANCE_KEYFRAMES = {
-  bottom: { from: { transform: [{ translateY: 48 }] }, to: { transform: [{ translateY: 0 }] } },
-  left: { from: { transform: [{ translateX: -24 }] }, to: { transform: [{ translateX: 0 }] } },
+  bottom: css.keyframes({ from: { transform: [{ translateY: 48 }] }, to: { transform: [{ translateY: 0 }] } }),
+  left: css.keyframes({ from: { transform: [{ translateX: -24 }] }, to: { transform: [{ translateX: 0 }] } }),
 };
 
 /** A style that slides an Animated.View in from `edge` ('bottom' or 'left') on mount. Null under reduced motion. */

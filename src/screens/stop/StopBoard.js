@@ -20,7 +20,7 @@ import { DepartureList } from './DepartureList';
 import { LookupError } from './LookupError';
 
 const FIRST_RENDER_CHIP_COUNT = 6;
-const FIRST_RENDER_ROW_COUNT = 5;
+const FIRST_RENDER_ROW_COUNT = 4;
 
 function Siblings({ stop, siblings, onOpenStop }) {
   const { data } = useTransit(getRoutesPath(), { showSavedFirst: true });

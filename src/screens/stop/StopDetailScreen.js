@@ -21,7 +21,7 @@ function StopDetail({ stopId, navigation }) {
   const isFirstRender = useDeferredValue(false, true);
   const walk = useStopWalk(stopId);
   const [showsBuses, setShowsBuses] = useState(false);
-  const { snapPoints, reportHeight } = useSnapPoints({ grouping: board.grouping, showsBuses });
+  const { snapPoints, reportHeight } = useSnapPoints(board, showsBuses);
   const [isScrolled, setIsScrolled] = useState(false);
   const sheetRef = useRef(null);
   const snapIndexRef = useRef(SNAP_INDEXES.middle);

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getAlertsPath } from '@waslet/core/api/paths.js';
+import { transitApi } from '../../store/transitApi';
 import { RouteDetailScreen } from '../route/RouteDetailScreen';
 import { StopDetailScreen } from './StopDetailScreen';
 import { advanceTimers, renderTransitScreen } from './testing/renderTransitScreen';
@@ -44,6 +46,19 @@ describe('Stop Detail', () => {
     disconnect();
     await advanceTimers(31_000);
     expect(screen.getByLabelText('Route 1 to Stop D, 5 minutes, scheduled')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['H', 1],
+    ['B', 0],
+  ])('offline, stop %s shows %d of the saved alerts', async (stopId, expectedCount) => {
+    const { store, disconnect } = await renderTransitScreen(StopDetailScreen, { stopId });
+    store.dispatch(transitApi.endpoints.getAnswer.initiate(getAlertsPath({ lang: 'en' })));
+    await advanceTimers(100);
+    disconnect();
+    await advanceTimers(31_000);
+    expect(screen.getByText('Offline – showing timetable')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Roadworks')).toHaveLength(expectedCount);
   });
 
   test('says when the next bus is on an empty board', async () => {

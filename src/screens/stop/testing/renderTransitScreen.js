@@ -16,7 +16,7 @@ export function advanceTimers(durationMs) {
 
 /**
  * Renders `component` on fake timers, against the test network.
- * Returns the map `scope` and `disconnect()`, after which every request fails.
+ * Returns the map `scope`, the `store` and `disconnect()`, after which every request fails.
  */
 export async function renderTransitScreen(component, params, { hasSavedTimetable = true } = {}) {
   jest.useFakeTimers({ now: START_MS });
@@ -24,7 +24,7 @@ export async function renderTransitScreen(component, params, { hasSavedTimetable
 
   const scope = createMapScope(createViewport(getTestPoint(0)));
   scope.viewport.size.set(Dimensions.get('window'));
-  renderWithProviders(
+  const { store } = renderWithProviders(
     <MapScopeContext value={scope}>
       <NavigationContainer>
         <Stack.Navigator>
@@ -35,5 +35,5 @@ export async function renderTransitScreen(component, params, { hasSavedTimetable
     { network: hasSavedTimetable ? testNetwork : null },
   );
   await advanceTimers(100);
-  return { scope, disconnect: () => fetchMock.mockRejectedValue(new TypeError('Network request failed')) };
+  return { scope, store, disconnect: () => fetchMock.mockRejectedValue(new TypeError('Network request failed')) };
 }

@@ -31,7 +31,8 @@ export function BirthDateField({ control, name, onSubmitEditing }) {
 
   const getPartProps = (part) => ({
     label: t(`cards.link.${part}`),
-    isLabelHidden: true,
+    isLabelHidden: !isLargeText,
+    isInvalid: fieldState.invalid,
     placeholder: t(`cards.link.${part}Placeholder`),
     value: value[part],
     maxLength: DIGIT_COUNTS[part],

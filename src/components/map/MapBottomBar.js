@@ -1,12 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { OVERLAY_MARGIN, useMeasuredHeight, useSideColumn, useTopBarEnd } from './overlayLayout';
+import { CREDIT_HEIGHT, OVERLAY_MARGIN, useMeasuredHeight, useSideColumn, useTopBarEnd } from './overlayLayout';
 import { useMapInset } from './useMapInset';
 import { useMapSafeArea } from './useMapSafeArea';
-
-/** The strip above the bar in which the data credit would cover a mark's name. */
-const CREDIT_HEIGHT = 20;
 
 /**
  * Floats its children at the bottom of a screen that has no sheet, and pads the camera for them. It never reaches the

@@ -11,6 +11,9 @@ import { useMapSafeArea } from './useMapSafeArea';
 /** The gap between the map's edge and whatever floats over it. */
 export const OVERLAY_MARGIN = spacing.md;
 
+/** The strip above a sheet or a bar in which the data credit would cover a mark or its name. */
+export const CREDIT_HEIGHT = 20;
+
 const SIDE_COLUMN = { minWidth: 320, maxWidth: 400, windowFraction: 0.44 };
 
 /**

@@ -7,7 +7,19 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A labelled text input with its hint or error beneath. Other props, `ref` included, go to the TextInput. */
-export function Field({ label, isLabelHidden = false, icon, hint, error, trailing, onFocus, onBlur, style, ...props }) {
+export function Field({
+  label,
+  isLabelHidden = false,
+  icon,
+  hint,
+  error,
+  isInvalid = Boolean(error),
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) {
   const theme = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,7 +37,7 @@ export function Field({ label, isLabelHidden = false, icon, hint, error, trailin
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="detailStrong">{label}</Text>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} size={20} tone="secondary" />}
         <TextInput
           aria-label={label}

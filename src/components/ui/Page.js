@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MAX_WIDTH, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
@@ -19,6 +20,8 @@ export function Page({ title, titleAction, footer, isScrollable = true, children
   const sideInsetStyle = useSideInsetStyle();
   const isWideLayout = useIsWideLayout();
   const isLargeText = useIsLargeText();
+  // On a phone's side, a pinned footer and the keyboard would leave no room for the field being typed in.
+  const isFooterPinned = !useIsLandscapePhone() && Boolean(footer);
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTabs && !isWideLayout ? 0 : insets.bottom;
 
@@ -40,17 +43,18 @@ export function Page({ title, titleAction, footer, isScrollable = true, children
               styles.column,
               styles.content,
               Boolean(title) && styles.contentUnderTitle,
-              { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+              { paddingBottom: spacing.xl + (isFooterPinned ? 0 : bottomInset) },
             ]}
             {...scrollProps}
           >
             {children}
+            {!isFooterPinned && footer}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
       </View>
-      {footer && (
+      {isFooterPinned && (
         <View style={[styles.footerBar, sideInsetStyle, { paddingBottom: bottomInset }]}>
           <View style={[styles.column, styles.footer]}>{footer}</View>
         </View>

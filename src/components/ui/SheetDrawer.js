@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { radii, spacing } from '../../config/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
+import { CREDIT_HEIGHT, OVERLAY_MARGIN, useMeasuredHeight } from '../map/overlayLayout';
 import { useMapInset } from '../map/useMapInset';
 import { SHEET_TIMING, useEntranceStyle } from './motion';
 import { SheetHandle } from './SheetHandle';
@@ -54,7 +54,7 @@ export function SheetDrawer({
   const minContentHeight = snapHeights[0];
 
   useMapInset('bottom', Math.min(snapHeights[index], maxCoverHeight));
-  useMapInset('controls', controlsHeight);
+  useMapInset('controls', Math.max(controlsHeight, CREDIT_HEIGHT));
   useImperativeHandle(ref, () => ({ snapToIndex: (nextIndex) => sheetRef.current?.snapToIndex(nextIndex) }), []);
 
   // The content is as tall as the visible part, so the footer and the end of the list are always on screen.

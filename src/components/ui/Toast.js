@@ -2,13 +2,15 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkTheme, radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
+import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
 import { createStyles } from '../../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
-// Clears the tab bar and a pinned footer.
+// Clears the tab bar and a pinned footer, neither of which a phone has on its side.
 const BOTTOM_OFFSET = 144;
 
 const ToastContext = createContext(null);
@@ -38,6 +40,7 @@ export function ToastProvider({ children }) {
 
 function Toast({ message, actionLabel, onAction, onDismiss }) {
   const styles = useStyles();
+  const bottomOffset = useIsLandscapePhone() ? spacing.lg : BOTTOM_OFFSET;
   const insets = useSafeAreaInsets();
 
   function handleAction() {
@@ -46,7 +49,7 @@ function Toast({ message, actionLabel, onAction, onDismiss }) {
   }
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, useSideInsetStyle(), { bottom: insets.bottom + bottomOffset }]}>
       <View role="alert" style={styles.toast}>
         <Text tone="white" style={styles.message}>
           {message}

@@ -6,6 +6,7 @@ import { EmbeddedMap } from '../../../components/map/EmbeddedMap';
 import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { PAGE_MAX_WIDTH, spacing } from '../../../config/theme';
+import { useIsLandscapePhone } from '../../../hooks/useIsLandscapePhone';
 import { describeStop } from '../../../utils/describeStop';
 import { findById } from '../../../utils/findById';
 
@@ -13,6 +14,7 @@ import { findById } from '../../../utils/findById';
 export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLandscapePhone = useIsLandscapePhone();
   const [selectedStop, setSelectedStop] = useState(initialStop);
   const choices = useMemo(() => stops.map((stop) => ({ ...stop, isChoice: true })), [stops]);
   const waypoints = useMemo(
@@ -20,7 +22,7 @@ export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
     [end, otherStop],
   );
   return (
-    <>
+    <View style={[styles.picker, isLandscapePhone && styles.sideBySide]}>
       <EmbeddedMap
         scene={{
           stops: choices,
@@ -32,7 +34,7 @@ export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
         accessibilityLabel={t('bookings.stops.mapLabel')}
         style={styles.map}
       />
-      <View style={[styles.panel, { paddingBottom: spacing.md + insets.bottom }]}>
+      <View style={[styles.panel, isLandscapePhone && styles.sidePanel, { paddingBottom: spacing.md + insets.bottom }]}>
         <ListRow
           icon="pin"
           title={selectedStop?.name ?? t('bookings.stops.tapStop')}
@@ -45,12 +47,15 @@ export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
           onPress={() => onSelect(selectedStop)}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   map: { flex: 1, marginTop: spacing.md },
   panel: { width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  sidePanel: { width: '40%' },
   stop: { paddingHorizontal: 0, paddingVertical: spacing.md },
 });

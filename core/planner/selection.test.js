@@ -97,3 +97,33 @@ describe('guaranteed options', () => {
     assert.equal(planTrips({ trips }, A_TO_C)[4], 'first+second');
   });
 });
+
+// The schedule slice of a request at 08:50 ends at 15:00.
+describe('journeys after the schedule slice', () => {
+  const connections = { ...repeatTrip('f', 'A 14:20:0# > B 14:30:0#'), ...repeatTrip('o', 'B 14:31:0# > C 14:40:0#') };
+
+  test('a run after the slice follows one within it', () => {
+    const trips = { within: 'A 14:00 > C 15:00', after: 'A 15:01 > C 15:30' };
+    assert.deepEqual(planTrips({ trips }, A_TO_C), ['within', 'after']);
+  });
+
+  test('the fewest changes after the slice displace the last arrival', () => {
+    assert.equal(planTrips({ trips: { ...connections, direct: 'A 15:01 > C 15:10' } }, A_TO_C)[4], 'direct');
+  });
+
+  const withTwoChanges = {
+    ...repeatTrip('f', 'A 10:00:0# > B 10:10:0#'),
+    ...repeatTrip('m', 'B 10:11:0# > D 10:15:0#'),
+    ...repeatTrip('o', 'D 10:16:0# > C 10:20:0#'),
+    first: 'A 09:50 > E 10:00',
+    second: 'E 10:05 > C 10:40',
+  };
+
+  test('one change displaces the last arrival when no run of the day is direct', () => {
+    assert.equal(planTrips({ trips: withTwoChanges }, A_TO_C)[4], 'first+second');
+  });
+
+  test('one change displaces nothing when a run after the slice is direct', () => {
+    assert.equal(planTrips({ trips: { ...withTwoChanges, direct: 'A 20:00 > C 20:30' } }, A_TO_C)[4], 'f4+m4+o4');
+  });
+});

@@ -104,17 +104,17 @@ function visitPoints({ reader, geometryOffsets }, lineIndex, visitPoint) {
   }
 }
 
-function decodeLine(lines, lineIndex) {
+export function decodeLinePoints(lines, lineIndex) {
   const points = [];
   visitPoints(lines, lineIndex, (latUnits, lonUnits) => {
     points.push({ lat: latUnits / UNITS_PER_DEGREE, lon: lonUnits / UNITS_PER_DEGREE });
   });
-  return measureLine(points);
+  return points;
 }
 
 /** Returns line `lineIndex` as a measured line (see geo/line.js). */
 export function getLine(lines, lineIndex) {
-  return getOrCreate(lines.decodedLines, lineIndex, () => decodeLine(lines, lineIndex));
+  return getOrCreate(lines.decodedLines, lineIndex, () => measureLine(decodeLinePoints(lines, lineIndex)));
 }
 
 function decodeBounds(lines, lineIndex) {

@@ -1,6 +1,6 @@
 // Bounded Dijkstra between snaps (see snap.js). Lengths here run from street position to street position.
 import { sliceLine } from '../geo/line.js';
-import { getLine } from './lineIndex.js';
+import { decodeLinePoints, getLine } from './lineIndex.js';
 import { IS_STEP_FREE } from './streetFormat.js';
 
 const NO_ARC = -1;
@@ -83,8 +83,8 @@ export function tracePath(streets, source, target, options) {
   let { vertex } = entry;
   while (parentArcs[vertex] !== NO_ARC) {
     const arc = parentArcs[vertex];
-    const { points } = getLine(streets.lines, arc >> 1);
-    sections.push(arc & 1 ? points.slice().reverse() : points);
+    const points = decodeLinePoints(streets.lines, arc >> 1);
+    sections.push(arc & 1 ? points.reverse() : points);
     vertex = streets.arcTargets[arc ^ 1];
   }
   // Both ends of a loop edge are one vertex, so its label decides which way the path left the source.

@@ -53,5 +53,6 @@ export function measureWalk(streets, from, to, { maxMetres, stepFree }) {
 /** Returns the points of the walk from `from` to `to`, which measureWalks found to be `metres` long. */
 export function traceWalk(streets, from, to, { metres, stepFree }) {
   if (estimateOffStreetMetres(streets, from, to) !== null) return [from, to];
-  return [from, ...tracePath(streets, from.snap, to.snap, { maxMetres: Math.ceil(metres) + 1, stepFree }), to];
+  const pathMetres = metres - from.snap.distanceMetres - to.snap.distanceMetres;
+  return [from, ...tracePath(streets, from.snap, to.snap, { maxMetres: Math.ceil(pathMetres) + 1, stepFree }), to];
 }

@@ -2,13 +2,14 @@
 // kept.
 import { encodePolyline } from '../../geo/polyline.js';
 import { traceWalk } from '../../streets/walks.js';
-import { getRunPoints } from '../../timetable/datedRun.js';
 import { getOrCreateWithEviction } from '../cache.js';
+import { encodeRidePolyline } from './ridePolyline.js';
 
 const MAX_CACHED_POLYLINES = 1000;
 
-export function getRidePolyline({ planner, timetable }, { datedRun, fromPosition, toPosition }) {
-  const encodeRide = () => encodePolyline(getRunPoints(timetable, datedRun, fromPosition, toPosition));
+export function getRidePolyline({ planner, timetable }, ride) {
+  const { datedRun, fromPosition, toPosition } = ride;
+  const encodeRide = () => encodeRidePolyline(timetable, ride);
   if (datedRun.patternIndex === -1) return encodeRide();
   const key = `ride:${datedRun.patternIndex}:${fromPosition}:${toPosition}`;
   return getOrCreateWithEviction(planner.polylines, key, encodeRide, MAX_CACHED_POLYLINES);

@@ -65,11 +65,11 @@ const update = fc.record({
   delaySeconds: createInteger(-600, 1500),
 });
 
-function buildTrips(lines, baseMinutes, stepMinutes) {
+function buildTrips(lines, { baseMinutes, stepMinutes, spreadFactor }) {
   return lines.flatMap(({ firstStop, stopSpan, calls, trips }, lineIndex) => {
     const stopIds = calls.map(({ stop }) => `S${(firstStop + (stop % stopSpan)) % STOP_COUNT}`);
     return trips.map((trip, tripIndex) => {
-      let minutes = baseMinutes + trip.startMinutes;
+      let minutes = baseMinutes + spreadFactor * trip.startMinutes;
       const callTexts = calls.map(({ noPickup, noDropOff }, index) => {
         const times = [minutes, minutes + trip.dwellMinutes]
           .map((value) => formatGtfsTime(roundToStep(value, stepMinutes) * 60))
@@ -125,8 +125,9 @@ function buildUpdate(trips, baseMinutes, { kind, at, delaySeconds }, index) {
   return createTripUpdate(trip.id, [], { scheduleRelationship: 'DUPLICATED' }, { tripProperties });
 }
 
-function buildScenario({ baseMinutes, stepMinutes, stepMetres, stops, lines, rules, updates, ...rest }) {
-  const trips = buildTrips(lines, baseMinutes, stepMinutes);
+function buildScenario({ timing, stepMetres, stops, lines, rules, updates, requests, ...rest }) {
+  const { baseMinutes, spreadFactor } = timing;
+  const trips = buildTrips(lines, timing);
   const feed = {
     stops: Object.fromEntries(
       stops.map((stop, index) => [
@@ -142,6 +143,7 @@ function buildScenario({ baseMinutes, stepMinutes, stepMetres, stops, lines, rul
     feed,
     baseMinutes,
     updates: updates.map((item, index) => buildUpdate(trips, baseMinutes, item, index)),
+    requests: requests.map((request) => ({ ...request, minutes: spreadFactor * request.minutes })),
     ...rest,
   };
 }
@@ -156,10 +158,14 @@ const point = fc
  */
 export const scenarioArbitrary = fc
   .record({
-    baseMinutes: createChoice(9 * 60, 23 * 60),
     // Coarse steps give exact ties: runs with the same times, hops that take no time, and stops at one position.
-    stepMinutes: createChoice(1, 5, 15),
     stepMetres: createChoice(1, 1, 300),
+    timing: fc.record({
+      baseMinutes: createChoice(9 * 60, 23 * 60),
+      stepMinutes: createChoice(1, 5, 15),
+      // Service that is spread over many hours crosses the end of a schedule slice.
+      spreadFactor: createChoice(1, 1, 5),
+    }),
     stops: createArray(fc.record({ offset, isInaccessible: createFlag(10) }), STOP_COUNT, STOP_COUNT),
     lines: createArray(line, 6, 18),
     rules: createArray(rule, 0, 16),

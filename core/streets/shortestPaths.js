@@ -29,8 +29,8 @@ function searchFrom(streets, source, { maxMetres, stepFree }) {
     const parentEdge = parentArcs[vertex] >> 1;
     for (let arc = firstArcs[vertex]; arc !== NO_ARC; arc = nextArcs[arc]) {
       const edge = arc >> 1;
-      if (edge === parentEdge) continue;
-      if (!stepFree || edgeFlags[edge] & IS_STEP_FREE) relaxVertex(arcTargets[arc], metres + edgeMetres[edge], arc);
+      if (edge === parentEdge || (stepFree && !(edgeFlags[edge] & IS_STEP_FREE))) continue;
+      relaxVertex(arcTargets[arc], metres + edgeMetres[edge], arc);
     }
   }
   streets.search.visitedCount = visitedCount;

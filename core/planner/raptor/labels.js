@@ -1,5 +1,5 @@
-// The labels of a range search, as `labels[round][index]`, where `round` counts from 1. A label holds what at most
-// `round` boardings achieve, and is kept from one departure to the next.
+// The labels of a range search, as `labels[round][index]`, where `round` counts from 1. A label is kept from
+// one departure to the next, so that each departure visits only what it improves.
 //
 //   readyTimes         by node: the earliest time at which the rider can make the round's boarding there
 //   boardingDeadlines  by entry of `network.boardings`: a rider gains a run at that call only if ready before this time

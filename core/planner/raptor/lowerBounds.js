@@ -16,8 +16,8 @@ function getMinInteger(first, second) {
  */
 function scanCallsBackwards(state, round, firstCall, lastCall, lastSeconds) {
   const { callAlightingNodes, callBoardingNodes, callFlags, callMinHopSeconds } = state.network;
-  const { callSeconds, callBoardings, nodeSeconds, nodeBoardings } = state.bounds;
-  const { alightingSeconds, isNodeMarked } = state;
+  const { callSeconds, callBoardings, nodeSeconds, nodeBoardings, alightingSeconds } = state.bounds;
+  const { isNodeMarked } = state;
   let seconds = lastSeconds;
 
   for (let call = lastCall; call > firstCall; call--) {
@@ -48,9 +48,9 @@ function scanPreviousRuns(state, round, call, seconds) {
 }
 
 function relaxTransfersBackwards(state, { offsets, neighbours, seconds }) {
-  const { alightingSeconds, isNodeMarked } = state;
+  const { isNodeMarked } = state;
   const { nodeCount } = state.network;
-  const { nodeSeconds } = state.bounds;
+  const { nodeSeconds, alightingSeconds } = state.bounds;
   for (let node = 0; node < nodeCount; node++) {
     if (!isNodeMarked[node]) continue;
     const remainingSeconds = nodeSeconds[node];
@@ -66,7 +66,8 @@ function relaxTransfersBackwards(state, { offsets, neighbours, seconds }) {
 /**
  * Returns the least time and the least number of further boardings to the end of the journey: `nodeSeconds` and
  * `nodeBoardings` for a rider about to board at a node, `callSeconds` and `callBoardings` for one who arrives at a call
- * aboard. The seconds are UNREACHED where the targets cannot be reached.
+ * aboard, and `alightingSeconds` for one who alights at a node. The seconds are UNREACHED where the targets cannot be
+ * reached.
  */
 export function computeLowerBounds({ network, transfers, targets }) {
   const { callCount } = network;
@@ -77,11 +78,11 @@ export function computeLowerBounds({ network, transfers, targets }) {
     nodeBoardings: new Uint8Array(nodeEntryCount),
     callSeconds: new Int32Array(callCount).fill(UNREACHED),
     callBoardings: new Uint8Array(callCount),
+    alightingSeconds: new Int32Array(nodeEntryCount).fill(UNREACHED),
   };
-  const alightingSeconds = new Int32Array(nodeEntryCount).fill(UNREACHED);
-  for (const target of targets) alightingSeconds[target.node] = target.seconds;
+  for (const target of targets) bounds.alightingSeconds[target.node] = target.seconds;
 
-  const state = { network, bounds, alightingSeconds, isNodeMarked: new Uint8Array(nodeEntryCount) };
+  const state = { network, bounds, isNodeMarked: new Uint8Array(nodeEntryCount) };
   for (let round = 1; round <= MAX_BOARDINGS; round++) {
     scanCallsBackwards(state, round, 0, callCount - 1, UNREACHED);
     if (round < MAX_BOARDINGS) relaxTransfersBackwards(state, transfers.incoming);

@@ -3,7 +3,7 @@
 // lower bounds (see lowerBounds.js), it cannot improve a target time.
 import { CAN_ALIGHT } from '../../timetable/callFlags.js';
 import { addRound, lowerLabel } from './labels.js';
-import { UNREACHED } from './runTimes.js';
+import { getDepartureTime, UNREACHED } from './runTimes.js';
 import { HAS_NEXT_RUN } from './searchNetwork.js';
 
 /** Rides `run` onwards from `boardingCall`, until a run that is no later has been there before. */
@@ -46,12 +46,15 @@ export function relaxTransfers(search, round) {
   if (round + 1 === search.readyTimes.length) addRound(search);
   const { alightedNodes, readyNodes } = search;
   const { offsets, neighbours, seconds } = search.transfers.outgoing;
+  const { alightingSeconds } = search.bounds;
   const arrivalTimes = search.arrivalTimes[round];
   const readyTimes = search.readyTimes[round + 1];
+  const targetTime = search.targetTimes[round + 1];
 
   for (let index = 0; index < alightedNodes.size; index++) {
     const fromNode = alightedNodes.nodes[index];
     const arrivalTime = arrivalTimes[fromNode];
+    if (arrivalTime + alightingSeconds[fromNode] >= targetTime) continue;
     const endOffset = offsets[fromNode + 1];
     for (let offset = offsets[fromNode]; offset < endOffset; offset++) {
       const node = neighbours[offset];
@@ -89,8 +92,7 @@ function boardEarliestRun(search, round, call, time) {
     }
   }
   runCursors[route] = run;
-  if (run < endRun && runStarts[run] + departures[runTimeOffsets[run] + call] < prunedTime)
-    scanRun(search, round, run, call);
+  if (run < endRun && getDepartureTime(network, run, call) < prunedTime) scanRun(search, round, run, call);
   return deadline;
 }
 

@@ -28,8 +28,8 @@ export function findLastRunBefore({ callRoutes, routeRunOffsets, runStarts, runT
 }
 
 /**
- * Lists the distinct time profiles of the runs of each route, as `{ run, firstCall, callCount, offset }`, where `offset`
- * is the profile's index in the network's time arrays. Also returns the offset of each run.
+ * Lists the distinct time profiles of the runs of each route, as `{ run, firstCall, callCount, offset }`, where
+ * `offset` is the profile's index in the network's time arrays. Also returns the offset of each run.
  */
 function listProfiles({ runs, routeRunOffsets, routeCallOffsets }) {
   const profiles = [];

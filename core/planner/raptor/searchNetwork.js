@@ -61,7 +61,7 @@ function flattenRuns(routes, isMirrored) {
   return { routeRunOffsets: buildOffsets(routes.map((route) => route.runs.length)), runs };
 }
 
-/** Returns the node of each call with `flag`. The other calls get the sentinel node `nodeCount`, which leads nowhere. */
+/** Returns the node of each call with `flag`. Other calls get the sentinel node `nodeCount`, which leads nowhere. */
 function maskCallNodes({ callNodes, callFlags }, nodeCount, flag) {
   return callNodes.map((node, call) => (callFlags[call] & flag ? node : nodeCount));
 }

@@ -40,7 +40,7 @@ function findChangeOutcome(network, departuresByStop, run, stopIndex, time) {
   return best;
 }
 
-/** Returns, by stop and in order of time, `{ time, position, outcome, bestFromHere }` for departures with an outcome. */
+/** Returns, by stop and in order of time, `{ time, position, outcome, bestFromHere }` for each useful departure. */
 function evaluateDepartures(network, getAlightingOutcome) {
   const outcomesByRun = new Map();
 

@@ -4,12 +4,8 @@ import { createPlanner } from '../planner/planner.js';
 import { createLocalityTownFinder } from '../search/placeNames.js';
 import { listSearchEntries } from '../search/searchEntries.js';
 import { buildSearchIndex } from '../search/searchIndex.js';
+import { memoizeResult } from '../timetable/memoize.js';
 import { getStopPoint } from '../timetable/stops.js';
-
-function memoiseResult(compute) {
-  let result;
-  return () => (result ??= compute());
-}
 
 /**
  * Joins the static data that requests are answered from. `streets` and `places` are null without a region.
@@ -34,8 +30,8 @@ export function createNetwork({ timetable, streets = null, places = null, premiu
     planner: createPlanner({ timetable, streets }),
     getStopLocality,
     findLocalityTown: createLocalityTownFinder(places),
-    getPlaceTree: memoiseResult(() => buildPointTree(places.list.length, (index) => places.list[index])),
-    getSearchIndex: memoiseResult(() => buildSearchIndex(listSearchEntries(network))),
+    getPlaceTree: memoizeResult(() => buildPointTree(places.list.length, (index) => places.list[index])),
+    getSearchIndex: memoizeResult(() => buildSearchIndex(listSearchEntries(network))),
   };
   return network;
 }

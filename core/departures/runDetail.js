@@ -45,7 +45,7 @@ export function findRun(context, requestedName) {
 
 /** The number of calls behind the vehicle: by its position when it is tracked, and else by the clock. */
 function countPassedCalls(run, vehicle, nowMs) {
-  if (vehicle) return vehicle.location.nextPosition;
+  if (vehicle) return vehicle.getLocation().nextPosition;
   const expiredSeconds = (nowMs - DEPARTURE_EXPIRY_MS - run.dayStartMs) / 1000;
   let count = run.stopIndexes.length;
   while (count > 0 && run.departureSeconds[count - 1] >= expiredSeconds && !(run.flags[count - 1] & IS_PASSED)) count--;

@@ -74,7 +74,8 @@ describe('real feeds', { skip }, () => {
     const paths = ['caltrain/trip-updates.pb', 'caltrain/vehicles.pb'];
     const { realtime, nowMs } = mergeCapture('caltrain', paths, '2023-11-08T01:06:00Z');
     assert.equal(realtime.vehicles.length, 14);
-    for (const { id, run, location } of realtime.vehicles) {
+    for (const { id, run, getLocation } of realtime.vehicles) {
+      const location = getLocation();
       const predictedPosition = run.departureSeconds.findIndex((seconds) => run.dayStartMs + seconds * 1000 > nowMs);
       assert.ok(Math.abs(location.nextPosition - predictedPosition) <= 1, `vehicle ${id}`);
     }

@@ -1,6 +1,7 @@
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { getOrCreate } from '../gtfs/collections.js';
 import { getRunKey, isSameRun } from '../timetable/datedRun.js';
+import { memoizeResult } from '../timetable/memoize.js';
 import { locateVehicle } from './locateVehicle.js';
 import { matchRun, parseRunStart } from './matchRun.js';
 import { convertOccupancy } from './occupancy.js';
@@ -45,6 +46,7 @@ function resolveVehicle(timetable, liveRuns, { id, timeMs, report }) {
   // The wire format is a 32-bit float, whose further digits are noise.
   const lat = roundCoordinate(position.latitude);
   const lon = roundCoordinate(position.longitude);
+  const observation = { lat, lon, timeMs, stopSequence: currentStopSequence, stopId };
   return {
     id,
     label: report.vehicle?.label || null,
@@ -57,7 +59,8 @@ function resolveVehicle(timetable, liveRuns, { id, timeMs, report }) {
     timeMs,
     updatedAt: new Date(timeMs).toISOString(),
     occupancy: convertOccupancy(report.occupancyStatus),
-    location: run && locateVehicle(timetable, run, { lat, lon, timeMs, stopSequence: currentStopSequence, stopId }),
+    // A board needs no location, so a new instance answers one without decoding the shape of every route.
+    getLocation: run && memoizeResult(() => locateVehicle(timetable, run, observation)),
   };
 }
 
@@ -89,7 +92,7 @@ function groupByRunKeys(vehicles, listKeys) {
 
 /**
  * Returns `{ vehicles, vehiclesByTripId, vehiclesByStopIndex }`. A vehicle on a known route whose trip is unknown is
- * kept in `vehicles`, with a null `run` and `location`.
+ * kept in `vehicles`, with a null `run` and `getLocation`.
  */
 export function mergeVehicles(timetable, liveRuns, messages) {
   const vehicles = listNewestReports(messages)

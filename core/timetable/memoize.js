@@ -24,3 +24,9 @@ export function memoizePerTimetable(maxSize, computeValue) {
 export function memoizePerIndex(computeValue) {
   return memoizePerTimetable(Infinity, computeValue);
 }
+
+/** Calls `compute` on first use, and keeps its result. */
+export function memoizeResult(compute) {
+  let result;
+  return () => (result ??= compute());
+}

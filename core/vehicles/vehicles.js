@@ -34,7 +34,8 @@ function findNextServedPosition({ flags }, fromPosition) {
   return position;
 }
 
-function describeProgress({ timetable, language }, { run, location }) {
+function describeProgress({ timetable, language }, { run, getLocation }) {
+  const location = getLocation();
   const position = findNextServedPosition(run, location.nextPosition);
   const stopIndex = run.stopIndexes[position];
   return {
@@ -48,9 +49,9 @@ function describeProgress({ timetable, language }, { run, location }) {
 }
 
 /** The vehicle's next call at one of `bayIndexes`, or null once it has passed. `stopsAway` is 0 when it is next. */
-function describeApproach({ run, location }, bayIndexes) {
+function describeApproach({ run, getLocation }, bayIndexes) {
   let stopsAway = 0;
-  for (let position = location.nextPosition; position < run.stopIndexes.length; position++) {
+  for (let position = getLocation().nextPosition; position < run.stopIndexes.length; position++) {
     if (bayIndexes.includes(run.stopIndexes[position]))
       return Object.assign(describeCall(run, position), { stopsAway });
     if (!(run.flags[position] & IS_SKIPPED)) stopsAway++;

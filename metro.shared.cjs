@@ -1,13 +1,16 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { globSync } = require('glob');
+
+const CORE_DIRECTORY = join(__dirname, 'core');
 
 /**
  * Inline requires evaluate a module at its first use, so start-up does not pay for screens that it never shows. The
  * core is exempt, because each use of an import would be a call to `require` inside the planner's loops.
  */
 async function getTransformOptions() {
-  const corePaths = globSync('core/**/*.js', { cwd: __dirname, absolute: true });
-  const blockList = Object.fromEntries(corePaths.map((path) => [path, true]));
+  const corePaths = readdirSync(CORE_DIRECTORY, { recursive: true });
+  const blockList = Object.fromEntries(corePaths.map((path) => [join(CORE_DIRECTORY, path), true]));
   return { transform: { experimentalImportSupport: true, inlineRequires: { blockList } } };
 }
 

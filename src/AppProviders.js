@@ -1,6 +1,6 @@
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from './components/ui/Toast';
 import { RiderLocationProvider } from './hooks/useRiderLocation';
@@ -10,7 +10,7 @@ import { ThemeProvider } from './hooks/useTheme';
 export function AppProviders({ services, store, i18n, children }) {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <I18nextProvider i18n={i18n}>

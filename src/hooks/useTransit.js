@@ -13,14 +13,16 @@ import { useSavedNetwork } from './useSavedNetwork';
 // The cached answer of a polled path is not shown when its refresh starts later than this.
 const MAX_POLLED_ANSWER_AGE_MS = 120_000;
 
-/** Omits the request's id and timestamps, so that the start of the first request does not render the caller again. */
+/** Omits the request's id and timestamps, so that the start of a request does not render the caller again. */
 function selectQueryState(query) {
   const hasFailed = Boolean(query.error) && isRetryableError(query.error);
+  const isStale = query.startedTimeStamp - query.fulfilledTimeStamp > MAX_POLLED_ANSWER_AGE_MS;
+  const hasRecentAnswer = Boolean(query.currentData) && !query.error && !isStale;
   return {
     currentData: query.currentData,
     error: query.error,
-    isPending: query.isUninitialized || query.isFetching,
-    isStale: query.startedTimeStamp - query.fulfilledTimeStamp > MAX_POLLED_ANSWER_AGE_MS,
+    isPending: query.isUninitialized || (query.isFetching && !hasRecentAnswer),
+    isStale,
     hasFailed,
     requestIdSinceFailure: hasFailed ? query.requestId : null,
   };
@@ -47,6 +49,7 @@ function useSavedAnswer(path, requestId) {
  * - When the request fails, times out or gets a 5xx, `isOffline` is true and `data` is computed from the saved
  *   timetable, with nothing live in it. `isFromTimetable` marks such data.
  * - `showSavedFirst` also gives the saved answer while the first request is in flight.
+ * - `isFetching` stays false while a recent answer is being refreshed.
  * - `error` is `{ code }`, and is set only when there is no data.
  */
 export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } = {}) {

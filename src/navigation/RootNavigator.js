@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
@@ -28,16 +28,17 @@ function renderPage({ options, navigation, children }) {
   );
 }
 
+function createNavigationTheme({ isDark, colours }) {
+  const colors = { ...DefaultTheme.colors, background: colours.page, card: colours.surface };
+  return { ...DefaultTheme, dark: isDark, colors };
+}
+
 /** `children` are mounted above every screen once the container is ready, so they can navigate at once. */
 export function RootNavigator({ children, onReady, ...containerProps }) {
   const [isReady, setIsReady] = useState(false);
   const { t } = useTranslation();
   const theme = useTheme();
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: theme.isDark,
-    colors: { ...DefaultTheme.colors, background: theme.colours.page, card: theme.colours.surface },
-  };
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const formatDocumentTitle = (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ');
 
   function handleReady() {

@@ -39,9 +39,11 @@ function MapStackNavigator(props) {
   const { t } = useTranslation();
   const { operator } = useServices();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
-  const [activeScope, setActiveScope] = useState(() => createMapScope(createViewport(operator.capital)));
-  // The map redraws after a new screen's first frame, by which time that screen has declared its scene.
-  const drawnScope = useDeferredValue(activeScope);
+  const [emptyScope] = useState(() => createMapScope(createViewport(operator.capital)));
+  const [activeScope, setActiveScope] = useState(null);
+  // The map redraws after a new screen's first frame, by which time that screen has declared its scene. The
+  // first screen's scene is drawn at once, because start-up leaves no time for a background render.
+  const drawnScope = useDeferredValue(activeScope) ?? activeScope ?? emptyScope;
 
   useEffect(
     () =>
@@ -59,7 +61,7 @@ function MapStackNavigator(props) {
         {state.routes.map((route, index) => (
           <MapOverlay
             key={route.key}
-            viewport={activeScope.viewport}
+            viewport={emptyScope.viewport}
             isTopmost={index === state.index}
             onActivate={setActiveScope}
           >

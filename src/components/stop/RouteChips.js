@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
+import { useLeadingItems } from '../../hooks/useLeadingItems';
 import { describeService } from '../../utils/describeDeparture';
 import { getRouteLineColour, getRouteTextColour } from '../../utils/routeColours';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const FIRST_RENDER_CHIP_COUNT = 6;
 
 function RouteChip({ route, isSelected, onPress, onLayout }) {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ export const RouteChips = memo(function RouteChips({ routes, selectedRouteId, on
   const styles = useStyles();
   const scrollRef = useRef(null);
   const [initialRouteId] = useState(selectedRouteId);
+  const shownRoutes = useLeadingItems(routes, FIRST_RENDER_CHIP_COUNT);
 
   function scrollToChip({ nativeEvent }) {
     scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH_TARGET), animated: false });
@@ -61,7 +65,7 @@ export const RouteChips = memo(function RouteChips({ routes, selectedRouteId, on
             onPress={() => onSelect(null)}
           />
         )}
-        {routes.map((route) => (
+        {shownRoutes.map((route) => (
           <RouteChip
             key={route.id}
             route={route}

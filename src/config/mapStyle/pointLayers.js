@@ -170,10 +170,12 @@ function createHighlightedStopLayers(palette) {
 
 function createWaypointLayers(palette) {
   const ends = { filter: matchKind('origin', 'destination') };
-  const endColour = ['match', ['get', 'kind'], 'origin', palette.green, palette.red];
+  const createEndLayer = (kind, colour) =>
+    createCircleLayer('waypoint', kind, createDiscPaint(9.5, colour, 2.5, palette.rim), { filter: matchKind(kind) });
   return [
     createIconLayer('waypoint', 'change', { 'icon-image': 'change' }, { filter: matchKind('change') }),
-    createCircleLayer('waypoint', 'end', createDiscPaint(9.5, endColour, 2.5, palette.rim), ends),
+    createEndLayer('origin', palette.green),
+    createEndLayer('destination', palette.red),
     createCircleLayer('waypoint', 'end-centre', { 'circle-radius': 3.5, 'circle-color': palette.rim }, ends),
     // An end often lies on a town's centre. This invisible icon keeps the town's name from showing half covered.
     createIconLayer('waypoint', 'obstacle', { 'icon-image': 'change' }, { ...ends, paint: { 'icon-opacity': 0 } }),

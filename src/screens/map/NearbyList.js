@@ -7,15 +7,35 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { COUNTDOWN_TICK_MS } from '../../config/refreshIntervals';
 import { spacing } from '../../config/theme';
+import { useLeadingItems } from '../../hooks/useLeadingItems';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
+
+const FIRST_RENDER_ROW_COUNT = 3;
+
+function NearbyRows({ data, showsWalkTimes }) {
+  const openScreen = useOpenScreen();
+  const openStop = useCallback((stopId) => openScreen('StopDetail', { stopId }), [openScreen]);
+  const nowMs = useNowMs(COUNTDOWN_TICK_MS);
+  const shownBoards = useLeadingItems(data.boards, FIRST_RENDER_ROW_COUNT);
+  return shownBoards.map(({ stop, walk, departures }) => (
+    <NearbyStopRow
+      key={stop.id}
+      stop={stop}
+      walk={showsWalkTimes ? walk : null}
+      departures={departures}
+      routes={data.routes}
+      answeredAt={data.now}
+      nowMs={nowMs}
+      onPress={openStop}
+    />
+  ));
+}
 
 /** `nearby` is the result of useNearbyBoards. Walk times mean nothing unless measured from the rider. */
 export function NearbyList({ nearby, showsWalkTimes }) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const openStop = useCallback((stopId) => openScreen('StopDetail', { stopId }), [openScreen]);
-  const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const { data, error, status, isOffline, isFetching, refetch } = nearby;
 
   if (error) return <ErrorState isCompact error={error} onRetry={refetch} style={styles.state} />;
@@ -42,18 +62,7 @@ export function NearbyList({ nearby, showsWalkTimes }) {
         onRetry={refetch}
         style={styles.notice}
       />
-      {data.boards.map(({ stop, walk, departures }) => (
-        <NearbyStopRow
-          key={stop.id}
-          stop={stop}
-          walk={showsWalkTimes ? walk : null}
-          departures={departures}
-          routes={data.routes}
-          answeredAt={data.now}
-          nowMs={nowMs}
-          onPress={openStop}
-        />
-      ))}
+      <NearbyRows data={data} showsWalkTimes={showsWalkTimes} />
     </>
   );
 }

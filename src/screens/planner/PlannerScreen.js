@@ -20,11 +20,13 @@ function Planner({ initialValues, onSubmit, onClose }) {
   const [search, setSearch] = useState(null);
   const [pinnedEnd, setPinnedEnd] = useState(null);
   const form = usePlannerForm({ initialValues, onSearch: handleSearch });
+  const [isLinkPending, setIsLinkPending] = useState(form.isSubmitPending);
   const names = { from: useEndName(form.values.from), to: useEndName(form.values.to) };
   const closePinPicker = () => setPinnedEnd(null);
   useAndroidBack(pinnedEnd && closePinPicker);
 
   function handleSearch(nextSearch) {
+    setIsLinkPending(false);
     setSearch(nextSearch);
     if (nextSearch) onSubmit(nextSearch);
   }
@@ -39,6 +41,8 @@ function Planner({ initialValues, onSubmit, onClose }) {
     form.submitSearch();
   }
 
+  // A link with both ends goes straight to its results, without a frame of the form.
+  if (isLinkPending && form.isSubmitPending && !form.isLocating) return null;
   if (pinnedEnd) return <PinPicker end={pinnedEnd} onPick={handlePick} onCancel={closePinPicker} />;
   if (search) {
     return (

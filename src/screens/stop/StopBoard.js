@@ -19,7 +19,6 @@ import { BoardFooter } from './BoardFooter';
 import { DepartureList } from './DepartureList';
 import { LookupError } from './LookupError';
 
-const FIRST_RENDER_CHIP_COUNT = 6;
 const FIRST_RENDER_ROW_COUNT = 4;
 
 function Siblings({ stop, siblings, onOpenStop }) {
@@ -80,11 +79,7 @@ export function StopBoard({
           />
         </AnimatedHeightView>
         <View onLayout={measurePart('controls')}>
-          <RouteChips
-            routes={isFirstRender ? routes.slice(0, FIRST_RENDER_CHIP_COUNT) : routes}
-            selectedRouteId={board.routeId}
-            onSelect={board.selectRoute}
-          />
+          <RouteChips routes={routes} selectedRouteId={board.routeId} onSelect={board.selectRoute} />
           <BoardControls
             showsBuses={showsBuses}
             onShowBusesChange={onShowBusesChange}

@@ -37,7 +37,8 @@ export function TimetableScreen({ route, navigation }) {
   const insets = useSafeAreaInsets();
   const canPinHeader = useCanPinHeader();
   const openScreen = useOpenScreen();
-  const nowMs = useNowMs(TICK_MS);
+  // Rounded, so that a station's thousands of departures are grouped once a tick and not in every render.
+  const nowMs = Math.floor(useNowMs(TICK_MS) / TICK_MS) * TICK_MS;
 
   const result = useTransit(getStopTimetablePath(stopId, { date, routeId, lang: i18n.language }), {
     showSavedFirst: true,
@@ -46,6 +47,7 @@ export function TimetableScreen({ route, navigation }) {
   // The pickers stay on screen while another day or route loads.
   const previousAnswer = useLastServerAnswer(result, stopId);
   const summary = data ?? previousAnswer;
+  const items = useMemo(() => (data ? listTimetableItems(data, { timeZone, nowMs }) : []), [data, timeZone, nowMs]);
 
   const today = getLocalDay(timeZone, nowMs);
   const selectedDay = (date && parseIsoDate(date)) || today;
@@ -107,7 +109,7 @@ export function TimetableScreen({ route, navigation }) {
       {canPinHeader && pickers}
       <FlashList
         key={routeId}
-        data={data ? listTimetableItems(data, { timeZone, nowMs }) : []}
+        data={items}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}

@@ -1,4 +1,5 @@
 import { getDepartureTimeMs } from '@waslet/core/departures/rules.js';
+import { getOrCreate } from '@waslet/core/gtfs/collections.js';
 import { compareDepartureTimes } from '../../utils/departureFreshness';
 import { getDepartureKey } from '../../utils/runKeys';
 
@@ -25,8 +26,10 @@ export function listRowsByTime(departures, reachableFromMs) {
 
 /** Groups `departures` by route and destination, in the order of `routes`. Each group is `{ key, route, departures }`. */
 export function groupByService(departures, routes) {
+  const departuresByRouteId = new Map();
+  departures.forEach((departure) => getOrCreate(departuresByRouteId, departure.routeId, () => []).push(departure));
   return routes.flatMap((route) => {
-    const routeDepartures = departures.filter(({ routeId }) => routeId === route.id);
+    const routeDepartures = departuresByRouteId.get(route.id) ?? [];
     const headsigns = [...new Set(routeDepartures.map(({ headsign }) => headsign))].sort();
     return headsigns.map((headsign) => ({
       key: JSON.stringify([route.id, headsign]),

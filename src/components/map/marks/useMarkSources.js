@@ -1,5 +1,6 @@
+import { memoizePerTimetable } from '@waslet/core/timetable/memoize.js';
 import { getBayIndexes, getStopCallIndexes, getStopPoint } from '@waslet/core/timetable/stops.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { MARK_SOURCE_IDS } from '../../../config/mapStyle/createMapStyle';
 import { useTheme } from '../../../hooks/useTheme';
 import { createObservable } from '../observable';
@@ -33,6 +34,10 @@ function listServedStops(timetable) {
   });
 }
 
+const getNetworkStops = memoizePerTimetable(1, (timetable) =>
+  buildStopCollection({ stops: listServedStops(timetable), groupsBays: true }),
+);
+
 /**
  * Returns an observable GeoJSON collection for each mark source, by source id, and keeps all but `vehicle` in step
  * with the arguments. A source is rebuilt only when its own part of `scene` changes.
@@ -41,21 +46,15 @@ export function useMarkSources({ scene, timetable, riderPosition }) {
   const theme = useTheme();
   const [sources] = useState(createMarkSources);
   const { stops, passedStops, labelledStopId, selectedStop, showsNetworkStops, lines, waypoints, alerts } = scene;
-  const networkStops = useMemo(
-    () => (timetable ? buildStopCollection({ stops: listServedStops(timetable), groupsBays: true }) : EMPTY_COLLECTION),
-    [timetable],
-  );
+  const networkStops = showsNetworkStops && timetable ? getNetworkStops(timetable) : EMPTY_COLLECTION;
   // Only the network's stops include the stations that stand for bays.
-  const groupsBays = Boolean(showsNetworkStops && timetable);
+  const groupsBays = Boolean(showsNetworkStops);
 
   useEffect(
     () => sources.stop.set(buildStopCollection({ stops, passedStops, labelledStopId, selectedStop, groupsBays })),
     [sources, stops, passedStops, labelledStopId, selectedStop, groupsBays],
   );
-  useEffect(
-    () => sources.networkStop.set(showsNetworkStops ? networkStops : EMPTY_COLLECTION),
-    [sources, showsNetworkStops, networkStops],
-  );
+  useEffect(() => sources.networkStop.set(networkStops), [sources, networkStops]);
   useEffect(() => sources.line.set(buildLineCollection(lines, theme)), [sources, lines, theme]);
   useEffect(() => sources.waypoint.set(buildWaypointCollection(waypoints)), [sources, waypoints]);
   useEffect(() => sources.alert.set(buildAlertCollection(alerts)), [sources, alerts]);

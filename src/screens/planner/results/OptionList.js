@@ -7,13 +7,31 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { spacing } from '../../../config/theme';
 import { useJourneyPreferences } from '../../../hooks/useJourneyPreferences';
+import { useLeadingItems } from '../../../hooks/useLeadingItems';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { isRetryableError } from '../../../utils/errors';
 import { listOptionTags } from '../../../utils/journey/optionTags';
 
-function Options({ result, direction, nowMs, onOpen, onEdit }) {
+const FIRST_RENDER_CARD_COUNT = 2;
+
+function OptionCards({ data, nowMs, onOpen }) {
   const format = useTextFormat();
-  const { t } = format;
+  const shownOptions = useLeadingItems(data.options, FIRST_RENDER_CARD_COUNT);
+  return shownOptions.map((option, index) => (
+    <OptionCard
+      key={option.id}
+      option={option}
+      tags={listOptionTags(option, data.options, format)}
+      alerts={data.alerts.filter(({ id }) => option.alertIds.includes(id))}
+      isDrawn={index === 0}
+      nowMs={nowMs}
+      onPress={() => onOpen(option)}
+    />
+  ));
+}
+
+function Options({ result, direction, nowMs, onOpen, onEdit }) {
+  const { t } = useTextFormat();
   const { stepFree } = useJourneyPreferences();
   const { data, error, refetch } = result;
   const editAction = { actionLabel: t('planner.results.edit'), onAction: onEdit };
@@ -29,17 +47,7 @@ function Options({ result, direction, nowMs, onOpen, onEdit }) {
     return <EmptyState isCompact icon="route" title={t('planner.results.empty')} message={message} {...editAction} />;
   }
 
-  return data.options.map((option, index) => (
-    <OptionCard
-      key={option.id}
-      option={option}
-      tags={listOptionTags(option, data.options, format)}
-      alerts={data.alerts.filter(({ id }) => option.alertIds.includes(id))}
-      isDrawn={index === 0}
-      nowMs={nowMs}
-      onPress={() => onOpen(option)}
-    />
-  ));
+  return <OptionCards data={data} nowMs={nowMs} onOpen={onOpen} />;
 }
 
 /** The `useTransit` result of a search in each of its states. `direction` is that of a turned page. */

@@ -1,20 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
-import { createInstance } from 'i18next';
 import { PORTS } from '../../dev/addresses.js';
 import { localOperator } from '../../dev/operator/client.js';
+import { createTranslator } from './translator.js';
 
 const EXTERNAL_URL = /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 const FIREBASE_URL = new RegExp(`^http://[^/]+:(${PORTS.functions}|${PORTS.firestore}|${PORTS.auth})/`);
 const DEFAULT_FONT_SIZE = 16;
-
-function readMessages(language) {
-  const directory = join(import.meta.dirname, '../../src/locales', language);
-  return Object.fromEntries(
-    readdirSync(directory).map((name) => [basename(name, '.json'), JSON.parse(readFileSync(join(directory, name)))]),
-  );
-}
 
 export const test = baseTest.extend({
   /** The browser's text size as a factor. */
@@ -53,8 +44,7 @@ export const test = baseTest.extend({
   /** The app's translation function for the browser's locale. */
   t: async ({ locale }, runTest) => {
     const [language] = locale.split('-');
-    const resources = { [language]: { translation: readMessages(language) } };
-    await runTest(await createInstance().init({ lng: language, resources, interpolation: { escapeValue: false } }));
+    await runTest(await createTranslator(language));
   },
 
   /** The local operator's controls. Its state and the dev clock are reset after the test. */

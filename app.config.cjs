@@ -7,7 +7,7 @@ const BRAND_COLOUR = '#0A72BB';
 
 const LOCATION_REASONS = {
   en: 'Waslet uses your location to show the stops near you and to guide you on a journey.',
-  mt: 'Waslet tuża l-pożizzjoni tiegħek biex turik il-vended fil-qrib u tiggwidak fil-vjaġġ.',
+  mt: 'Waslet tuża l-pożizzjoni tiegħek biex turik il-waqfiet fil-qrib u tiggwidak fil-vjaġġ.',
 };
 
 // Expo's template and libraries request these by default. The app uses none of them.

@@ -77,7 +77,8 @@ export function RailRow({ item, nextItem, route, isFirst, nowMs, onPress }) {
 
 const useStyles = createStyles((theme) => ({
   row: { minHeight: 50, flexDirection: 'row', gap: spacing.md, paddingLeft: 26, paddingRight: spacing.lg },
-  riderRow: { backgroundColor: theme.tones.blue.tint },
+  // Fainter than the blue tint, on which amber and red notes would fall beneath 4.5:1.
+  riderRow: { backgroundColor: `${theme.tones.blue.bright}0D`, boxShadow: `inset 4px 0 0 ${theme.tones.blue.bright}` },
   content: { flex: 1, paddingVertical: 6 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   inlineTexts: { flex: 1, minWidth: 96 },

@@ -38,6 +38,8 @@ export function Page({ title, titleAction, footer, isScrollable = true, children
         )}
         {isScrollable ? (
           <ScrollView
+            // A keyboard must be able to scroll a page that has no control, such as a skeleton.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,

@@ -37,13 +37,19 @@ export function Sheet({ header, footer, children, ...props }) {
 }
 
 export function SheetScrollView(props) {
-  if (useContext(IsSidePanelContext)) return <ScrollView {...props} />;
+  if (useContext(IsSidePanelContext)) return <ScrollView tabIndex={0} {...props} />;
   return <BottomSheetScrollView scrollEventsHandlersHook={useSheetScrollHandlers} {...props} />;
 }
 
 export function SheetFlashList(props) {
   const DrawerScrollView = useBottomSheetScrollableCreator({ scrollEventsHandlersHook: useSheetScrollHandlers });
-  return <FlashList renderScrollComponent={useContext(IsSidePanelContext) ? undefined : DrawerScrollView} {...props} />;
+  return (
+    <FlashList
+      tabIndex={0}
+      renderScrollComponent={useContext(IsSidePanelContext) ? undefined : DrawerScrollView}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ body: { flex: 1, overflow: 'hidden' } });

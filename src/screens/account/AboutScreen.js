@@ -13,7 +13,7 @@ export function AboutScreen() {
   const agency = useNetworkInfo()?.agency;
 
   return (
-    <Page tabIndex={0}>
+    <Page>
       <EmptyState
         title={t('account.about.version', { version: Constants.expoConfig.version })}
         message={t('account.about.meaning')}

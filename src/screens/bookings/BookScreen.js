@@ -33,7 +33,7 @@ export function BookScreen({ navigation }) {
   }
 
   return (
-    <Page title={t('bookings.title')} tabIndex={0}>
+    <Page title={t('bookings.title')}>
       {isOffline && <Banner icon="offline" title={t('bookings.offline')} />}
       {configurationError && <Banner title={getErrorMessage(t, configurationError)} />}
       <View style={[styles.services, !isLargeText && styles.row]}>

@@ -51,7 +51,7 @@ export function CardDetailScreen({ navigation, route }) {
     );
   }
   return (
-    <Page tabIndex={0}>
+    <Page>
       {isOffline && <Banner icon="offline" title={t('cards.offline')} />}
       <View accessible role="img" aria-label={describeSource(source, t).spokenLabel} style={styles.face}>
         <CardFace source={source} isOffline={isOffline} />

@@ -80,6 +80,7 @@ export function SearchResults({ query, kinds = ALL_KINDS, header, placeholder, o
     <ScrollView
       // A new text starts at the top of its own results.
       key={search.searchedText}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // A browser reports every scroll as a drag, which would take the focus from the field.
       keyboardDismissMode={Platform.select({ web: 'none', default: 'on-drag' })}

@@ -45,7 +45,7 @@ export function StopBoard({
   const openRun = useCallback((departure) => openScreen('RouteDetail', getRunParams(departure)), [openScreen]);
 
   if (board.error) return <LookupError error={board.error} onRetry={board.refetch} />;
-  if (!board.answer) return <SkeletonRows rowCount={6} />;
+  if (!board.answer) return <SkeletonRows rowCount={5} />;
 
   const { stop, routes, alerts, siblings, realtime } = board.answer;
   const measurePart = (part) => createHeightHandler((height) => onHeightChange(part, height));

@@ -109,6 +109,7 @@ export function TimetableScreen({ route, navigation }) {
       {canPinHeader && pickers}
       <FlashList
         key={routeId}
+        tabIndex={0}
         data={items}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}

@@ -92,7 +92,7 @@ export function BookingDetailScreen({ navigation, route }) {
   const actions = <BookingActions booking={booking} retry={retry} isOffline={isOffline} />;
   return (
     // A new status starts at the top, where its notice is.
-    <Page key={booking.status} footer={!wouldCoverQr && actions} tabIndex={0}>
+    <Page key={booking.status} footer={!wouldCoverQr && actions}>
       {isOffline && <Banner icon="offline" title={t('bookings.ticket.offline')} />}
       <BookingNotice booking={booking} />
       <Ticket booking={booking} />

@@ -19,6 +19,8 @@ export function startEmulators(supervisor) {
       // Without this, Google's libraries probe for a cloud host.
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
+      // The CLI asks npm for the latest firebase-functions, which takes 10 s to time out with no internet.
+      npm_config_offline: 'true',
       // The default of 10 s is too short while a region or a bundle is being built on the same cores.
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },

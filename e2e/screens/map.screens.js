@@ -169,6 +169,14 @@ defineScreen('alerts-offline', async ({ page, t, firebasePorts }) => {
   await waitForText(page, t('errors.offline'));
 });
 
+defineScreen('alert-detail-offline', async ({ page, t, firebasePorts }) => {
+  await page.goto('/alerts');
+  await waitForSavedTimetable(page);
+  await firebasePorts.block();
+  await page.goto('/alerts/roadworks');
+  await waitForMapWithText(page, t('alerts.offline'));
+});
+
 defineScreen('alert-detail', async ({ page, t }) => {
   await page.goto('/alerts');
   await page

@@ -161,6 +161,18 @@ defineScreen('timetable', async ({ page }) => {
   await expect(page.getByTestId('timetable-time').first()).toBeVisible();
 });
 
+defineScreen(
+  'timetable-whole-day',
+  async ({ page, t, operator }) => {
+    await setClockToTomorrow(operator, { hour: 10 });
+    await page.goto(`${getStopUrl(await findBusyStop())}/timetable`);
+    await expect(page.getByTestId('timetable-time').first()).toHaveText(/^10:/);
+    await page.getByRole('button', { name: t('stop.timetable.earlier') }).click();
+    await expect(page.getByText(/^06:\d\d$/).first()).toBeVisible();
+  },
+  { changesOperator: true },
+);
+
 defineScreen('timetable-empty', async ({ page, t }) => {
   const url = `${getStopUrl(await findBusyStop())}/timetable?date=1990-01-01`;
   await openAndWaitForText(page, url, t('stop.timetable.emptyTitle'));

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { getStopTimetablePath } from '@waslet/core/api/paths.js';
 import { formatIsoDate, getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { RouteChips } from '../../components/stop/RouteChips';
 import { StopSubtitle } from '../../components/stop/StopSubtitle';
 import { TimetableHour, TimetableService } from '../../components/stop/TimetableRows';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
@@ -25,7 +26,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { getRunParams } from '../route/runParams';
-import { listSelectableDays, listTimetableItems } from './timetableItems';
+import { listSelectableDays, listTimetableItems, omitPastHours } from './timetableItems';
 
 const TICK_MS = 30_000;
 
@@ -55,6 +56,14 @@ export function TimetableScreen({ route, navigation }) {
   const days = useMemo(() => (validUntil ? listSelectableDays(today, validUntil) : []), [today, validUntil]);
   const selectDay = (day) => navigation.setParams({ date: formatIsoDate(day) });
   const selectRoute = useCallback((id) => navigation.setParams({ routeId: id ?? undefined }), [navigation]);
+
+  const [showsPastHours, setShowsPastHours] = useState(false);
+  const omitsPastHours = selectedDay === today && !showsPastHours;
+  // The answer's time does not tick, so no row leaves while the rider reads.
+  const shownItems = useMemo(
+    () => (data && omitsPastHours ? omitPastHours(items, Date.parse(data.now)) : items),
+    [data, omitsPastHours, items],
+  );
 
   function renderItem({ item }) {
     if (item.kind === 'service') {
@@ -104,18 +113,27 @@ export function TimetableScreen({ route, navigation }) {
     </View>
   );
 
+  const listHeader = (
+    <>
+      {!canPinHeader && pickers}
+      {shownItems.length < items.length && (
+        <Button variant="plain" label={t('stop.timetable.earlier')} onPress={() => setShowsPastHours(true)} />
+      )}
+    </>
+  );
+
   return (
     <Page isScrollable={false}>
       {canPinHeader && pickers}
       <FlashList
         key={routeId}
         tabIndex={0}
-        data={items}
+        data={shownItems}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={canPinHeader ? null : pickers}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={renderPlaceholder()}
         contentContainerStyle={{ paddingBottom: spacing.xl + insets.bottom }}
       />

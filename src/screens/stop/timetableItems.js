@@ -1,5 +1,6 @@
 import { getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { getWallClock } from '@waslet/core/time/zone.js';
+import { millisecondsInHour } from 'date-fns/constants';
 import { groupByService } from './boardRows';
 
 const MAX_DAY_COUNT = 366;
@@ -46,4 +47,9 @@ export function listTimetableItems({ date, departures, routes }, { timeZone, now
     }));
     return [{ ...service, kind: 'service', endsNextDay: hourItems[hourItems.length - 1].isNextDay }, ...hourItems];
   });
+}
+
+/** `items` without the hours that have ended by `nowMs`. A service that has finished keeps its last hour. */
+export function omitPastHours(items, nowMs) {
+  return items.filter(({ kind, isLast, startMs }) => kind !== 'hour' || isLast || startMs + millisecondsInHour > nowMs);
 }

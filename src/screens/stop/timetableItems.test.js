@@ -1,6 +1,6 @@
 import { parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { createDeparture, createRoute, NOW_MS } from '../../testing/departureFixtures';
-import { listSelectableDays, listTimetableItems } from './timetableItems';
+import { listSelectableDays, listTimetableItems, omitPastHours } from './timetableItems';
 
 const TIME_ZONE = {
   transitionsMs: [Date.parse('2026-03-29T01:00Z'), Date.parse('2026-10-25T01:00Z')],
@@ -45,6 +45,13 @@ test('the hour that repeats when the clocks go back has two rows', () => {
 test('the next departure is the first one after now', () => {
   const [item] = listHourItems('2026-03-10', ['2026-03-10T08:50Z', '2026-03-10T09:10Z', '2026-03-10T09:30Z']);
   expect(item.nextDeparture.scheduledAt).toBe('2026-03-10T09:10Z');
+});
+
+test.each([
+  ['the current hour and later ones', ['2026-03-10T08:50Z', '2026-03-10T09:00Z', '2026-03-10T10:30Z'], [10, 11]],
+  ['the last hour of a service that has finished', ['2026-03-10T06:00Z', '2026-03-10T07:00Z'], [8]],
+])('omitPastHours keeps %s', (_name, times, expectedHours) => {
+  expect(omitPastHours(listHourItems('2026-03-10', times), NOW_MS).map(({ hour }) => hour)).toEqual(expectedHours);
 });
 
 test('another day has no next departure', () => {

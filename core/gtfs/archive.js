@@ -1,15 +1,13 @@
-// adm-zip reads the zip's directory from memory. It inflates several times faster than fflate, but only an entry as a
-// whole, so fflate inflates the large ones in chunks.
+// adm-zip reads the zip's directory, but inflates only whole entries. minizlib inflates one in chunks, synchronously.
 import AdmZip from 'adm-zip';
 import crc32 from 'crc-32';
-import { Inflate } from 'fflate';
+import { InflateRaw } from 'minizlib';
 import { TableReader } from '../csv/tableReader.js';
 import { FeedError } from './feedError.js';
 import { assertWithinLimit, FEED_LIMITS } from './limits.js';
 
 // DEFLATE expands by at most 1,032 times, so one slice never inflates to more than 34 MB.
 const COMPRESSED_SLICE_BYTES = 32 * 1024;
-const MAX_WHOLE_ENTRY_BYTES = 64 * 1024 * 1024;
 const METHOD_STORED = 0;
 const METHOD_DEFLATE = 8;
 const SHORT_ROW_BYTES = 32;
@@ -56,22 +54,15 @@ function* inflateChunks(zipEntry) {
   if (encrypted) throw new Error('it is encrypted');
   if (method !== METHOD_STORED && method !== METHOD_DEFLATE)
     throw new Error(`compression method ${method} is not supported`);
-  // fflate's inner loops are slower when they see both Buffers and its own Uint8Arrays.
-  const { buffer, byteOffset, length } = zipEntry.getCompressedData();
-  const compressedBytes = new Uint8Array(buffer, byteOffset, length);
+  const compressedBytes = zipEntry.getCompressedData();
   const chunks = [];
-  const inflater = new Inflate((chunk) => chunks.push(chunk));
+  const inflater = new InflateRaw().on('data', (chunk) => chunks.push(chunk));
   for (let start = 0; start < compressedBytes.length; start += COMPRESSED_SLICE_BYTES) {
     const slice = compressedBytes.subarray(start, start + COMPRESSED_SLICE_BYTES);
     if (method === METHOD_STORED) chunks.push(slice);
-    else inflater.push(slice, start + slice.length === compressedBytes.length);
+    else inflater.write(slice);
     yield* chunks.splice(0);
   }
-}
-
-/** adm-zip checks the checksum and stops at the declared `size`. It gains nothing on an entry of less than one slice. */
-function canInflateWhole({ method, size }) {
-  return method === METHOD_DEFLATE && size > COMPRESSED_SLICE_BYTES && size <= MAX_WHOLE_ENTRY_BYTES;
 }
 
 /** Yields an entry's bytes in chunks. It stops as soon as they exceed the declared size, which defeats a zip bomb. */
@@ -79,10 +70,6 @@ export function* readEntryChunks({ fileName, declaredSize, zipEntry }) {
   let size = 0;
   let checksum = 0;
   try {
-    if (canInflateWhole(zipEntry.header)) {
-      yield zipEntry.getData();
-      return;
-    }
     for (const chunk of inflateChunks(zipEntry)) {
       size += chunk.length;
       if (size > declaredSize) {

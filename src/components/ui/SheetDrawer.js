@@ -10,6 +10,7 @@ import { SHEET_TIMING, useEntranceStyle } from './motion';
 import { SheetHandle } from './SheetHandle';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { useSnapHeights } from './useSnapHeights';
+import { useSnapRecovery } from './useSnapRecovery';
 
 const MOUNT_TIMING = { duration: 0 };
 /**
@@ -55,6 +56,7 @@ export function SheetDrawer({
 
   useMapInset('bottom', Math.min(snapHeights[index], maxCoverHeight));
   useMapInset('controls', Math.max(controlsHeight, CREDIT_HEIGHT));
+  useSnapRecovery({ sheetRef, sheetTop, lowestTop: mapHeight - snapHeights[0], index });
   useImperativeHandle(ref, () => ({ snapToIndex: (nextIndex) => sheetRef.current?.snapToIndex(nextIndex) }), []);
 
   // The content is as tall as the visible part, so the footer and the end of the list are always on screen.
@@ -68,8 +70,9 @@ export function SheetDrawer({
 
   // BottomSheet rebuilds its worklets and gestures whenever this callback changes.
   const handleChange = useCallback(
-    (nextIndex) => {
-      if (nextIndex < 0) return;
+    (nextIndex, position) => {
+      const hasZeroSizeLayout = nextIndex === 0 && position === 0;
+      if (nextIndex < 0 || hasZeroSizeLayout) return;
       setSettledIndex(nextIndex);
       onChange?.(nextIndex);
     },

@@ -5,6 +5,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from './components/ui/Toast';
 import { RiderLocationProvider } from './hooks/useRiderLocation';
 import { ServicesContext } from './hooks/useServices';
+import { TextFormatProvider } from './hooks/useTextFormat';
 import { ThemeProvider } from './hooks/useTheme';
 
 export function AppProviders({ services, store, i18n, children }) {
@@ -14,11 +15,13 @@ export function AppProviders({ services, store, i18n, children }) {
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <I18nextProvider i18n={i18n}>
-              <ThemeProvider>
-                <RiderLocationProvider>
-                  <ToastProvider>{children}</ToastProvider>
-                </RiderLocationProvider>
-              </ThemeProvider>
+              <TextFormatProvider>
+                <ThemeProvider>
+                  <RiderLocationProvider>
+                    <ToastProvider>{children}</ToastProvider>
+                  </RiderLocationProvider>
+                </ThemeProvider>
+              </TextFormatProvider>
             </I18nextProvider>
           </StoreProvider>
         </ServicesContext>

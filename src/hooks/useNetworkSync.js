@@ -6,6 +6,7 @@ import { useIsOffline } from './useIsOffline';
 import { useIsStartingUp } from './useIsStartingUp';
 import { useIsWatched } from './useIsWatched';
 import { useNetworkInfo } from './useNetworkInfo';
+import { useSavedNetworkWarmUp } from './useSavedNetworkWarmUp';
 import { useServices } from './useServices';
 
 const ONLINE_POLL_INTERVAL_MS = 15 * 60_000;
@@ -56,4 +57,6 @@ export function useNetworkSync() {
     updateNetwork();
     return () => clearInterval(retryTimer);
   }, [savedNetwork, networkInfo, isDecodingDeferred]);
+
+  useSavedNetworkWarmUp();
 }

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useReducer } from 'react';
+import { useMemo, useReducer } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useIsWatched } from './useIsWatched';
+import { useWatchedEffect } from './useWatchedEffect';
 
 const selectClockOffsetMs = (state) => state.network.clockOffsetMs;
 
@@ -13,15 +13,22 @@ export function useClock() {
 /** The server's time. The caller renders again every `tickMs` while it is watched, and when the clock is corrected. */
 export function useNowMs(tickMs = 1000) {
   const clock = useClock();
-  const isWatched = useIsWatched();
   const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
   useSelector(selectClockOffsetMs);
+  const nowMs = clock.getTimeMs();
 
-  useEffect(() => {
-    if (!isWatched) return undefined;
-    const timer = setInterval(forceRender, tickMs);
-    return () => clearInterval(timer);
-  }, [isWatched, tickMs]);
+  // A screen that is watched again renders at once only if it has missed a tick.
+  useWatchedEffect(() => {
+    let timer;
+    function handleTick() {
+      forceRender();
+      timer = setTimeout(handleTick, tickMs);
+    }
+    const elapsedMs = Math.abs(clock.getTimeMs() - nowMs);
+    if (elapsedMs >= tickMs) handleTick();
+    else timer = setTimeout(handleTick, tickMs - elapsedMs);
+    return () => clearTimeout(timer);
+  }, tickMs);
 
-  return clock.getTimeMs();
+  return nowMs;
 }

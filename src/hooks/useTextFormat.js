@@ -1,9 +1,44 @@
+import { getOffsetSeconds } from '@waslet/core/time/zone.js';
+import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createTimeFormat } from '../utils/timeFormat';
+import { useNetworkInfo } from './useNetworkInfo';
+import { useClock, useNowMs } from './useNowMs';
+import { useServices } from './useServices';
 
-import { useTimeFormat } from './useTimeFormat';
+// Applies only before the first response from the server, when the app has no departure to show.
+const UTC_TIME_ZONE = { name: 'UTC', transitionsMs: [], offsetsSeconds: [0] };
+const ZONE_CHECK_INTERVAL_MS = 60_000;
 
-/** `t` and the time formatters in one object: the `format` argument of the describing functions in `utils`. */
+const TextFormatContext = createContext(null);
+
+/** Whether the phone's clock shows the time of `timeZone`. That can change while the app runs, as after a flight. */
+function useIsPhoneInZone(timeZone) {
+  const nowMs = useNowMs(ZONE_CHECK_INTERVAL_MS);
+  return -60 * new Date(nowMs).getTimezoneOffset() === getOffsetSeconds(timeZone, nowMs);
+}
+
+export function TextFormatProvider({ children }) {
+  const { t, i18n } = useTranslation();
+  const { operator } = useServices();
+  const clock = useClock();
+  const timeZone = useNetworkInfo()?.timeZone ?? UTC_TIME_ZONE;
+  const zoneName = timeZone === UTC_TIME_ZONE ? timeZone.name : operator.name;
+  const zoneNote = useIsPhoneInZone(timeZone) ? null : t('common.zoneNote', { name: zoneName });
+  const { language } = i18n;
+
+  const format = useMemo(
+    () => ({ t, language, zoneNote, ...createTimeFormat({ timeZone, language, clock, t }) }),
+    [t, language, zoneNote, timeZone, clock],
+  );
+  return <TextFormatContext value={format}>{children}</TextFormatContext>;
+}
+
+/**
+ * `t`, the rider's `language`, `zoneNote` (null on a phone in the network's time zone) and the formatters of
+ * `createTimeFormat`: the `format` argument of the describing functions in `utils`. All callers share one object,
+ * whereas each caller of `useTranslation` copies the i18next instance and subscribes to it.
+ */
 export function useTextFormat() {
-  const { t } = useTranslation();
-  return { t, ...useTimeFormat() };
+  return useContext(TextFormatContext);
 }

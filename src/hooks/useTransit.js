@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { answerRequest } from '@waslet/core/api/answerRequest.js';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
-import { useSelector } from 'react-redux';
-import { useGetAnswerQuery } from '../store/transitApi';
+import { useCallback, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { refreshAnswer, useGetAnswerQuery } from '../store/transitApi';
 import { isRetryableError } from '../utils/errors';
 import { useIsOffline } from './useIsOffline';
-import { useIsWatched } from './useIsWatched';
 import { useNetworkInfo } from './useNetworkInfo';
 import { useClock } from './useNowMs';
 import { useSavedNetwork } from './useSavedNetwork';
+import { useWatchedEffect } from './useWatchedEffect';
 
 // The cached answer of a polled path is not shown when its refresh starts later than this.
 const MAX_POLLED_ANSWER_AGE_MS = 120_000;
@@ -53,11 +53,10 @@ function useSavedAnswer(path, requestId) {
  * - `error` is `{ code }`, and is set only when there is no data.
  */
 export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } = {}) {
-  const isWatched = useIsWatched();
+  const dispatch = useDispatch();
   const isServerOffline = useIsOffline();
   const hasTimeZone = useNetworkInfo() !== null;
   const query = useGetAnswerQuery(path ?? skipToken, {
-    pollingInterval: isWatched ? pollIntervalMs : 0,
     refetchOnMountOrArgChange: true,
     selectFromResult: selectQueryState,
   });
@@ -68,12 +67,10 @@ export function useTransit(path, { pollIntervalMs = 0, showSavedFirst = false } 
     if (hasPath) refetchQuery();
   }, [hasPath, refetchQuery]);
 
-  const refetchIfOutdated = useEffectEvent(() => {
-    if (pollIntervalMs > 0 || hasFailed) refetch();
-  });
-  useEffect(() => {
-    if (isWatched) refetchIfOutdated();
-  }, [isWatched, isServerOffline]);
+  useWatchedEffect(() => {
+    const needsRefresh = hasPath && (pollIntervalMs > 0 || hasFailed);
+    return needsRefresh ? dispatch(refreshAnswer(path, pollIntervalMs)).unsubscribe : undefined;
+  }, `${path} ${pollIntervalMs} ${isServerOffline}`);
 
   const isExpired = pollIntervalMs > 0 && query.isStale;
   const serverData = hasTimeZone && !query.error && !isExpired ? query.currentData : undefined;

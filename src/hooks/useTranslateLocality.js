@@ -1,11 +1,11 @@
 import { translateLocality } from '@waslet/core/api/records.js';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSavedNetwork } from './useSavedNetwork';
+import { useTextFormat } from './useTextFormat';
 
 /** Returns `translateLocality(locality, point)`: the name in the rider's language, once the saved places have loaded. */
 export function useTranslateLocality() {
-  const { language } = useTranslation().i18n;
+  const { language } = useTextFormat();
   const network = useSavedNetwork();
   return useCallback(
     (locality, point) =>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
@@ -6,6 +7,36 @@ import { fonts, radii, spacing } from '../config/theme';
 import { createStyles } from '../hooks/useTheme';
 
 const RAIL_WIDTH = 88;
+
+/** Memoised, because the bar renders on every navigation. */
+const Tab = memo(function Tab({ routeKey, routeName, title, icon, isFocused, isRail, navigation }) {
+  const styles = useStyles();
+  const tone = isFocused ? 'blue' : 'secondary';
+
+  function handlePress() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isFocused && !event.defaultPrevented) navigation.navigate(routeName);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isFocused}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={handlePress}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+    >
+      {isFocused && <View style={[styles.tick, isRail ? styles.railTick : styles.barTick]} />}
+      <View style={[styles.lozenge, isFocused && styles.focusedLozenge]}>
+        <Icon name={icon} size={22} tone={tone} />
+      </View>
+      <Text variant="caption" tone={tone} allowFontScaling={false} style={styles.label}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** The bottom bar, or the left rail when `tabBarPosition` is 'left'. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -23,35 +54,21 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       }
     : { paddingBottom: insets.bottom };
 
-  function handlePress(route, isFocused) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name);
-  }
-
   return (
     <View role="tablist" style={[isRail ? styles.rail : styles.bar, insetStyle]}>
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
-        const isFocused = index === state.index;
-        const tone = isFocused ? 'blue' : 'secondary';
         return (
-          <Touchable
+          <Tab
             key={route.key}
-            role="tab"
-            aria-selected={isFocused}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={() => handlePress(route, isFocused)}
-            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
-          >
-            {isFocused && <View style={[styles.tick, isRail ? styles.railTick : styles.barTick]} />}
-            <View style={[styles.lozenge, isFocused && styles.focusedLozenge]}>
-              <Icon name={icon} size={22} tone={tone} />
-            </View>
-            <Text variant="caption" tone={tone} allowFontScaling={false} style={styles.label}>
-              {title}
-            </Text>
-          </Touchable>
+            routeKey={route.key}
+            routeName={route.name}
+            title={title}
+            icon={icon}
+            isFocused={index === state.index}
+            isRail={isRail}
+            navigation={navigation}
+          />
         );
       })}
     </View>

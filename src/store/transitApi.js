@@ -51,4 +51,10 @@ export function probeServer() {
   return transitApi.util.prefetch('getNetworkInfo', undefined, { force: true });
 }
 
-export const { useGetAnswerQuery, useGetNetworkInfoQuery } = transitApi;
+/** An action that fetches `path` at once, and then every `pollIntervalMs` (0 for never) until it is unsubscribed. */
+export function refreshAnswer(path, pollIntervalMs) {
+  const subscriptionOptions = { pollingInterval: pollIntervalMs };
+  return transitApi.endpoints.getAnswer.initiate(path, { forceRefetch: true, subscriptionOptions });
+}
+
+export const { useGetAnswerQuery, useGetNetworkInfoQuery, usePrefetch } = transitApi;

@@ -103,7 +103,7 @@ function describeRunningDeparture(departure, nowMs, format) {
 
 /**
  * Decides the labels, tone and spoken form of a departure for every view. `tone` expresses punctuality, never
- * nearness. Without `route`, `spoken` omits the route and destination. `format` is `t` plus `useTimeFormat()`.
+ * nearness. Without `route`, `spoken` omits the route and destination. `format` is from `useTextFormat`.
  */
 export function describeDeparture({ departure, route, nowMs }, format) {
   const { spokenParts, ...description } = STRUCK_STATUSES.includes(departure.status)

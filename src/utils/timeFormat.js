@@ -1,5 +1,5 @@
 import { getLocalDay } from '@waslet/core/time/serviceDay.js';
-import { getOffsetSeconds, getWallClock } from '@waslet/core/time/zone.js';
+import { getWallClock } from '@waslet/core/time/zone.js';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { mt } from 'date-fns/locale/mt';
@@ -11,7 +11,7 @@ const toEpochMs = (time) => new Date(time).getTime();
 const padToTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Formatters in `timeZone`, whatever the phone's zone. Each `time` is an ISO string or epoch milliseconds. */
-export function createTimeFormat({ timeZone, zoneName, language, clock, t }) {
+export function createTimeFormat({ timeZone, language, clock, t }) {
   /** "08:05" */
   function formatClock(time) {
     const { hour, minute } = getWallClock(timeZone, toEpochMs(time));
@@ -42,13 +42,8 @@ export function createTimeFormat({ timeZone, zoneName, language, clock, t }) {
     return `${formatDay(time)}, ${formatClock(time)}`;
   }
 
-  const nowMs = clock.getTimeMs();
-  const phoneOffsetSeconds = -60 * new Date(nowMs).getTimezoneOffset();
-  const isPhoneInZone = phoneOffsetSeconds === getOffsetSeconds(timeZone, nowMs);
-
   return {
     timeZone,
-    zoneNote: isPhoneInZone ? null : t('common.zoneNote', { name: zoneName }),
     formatClock,
     formatWithPattern,
     getDayOffset,

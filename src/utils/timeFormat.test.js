@@ -4,7 +4,7 @@ import { createTimeFormat } from './timeFormat';
 
 function createFormatAt(nowIso, language = 'en') {
   const clock = { getTimeMs: () => Date.parse(nowIso) };
-  return createTimeFormat({ timeZone: MALTA_TIME_ZONE, zoneName: 'Malta', language, clock, t: createI18n(language).t });
+  return createTimeFormat({ timeZone: MALTA_TIME_ZONE, language, clock, t: createI18n(language).t });
 }
 
 test('formatClock applies the offset in force at the formatted time', () => {

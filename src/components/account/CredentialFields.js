@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { FormField } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
 
 export function NameField(props) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <FormField name="displayName" label={t('account.name')} autoComplete="name" autoCapitalize="words" {...props} />
   );
@@ -12,7 +12,7 @@ export function NameField(props) {
 
 /** iOS password managers pair a password with the field whose content type is `username`. */
 export function EmailField(props) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <FormField
       name="email"
@@ -28,7 +28,7 @@ export function EmailField(props) {
 }
 
 export function PasswordField({ isNew = false, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FormField

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 const AVATAR_SIZE = 56;
 
 export function IdentityCard({ displayName, email, onEditName }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const [initial] = displayName || email;
@@ -52,7 +52,7 @@ export function IdentityCard({ displayName, email, onEditName }) {
 }
 
 export function GuestCard({ onSignIn }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <Card style={styles.column}>

@@ -1,12 +1,12 @@
 import * as Linking from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Banner } from '../ui/Banner';
 import { useToast } from '../ui/Toast';
 
 /** Says why the notify switches are greyed. `blocker` is 'unavailable', 'denied' or null. */
 export function PushNotice({ blocker }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const showToast = useToast();
   if (!blocker) return null;
   if (blocker === 'unavailable') return <Banner icon="bellOff" title={t('account.notifications.unavailable')} />;

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useClock } from '../../hooks/useNowMs';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeAlert, getAlertPeriod } from '../../utils/describeAlert';
 import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
 import { Card } from '../ui/Card';
@@ -12,8 +11,7 @@ import { ListRow } from '../ui/ListRow';
 
 /** An alert in a list. `routes` are the summaries of the routes that it affects. */
 export function AlertCard({ alert, routes, onPress }) {
-  const { t } = useTranslation();
-  const { formatDateTime } = useTimeFormat();
+  const { t, formatDateTime } = useTextFormat();
   const isLargeText = useIsLargeText();
   const { tone, icon, title, severityLabel, effectLabel } = describeAlert(alert, t);
   const { endsAt } = getAlertPeriod(alert, useClock().getTimeMs());

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { describeAlert } from '../../utils/describeAlert';
 import { Icon } from '../ui/Icon';
@@ -24,7 +24,7 @@ function TintedLine({ tone, icon, title, trailingIcon, numberOfLines, ...props }
 
 /** `alerts`, most severe first, folded to one line. A single alert opens on press; several unfold. */
 export function AlertLine({ alerts, onPressAlert, style }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const [isUnfolded, setIsUnfolded] = useState(false);
   if (alerts.length === 0) return null;

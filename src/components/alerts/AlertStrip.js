@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { describeAlert } from '../../utils/describeAlert';
 import { Icon } from '../ui/Icon';
@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** One alert floating over the map, with a button that dismisses it. */
 export function AlertStrip({ alert, onPress, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const { tone, icon, title, severityLabel } = describeAlert(alert, t);
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeAlert } from '../../utils/describeAlert';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 /** An alert's tags, title and description. With `onOpenLink` it also offers the operator's page. */
 export function AlertSummary({ alert, onOpenLink }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { tone, icon, title, severityLabel, effectLabel } = describeAlert(alert, t);
   return (
     <Card style={styles.card}>

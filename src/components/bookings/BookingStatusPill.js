@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Pill } from '../ui/Pill';
 
 const TONES_BY_STATUS = {
@@ -11,6 +11,6 @@ const TONES_BY_STATUS = {
 };
 
 export function BookingStatusPill({ status }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return <Pill label={t(`bookings.status.${status}`)} tone={TONES_BY_STATUS[status]} />;
 }

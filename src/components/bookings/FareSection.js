@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { formatMoney } from '../../utils/formatMoney';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -20,7 +20,7 @@ function FareLine({ label, cents, variant = 'body' }) {
 
 /** The items and the total of `fare`, which is `{ fareItems, priceCents }`. `sourceName` is what pays for it. */
 export function FareSection({ fare, sourceName, note }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <Section label={t('bookings.fare.title')} note={note}>
       <View style={styles.lines}>

@@ -1,9 +1,9 @@
 import { isQuoteExpired, QUOTE_LIFETIME_MS } from '@waslet/core/bookings/rules.js';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -11,7 +11,7 @@ const WARNING_SECONDS = 60;
 
 /** The time for which `quote` still holds its price. Only this component renders each second. */
 export function QuoteCountdown({ quote, onExpire }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const nowMs = useNowMs(1000);
   const isExpired = isQuoteExpired(quote, nowMs);
   const handleExpiry = useEffectEvent(onExpire);

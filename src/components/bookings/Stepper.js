@@ -1,15 +1,15 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 /** A row with a count from `minimum` to `maximum`, bound to `name` in a react-hook-form `control`. */
 export function Stepper({ control, name, label, hint, minimum, maximum }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const { value, onChange } = useController({ control, name }).field;
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { DottedRail } from '../planner/DottedRail';
 import { EndDot } from '../planner/EndDot';
 import { FieldError } from '../ui/FieldError';
@@ -30,7 +30,7 @@ function EndMarker({ isPickup }) {
  * is a form control, which shows `placeholder` until it has a `name`.
  */
 export function TripEnd({ end, name, detail, placeholder, error, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const label = t(`bookings.${end}`);
   const content = (
     <>

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getErrorMessage } from '../../utils/errors';
 import { Field } from '../ui/Field';
 import { FieldError } from '../ui/FieldError';
@@ -16,7 +16,7 @@ const DIGIT_COUNTS = { day: 2, month: 2, year: 4 };
  * text, never a Date, so no time zone can shift it. The focus advances when a part is complete.
  */
 export function BirthDateField({ control, name, onSubmitEditing }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const monthInputRef = useRef(null);
   const yearInputRef = useRef(null);

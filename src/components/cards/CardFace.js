@@ -1,13 +1,12 @@
 import { isTravelCard } from '@waslet/core/cards/wallet.js';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { cardGradients } from '../../config/artwork';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTheme } from '../../hooks/useTheme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatExpiry, getBrandName, getPaymentLabel } from '../../utils/describeSource';
 import { formatMoney } from '../../utils/formatMoney';
 import { Icon } from '../ui/Icon';
@@ -33,8 +32,7 @@ function RoutePattern() {
 }
 
 function Balance({ card, isOutdated }) {
-  const { t } = useTranslation();
-  const { formatDateTime } = useTimeFormat();
+  const { t, formatDateTime } = useTextFormat();
   if (card.balanceCents === null) return <Figure label={t('cards.balanceUnavailable')} value="–" />;
   const label = isOutdated ? t('cards.balanceAt', { time: formatDateTime(card.balanceAt) }) : t('cards.balance');
   return <Figure label={label} value={formatMoney(card.balanceCents)} />;
@@ -55,7 +53,7 @@ function Figure({ label, value }) {
 
 /** A travel card or a bank card, drawn as a card. With `isOffline`, a balance carries the time when it was read. */
 export function CardFace({ source, isOffline, showsOfferCount = false }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const { brand, last4 } = getPaymentLabel(source);
   const hasBalance = isTravelCard(source);

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { formatMoney } from '../../utils/formatMoney';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 function TransactionRow({ transaction: { occurredAt, amountCents, description } }) {
-  const { formatClock } = useTimeFormat();
+  const { formatClock } = useTextFormat();
   const isLargeText = useIsLargeText();
   const isCredit = amountCents > 0;
   const amount = (
@@ -34,7 +34,7 @@ function TransactionRow({ transaction: { occurredAt, amountCents, description } 
 
 /** The `transactions` of one day under that day's name. */
 export function TransactionDay({ transactions }) {
-  const { formatDay } = useTimeFormat();
+  const { formatDay } = useTextFormat();
   return (
     <View style={styles.day}>
       <Text variant="detailStrong" tone="secondary" role="heading" aria-level={3} style={styles.heading}>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeStop } from '../../utils/describeStop';
 import { NextBuses, useNextBusesSpoken } from '../stop/NextBuses';
 import { StopSubtitle } from '../stop/StopSubtitle';
@@ -10,7 +10,7 @@ import { FavouriteRow } from './FavouriteRow';
 
 /** `board` is the stop's entry in `answer`, the API's boards; both are absent until they load. */
 export function FavouriteStopRow({ label, board, answer, nowMs, isLoading, ...rowProps }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const nextBuses = { departures: board?.departures ?? [], routes: answer?.routes, answeredAt: answer?.now, nowMs };
   const spokenBuses = useNextBusesSpoken(nextBuses);
 
@@ -35,7 +35,7 @@ export function FavouriteStopRow({ label, board, answer, nowMs, isLoading, ...ro
 
 /** `route` is the API's route summary, absent until it loads. */
 export function FavouriteRouteRow({ label, code, route, ...rowProps }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const name = code ? t('favourites.routeName', { number: code }) : label;
   const leadingProps = route ? { leading: <RouteBadge route={route} /> } : { icon: 'route' };
   return <FavouriteRow name={name} title={route?.longName || label} {...leadingProps} {...rowProps} />;
@@ -47,7 +47,7 @@ export function FavouritePlaceRow({ label, locality, ...rowProps }) {
 }
 
 export function UnservedFavouriteRow({ label, ...rowProps }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <FavouriteRow
       icon="alert"

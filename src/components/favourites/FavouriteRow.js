@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -30,7 +30,7 @@ export function FavouriteRow({
   onRemove,
   ...rowProps
 }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
   const isCompact = useIsLargeText() || windowWidth < REGULAR_LAYOUT_MIN_WIDTH;

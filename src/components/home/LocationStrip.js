@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Banner } from '../ui/Banner';
 
 /** Says why the map shows the capital. `reason` is 'denied', 'outside' (the network) or 'locating'. */
 export function LocationStrip({ reason, capitalName, onEnable }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <Banner
       tone="blue"

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
 export function MapControls({ isCentredOnRider, onLocate, onPlan }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <View style={[styles.controls, useIsWideLayout() && styles.grouped]}>

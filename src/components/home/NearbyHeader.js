@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Chip } from '../ui/Chip';
 import { SheetTitle } from '../ui/SheetTitle';
 
 export function NearbyHeader({ title, alertCount, onOpenAlerts }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <View style={styles.header}>
       <SheetTitle focusesOnlyOnReturn style={styles.title}>

@@ -1,10 +1,10 @@
 import { getMinutesUntil } from '@waslet/core/departures/rules.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { getCurrentDepartures } from '../../utils/departureFreshness';
 import { describeStop } from '../../utils/describeStop';
@@ -41,7 +41,7 @@ export const NearbyStopRow = memo(function NearbyStopRow({
   nowMs,
   onPress,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const busProps = { departures, routes, answeredAt, nowMs, count: BUS_COUNT };
   const spokenBuses = useNextBusesSpoken(busProps);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { IconTile } from '../ui/IconTile';
 import { Pill } from '../ui/Pill';
@@ -12,7 +12,7 @@ const STATUS_TONES = { live: 'green', updating: 'blue', timetable: 'amber', offl
 
 /** The way into search. `status` is the state of the live data: 'live', 'updating', 'timetable' or 'offline'. */
 export function SearchCapsule({ status, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const statusLabel = t(`map.status.${status}`);
   return (

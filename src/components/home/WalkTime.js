@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function WalkTime({ minutes }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <View style={styles.walkTime}>
       <InlineIcon name="walk" size={16} tone="secondary" />

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Button } from '../ui/Button';
 
 export function PlaceActions({ onPlanTo, onPlanFrom }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <View style={styles.actions}>
       <Button icon="flag" label={t('map.place.toHere')} isCompact onPress={onPlanTo} style={styles.action} />

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { WalkTime } from '../home/WalkTime';
 import { ListRow } from '../ui/ListRow';
 import { RouteBadge } from '../ui/RouteBadge';
 
 /** A route that reaches a place, with the `stop` to get off at and the `walk` from there. */
 export function ReachingRouteRow({ route, stop, walk, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const routeNumber = route.shortName && t('map.routeSpoken', { names: route.shortName });
   const getOffHint = t('map.place.getOffAt', { stopName: stop.name });

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -10,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 
 /** A due reminder, floating over the top of any screen. */
 export function ReminderBanner({ reminder, onOpen, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const top = useSafeAreaInsets().top + spacing.sm;
   useVoiceOverAnnouncement(reminder.title);
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { describeCrowding } from '../../utils/describeDeparture';
 import { Countdown } from '../stop/Countdown';
@@ -30,7 +30,7 @@ function listNotes({ stop, vehicles, isRiderStop, isPassed, stopsAway, call }, d
 /** One stop on Route Detail's rail. `item` is a rail item; on a run, a stop that is still ahead shows its time. */
 export function RailRow({ item, nextItem, route, isFirst, nowMs, onPress }) {
   const { stop, call, isPassed, isRiderStop } = item;
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const describeDeparture = useDescribeDeparture();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeService } from '../../utils/describeDeparture';
 import { DetailHeader } from '../stop/DetailHeader';
 import { RouteBadge } from '../ui/RouteBadge';
@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 
 /** The pinned header of Route Detail. With large text it has only the route's number, which leaves room for the rail. */
 export function RouteHeader({ route, stopCount, vehicleCount, favouriteButton, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const actions = { favouriteButton, onClose };
   if (!route) return <DetailHeader title={t('route.sheetLabel')} {...actions} />;

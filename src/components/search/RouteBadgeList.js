@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { RouteBadge } from '../ui/RouteBadge';
 import { Text } from '../ui/Text';
 
@@ -17,7 +17,7 @@ export function describeRouteList(routes, t) {
 
 /** The first few `routes` as small badges, then the number of the rest. */
 export function RouteBadgeList({ routes }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (routes.length === 0) return null;
   return (
     <View style={styles.list}>

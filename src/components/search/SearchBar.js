@@ -1,13 +1,13 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { radii, spacing, typography } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 
 /** The search capsule in its editing state: back, the text input, and a button that clears it. */
 export function SearchBar({ text, onChangeText, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const theme = useTheme();
   const styles = useStyles();
   const inputRef = useRef(null);

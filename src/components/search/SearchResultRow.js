@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeStop } from '../../utils/describeStop';
 import { formatDistance } from '../../utils/formatDistance';
 import { StopSubtitle } from '../stop/StopSubtitle';
@@ -42,7 +42,7 @@ function describeResult(result, t) {
 
 /** A stop, route or place of a `/v1/search` answer. */
 export function SearchResultRow({ result, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const isStop = result.kind === 'stop';
   const description = describeResult(result, t);

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 
 /** The "Show buses live" switch beside the choice of `grouping`, which is 'time' or 'route'. */
 export function BoardControls({ showsBuses, onShowBusesChange, grouping, onGroupingChange }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.controls, !isLargeText && styles.line]}>

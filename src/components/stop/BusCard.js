@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { isAnswerStale, removeLiveData } from '../../utils/departureFreshness';
 import { describeCrowding, describeService } from '../../utils/describeDeparture';
 import { Button } from '../ui/Button';
@@ -28,7 +28,7 @@ function describePositionAge({ updatedAt }, nowMs, t) {
 }
 
 function Approach({ approach, isStale, nowMs }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const describeDeparture = useDescribeDeparture();
   if (!approach) return <Text variant="bodyStrong">{t('stop.buses.passed')}</Text>;
 
@@ -53,7 +53,7 @@ function Approach({ approach, isStale, nowMs }) {
  * when `isOffline`, or when the answer given at `answeredAt` is stale.
  */
 export function BusCard({ vehicle, hasRiderStop, answeredAt, isOffline, isFollowing, onToggleFollow, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const nowMs = useNowMs(1000);
   // Large text on a small phone would otherwise push the card's Close button off the screen.
   const maxHeight = useWindowDimensions().height / 2;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Text } from '../ui/Text';
 
 const TICK_SECONDS = 5;
@@ -14,8 +13,7 @@ function describeAge(ageMs, t) {
 
 /** The age of the answer given at `answeredAt`, or its origin when it came from the saved timetable. */
 export function DataAge({ answeredAt, isFromTimetable, isOffline }) {
-  const { t } = useTranslation();
-  const { zoneNote } = useTimeFormat();
+  const { t, zoneNote } = useTextFormat();
   const nowMs = useNowMs(TICK_SECONDS * 1000);
   const origin = isFromTimetable
     ? t(isOffline ? 'stop.board.savedTimetable' : 'stop.board.updating')

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { getServiceDayStartMs, MS_PER_DAY } from '@waslet/core/time/serviceDay.js';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { VirtualList } from '../ui/VirtualList';
 
 function DayButton({ day, isSelected, onPress }) {
-  const { t } = useTranslation();
+  const { t, timeZone, formatWithPattern, getDayOffset } = useTextFormat();
   const styles = useStyles();
-  const { timeZone, formatWithPattern, getDayOffset } = useTimeFormat();
   const noonMs = getServiceDayStartMs(timeZone, day) + MS_PER_DAY / 2;
   return (
     <Touchable
@@ -32,11 +30,11 @@ function DayButton({ day, isSelected, onPress }) {
 
 /** A scrolling line of `days`, each counted from 1970-01-01. */
 export function DayStrip({ days, selectedDay, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('stop.timetable.day')}>
-      <FlashList
+      <VirtualList
         horizontal
         data={days}
         extraData={selectedDay}

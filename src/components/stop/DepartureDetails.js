@@ -3,14 +3,18 @@ import { fonts, spacing } from '../../config/theme';
 import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** A short coloured remark after a small icon. */
+/** A short coloured remark, after a small `icon` if it has one. */
 export function Note({ label, tone = 'secondary', icon }) {
+  const text = (
+    <Text variant="detail" tone={tone} style={styles.noteLabel}>
+      {label}
+    </Text>
+  );
+  if (!icon) return text;
   return (
     <View style={styles.note}>
-      {icon && <InlineIcon name={icon} size={14} tone={tone} />}
-      <Text variant="detail" tone={tone} style={styles.noteLabel}>
-        {label}
-      </Text>
+      <InlineIcon name={icon} size={14} tone={tone} />
+      {text}
     </View>
   );
 }

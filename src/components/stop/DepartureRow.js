@@ -1,11 +1,11 @@
 import { getMinutesUntil } from '@waslet/core/departures/rules.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { radii, spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { RouteBadge } from '../ui/RouteBadge';
 import { Text } from '../ui/Text';
@@ -15,7 +15,7 @@ import { DepartureDetails } from './DepartureDetails';
 import { LiveDot } from './LiveMark';
 
 function FollowingTimes({ descriptions }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <View style={styles.following}>
@@ -58,7 +58,7 @@ export const DepartureRow = memo(function DepartureRow({
   nowMs,
   onPress,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const describeDeparture = useDescribeDeparture();
   const isLargeText = useIsLargeText();

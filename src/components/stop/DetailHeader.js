@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { IconButton } from '../ui/IconButton';
 import { SheetTitle } from '../ui/SheetTitle';
 
 /** The pinned header of a stop's or a route's sheet: `leading`, `title` over `children`, the heart and Close. */
 export function DetailHeader({ leading, title, favouriteButton, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <View style={styles.header}>
       {leading}

@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeService } from '../../utils/describeDeparture';
 import { findById } from '../../utils/findById';
 import { EmptyState } from '../ui/EmptyState';
 
 /** A board with no rows. `nextDeparture` is the first one beyond the board's 24 hours, or null. */
 export function EmptyBoard({ nextDeparture, routes, onOpenTimetable }) {
-  const { t } = useTranslation();
-  const { formatClock, formatDay } = useTimeFormat();
+  const { t, formatClock, formatDay } = useTextFormat();
   if (!nextDeparture) {
     return (
       <EmptyState

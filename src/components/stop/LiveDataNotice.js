@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { Banner } from '../ui/Banner';
 
 /** Says why a live area shows timetabled times. `realtime` is the field of that name in an API answer. */
 export function LiveDataNotice({ isOffline, realtime, isRetrying = false, onRetry, style }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (isOffline) {
     return (
       <Banner

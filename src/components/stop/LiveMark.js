@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
@@ -10,7 +10,7 @@ export function LiveDot() {
 
 /** The source of a time: a green "live" badge, or the word "scheduled". */
 export function LiveMark({ isLive }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <View style={[styles.mark, isLive && styles.live]}>

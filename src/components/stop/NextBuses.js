@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDescribeDeparture } from '../../hooks/useDescribeDeparture';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getCurrentDepartures } from '../../utils/departureFreshness';
 import { findById } from '../../utils/findById';
 import { getDepartureKey } from '../../utils/runKeys';
@@ -22,14 +22,14 @@ function useNextBuses({ departures, routes, answeredAt, nowMs, count = 2 }) {
 
 /** The spoken form of `NextBuses` with the same props, for the label of the row that contains it. */
 export function useNextBusesSpoken(props) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const buses = useNextBuses(props);
   return buses.length > 0 ? buses.map(({ spoken }) => spoken).join('. ') : t('stop.noBusesSoon');
 }
 
 /** The next `count` running departures on one wrapping line. `answeredAt` is the `now` field of their answer. */
 export function NextBuses(props) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const buses = useNextBuses(props);
   if (buses.length === 0) {
     return (

@@ -1,8 +1,8 @@
 import { memo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { useLeadingItems } from '../../hooks/useLeadingItems';
 import { describeService } from '../../utils/describeDeparture';
@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 const FIRST_RENDER_CHIP_COUNT = 6;
 
 function RouteChip({ route, isSelected, onPress, onLayout }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const theme = useTheme();
   const foreground = isSelected ? getRouteTextColour(route) : null;
@@ -39,7 +39,7 @@ function RouteChip({ route, isSelected, onPress, onLayout }) {
 
 /** A scrolling line of `routes` that selects one of them, or none. `onSelect` receives a route id or null. */
 export const RouteChips = memo(function RouteChips({ routes, selectedRouteId, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const scrollRef = useRef(null);
   const [initialRouteId] = useState(selectedRouteId);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { getBaysLabel } from '../../utils/describeStop';
 import { describeRouteList, RouteBadgeList } from '../search/RouteBadgeList';
@@ -24,7 +24,7 @@ function SignTile({ platform, icon }) {
 }
 
 function SiblingRow({ sibling, routes, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { id, name, code, platform, towards, relation, routeIds, distanceMetres } = sibling;
   const title = towards ? t('stop.siblings.towards', { towards }) : name;
   const distance = t('stop.siblings.distance', { metres: Math.round(distanceMetres) });
@@ -54,7 +54,7 @@ function comparePlatforms(first, second) {
  */
 export function SiblingStops({ stop, siblings, routes, onPressStop }) {
   const { stationId } = stop;
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const oppositeStops = siblings.filter(({ relation }) => relation === 'opposite');
   const bays = siblings.filter(({ relation }) => relation === 'bay').sort(comparePlatforms);

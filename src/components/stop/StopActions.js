@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -21,7 +21,7 @@ function ActionTile({ icon, label, onPress }) {
 }
 
 export function StopActions({ isPremium, isOffline, onPlanFrom, onPlanTo, onOpenTimetable, onBookSeat }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <View style={styles.actions}>

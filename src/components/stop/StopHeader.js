@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { InlineIcon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Note } from './DepartureDetails';
@@ -9,7 +9,7 @@ import { StopSubtitle } from './StopSubtitle';
 
 /** The stop's subtitle with the rider's walk time and the step-free sign. */
 export function StopFacts({ stop, walk }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <StopSubtitle stop={stop}>
       {walk && <Note icon="walk" label={t('stop.walkTime', { minutes: walk.minutes })} />}
@@ -24,7 +24,7 @@ export function StopFacts({ stop, walk }) {
 
 /** The pinned header of Stop Detail. With large text it omits `StopFacts`, which would leave no room for the board. */
 export function StopHeader({ stop, walk, favouriteButton, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   return (
     <DetailHeader

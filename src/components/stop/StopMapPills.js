@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeService } from '../../utils/describeDeparture';
 import { getBaysLabel } from '../../utils/describeStop';
 import { RouteBadge } from '../ui/RouteBadge';
@@ -12,7 +12,7 @@ export function MapPillRow({ children }) {
 
 /** Selects the next bus, which also serves riders who cannot tap a marker. Without one, it says why. */
 export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehicle }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (nextVehicle) {
     const { id, route, headsign } = nextVehicle;
     return (
@@ -32,7 +32,7 @@ export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehic
 
 /** Opens the stop across the road, or reveals the list of a terminus's other bays. */
 export function SiblingsPill({ stop, siblings, onOpenStop, onShowBays }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (siblings.length === 0) return null;
   const oppositeStop = siblings.find(({ relation }) => relation === 'opposite');
   return oppositeStop ? (

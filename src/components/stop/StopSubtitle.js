@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { describeStopLocation } from '../../utils/describeStop';
 import { Text } from '../ui/Text';
@@ -10,7 +10,7 @@ const MIN_BARE_CODE_LENGTH = 4;
 
 /** Locality, direction and code tag, on as many lines as they need. `children` stay beside the code tag. */
 export function StopSubtitle({ stop, children }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const location = describeStopLocation(stop, t);
   return (

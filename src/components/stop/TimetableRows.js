@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { describeService } from '../../utils/describeDeparture';
 import { RouteBadge } from '../ui/RouteBadge';
 import { Text } from '../ui/Text';
@@ -13,9 +12,8 @@ const HOUR_COLUMN_WIDTH = 56;
 
 /** The heading of one route and destination, and the top of its card. */
 export function TimetableService({ route, departures, endsNextDay }) {
-  const { t } = useTranslation();
+  const { t, formatClock } = useTextFormat();
   const styles = useStyles();
-  const { formatClock } = useTimeFormat();
   const first = formatClock(departures[0].scheduledAt);
   const lastClock = formatClock(departures[departures.length - 1].scheduledAt);
   const last = endsNextDay ? `${lastClock} ${t('stop.timetable.nextDay')}` : lastClock;
@@ -43,9 +41,8 @@ export function TimetableService({ route, departures, endsNextDay }) {
 
 /** One hour of a service: an 'hour' item of `listTimetableItems`. Past times are grey, and the next one is filled. */
 export function TimetableHour({ item, nowMs, onPressDeparture }) {
-  const { t } = useTranslation();
+  const { t, formatClock } = useTextFormat();
   const styles = useStyles();
-  const { formatClock } = useTimeFormat();
   const hourWidth = HOUR_COLUMN_WIDTH * Math.sqrt(useFontScale());
 
   function renderTime(departure, index) {
@@ -65,16 +62,14 @@ export function TimetableHour({ item, nowMs, onPressDeparture }) {
         onPress={() => onPressDeparture(departure)}
         style={styles.target}
       >
-        <View style={[styles.time, isNext && styles.next]}>
-          <Text
-            variant={isPast ? 'body' : 'bodyStrong'}
-            tone={isPast ? 'secondary' : 'ink'}
-            isTabular
-            style={isNext && styles.nextText}
-          >
-            {time}
-          </Text>
-        </View>
+        <Text
+          variant={isPast ? 'body' : 'bodyStrong'}
+          tone={isPast ? 'secondary' : 'ink'}
+          isTabular
+          style={[styles.time, isNext && styles.next]}
+        >
+          {time}
+        </Text>
       </Touchable>
     );
   }
@@ -125,7 +120,11 @@ const useStyles = createStyles((theme) => ({
   },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 5 },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  time: { paddingHorizontal: 7, paddingVertical: spacing.xs, borderRadius: radii.field },
-  next: { backgroundColor: theme.tones.blue.text },
-  nextText: { color: theme.tones.blue.contrast },
+  time: { paddingHorizontal: 7, paddingVertical: spacing.xs },
+  next: {
+    borderRadius: radii.field,
+    overflow: 'hidden',
+    backgroundColor: theme.tones.blue.text,
+    color: theme.tones.blue.contrast,
+  },
 }));

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { InlineIcon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -25,7 +25,7 @@ function Dashes() {
  * the padding of its neighbours and takes no height, so that rows stay still when it moves between them.
  */
 export function WalkLine({ minutes }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (

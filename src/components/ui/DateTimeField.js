@@ -2,7 +2,7 @@ import { getEpochMs, getWallClock } from '@waslet/core/time/zone.js';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { DateTimeInput } from './DateTimeInput';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ const MS_PER_MINUTE = 60_000;
  * form validates the time and passes `error`.
  */
 export function DateTimeField({ label, valueMs, onChange, minimumMs, maximumMs, error, testID }) {
-  const { timeZone, zoneNote } = useTimeFormat();
+  const { timeZone, zoneNote } = useTextFormat();
 
   function setTimeOfDay(epochMs, timeOfDay) {
     return epochMs === undefined

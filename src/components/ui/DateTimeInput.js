@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTheme } from '../../hooks/useTheme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useDateTimeInputStyles } from './dateTimeInputStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,13 +15,13 @@ const createDate = (epochMs) => (epochMs === undefined ? undefined : new Date(ep
 
 /** iOS draws its own compact control, which opens a popover. */
 function IosInput({ label, pickerProps }) {
-  const { i18n } = useTranslation();
+  const { language } = useTextFormat();
   const theme = useTheme();
   return (
     <DateTimePicker
       {...pickerProps}
       display="compact"
-      locale={IOS_LOCALES[i18n.language]}
+      locale={IOS_LOCALES[language]}
       accentColor={theme.tones.blue.text}
       themeVariant={theme.isDark ? 'dark' : 'light'}
       accessibilityLabel={label}
@@ -33,7 +32,7 @@ function IosInput({ label, pickerProps }) {
 /** Android has only dialogs, so a button shows the value and opens one. */
 function AndroidInput({ label, pickerProps, isInvalid }) {
   const styles = useDateTimeInputStyles();
-  const { formatDay, formatClock } = useTimeFormat();
+  const { formatDay, formatClock } = useTextFormat();
   const isDate = pickerProps.mode === 'date';
   const valueText = (isDate ? formatDay : formatClock)(pickerProps.value.getTime());
   return (
@@ -50,9 +49,8 @@ function AndroidInput({ label, pickerProps, isInvalid }) {
 
 /** The two inputs of DateTimeField. */
 export function DateTimeInput({ label, valueMs, minimumMs, maximumMs, isInvalid, onChange }) {
-  const { t } = useTranslation();
+  const { t, timeZone } = useTextFormat();
   const styles = useDateTimeInputStyles();
-  const { timeZone } = useTimeFormat();
   const Input = Platform.OS === 'ios' ? IosInput : AndroidInput;
   const commonProps = {
     value: new Date(valueMs),

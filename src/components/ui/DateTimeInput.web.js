@@ -1,11 +1,10 @@
 import { getEpochMs, getWallClock } from '@waslet/core/time/zone.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing, typography } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTheme } from '../../hooks/useTheme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useDateTimeInputStyles } from './dateTimeInputStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -63,9 +62,8 @@ function BrowserInput({ icon, value, valueText, isInvalid, onChange, ...props })
 
 /** The two inputs of DateTimeField. A browser's inputs have no zone, so they hold the network's wall clock. */
 export function DateTimeInput({ label, valueMs, minimumMs, maximumMs, isInvalid, onChange }) {
-  const { t } = useTranslation();
+  const { t, timeZone, formatClock, formatDay, formatWithPattern } = useTextFormat();
   const styles = useDateTimeInputStyles();
-  const { timeZone, formatClock, formatDay, formatWithPattern } = useTimeFormat();
   const formatDate = (epochMs) => (epochMs === undefined ? undefined : formatWithPattern(epochMs, 'yyyy-MM-dd'));
   const changeFields = (fields) => onChange(getEpochMs(timeZone, { ...getWallClock(timeZone, valueMs), ...fields }));
 

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 import { radii, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { Modal } from './Modal';
@@ -20,7 +20,7 @@ export function Dialog({
   onConfirm,
   onClose,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (

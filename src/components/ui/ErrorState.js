@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getErrorMessage, isRetryableError } from '../../utils/errors';
 import { EmptyState } from './EmptyState';
 
 /** Names the cause of `error` (`{ code }`), and offers Retry only where it can help. */
 export function ErrorState({ error, onRetry, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <EmptyState
       icon={error.code === 'offline' ? 'offline' : 'alert'}

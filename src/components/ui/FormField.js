@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getErrorMessage } from '../../utils/errors';
 import { Field } from './Field';
 
 /** A Field bound to `name` in a react-hook-form `control` whose error messages are error codes. */
 export function FormField({ control, name, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const error = fieldState.error && getErrorMessage(t, { code: fieldState.error.message });

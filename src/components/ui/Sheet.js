@@ -1,5 +1,4 @@
 import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -8,6 +7,7 @@ import { useObservable } from '../map/observable';
 import { SheetDrawer } from './SheetDrawer';
 import { SheetSidePanel } from './SheetSidePanel';
 import { useSheetScrollHandlers } from './useSheetScrollHandlers';
+import { VirtualList } from './VirtualList';
 
 const IsSidePanelContext = createContext(false);
 
@@ -44,7 +44,7 @@ export function SheetScrollView(props) {
 export function SheetFlashList(props) {
   const DrawerScrollView = useBottomSheetScrollableCreator({ scrollEventsHandlersHook: useSheetScrollHandlers });
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       renderScrollComponent={useContext(IsSidePanelContext) ? undefined : DrawerScrollView}
       {...props}

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
@@ -9,7 +9,7 @@ export const SHEET_HANDLE_HEIGHT = 18;
 
 /** The grabber of a sheet. It is also a button, for riders who cannot drag. */
 export function SheetHandle({ isExpanded, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   return (
     <Touchable

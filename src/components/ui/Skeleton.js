@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 
 /** One grey block that stands for content while it loads. */
@@ -10,7 +10,7 @@ export function Skeleton({ width = '100%', height = 14, radius = radii.badge, st
 
 /** Announces its skeleton blocks as one loading indicator. */
 export function SkeletonGroup(props) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return <View accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
 }
 

@@ -1,14 +1,14 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { useNetworkInfo } from '../../hooks/useNetworkInfo';
 import { useServices } from '../../hooks/useServices';
+import { useTextFormat } from '../../hooks/useTextFormat';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { region } = useServices();
   const agency = useNetworkInfo()?.agency;
 

@@ -1,6 +1,5 @@
 import * as Linking from 'expo-linking';
 import { useState, useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { GuestCard, IdentityCard } from '../../components/account/IdentityCard';
 import { Dialog } from '../../components/ui/Dialog';
@@ -10,13 +9,14 @@ import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { useServices } from '../../hooks/useServices';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { selectProfile, selectUser } from '../../store/sessionSlice';
 import { signOut } from '../../store/sessionThunks';
 import { EditNameDialog } from './EditNameDialog';
 
 function CustomerCareSection() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { email, socialUrl } = useServices().customerCare;
   const showToast = useToast();
   const externalIcon = <Icon name="external" size={18} tone="secondary" />;
@@ -50,7 +50,7 @@ function CustomerCareSection() {
 }
 
 function SessionSection({ onDeleteAccount }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, startSignOut] = useTransition();
@@ -74,7 +74,7 @@ function SessionSection({ onDeleteAccount }) {
 }
 
 export function AccountScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTextFormat();
   const user = useSelector(selectUser);
   const displayName = useSelector(selectProfile)?.displayName ?? '';
   const [isEditingName, setIsEditingName] = useState(false);
@@ -97,7 +97,7 @@ export function AccountScreen({ navigation }) {
         <ListRow
           icon="globe"
           title={t('account.language.title')}
-          subtitle={LANGUAGE_NAMES[i18n.language]}
+          subtitle={LANGUAGE_NAMES[language]}
           onPress={() => navigation.navigate('Language')}
         />
         <ListRow icon="info" title={t('account.about.title')} onPress={() => navigation.navigate('About')} />

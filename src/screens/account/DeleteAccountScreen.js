@@ -1,5 +1,4 @@
 import { REAUTHENTICATION_SCHEMA } from '@waslet/core/account/schemas.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { PasswordField } from '../../components/account/CredentialFields';
 import { Banner } from '../../components/ui/Banner';
@@ -11,6 +10,7 @@ import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useGetDeletionSummaryQuery } from '../../store/bookingsApi';
 import { selectUser } from '../../store/sessionSlice';
 import { deleteAccount } from '../../store/sessionThunks';
@@ -20,7 +20,7 @@ import { useLeaveWhenSignedOut } from './useSessionGuards';
 const ICONS_BY_CONSEQUENCE = { favourites: 'heart', cards: 'card', upcoming: 'ticket', past: 'history' };
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const showToast = useToast();
   const { data: summary } = useGetDeletionSummaryQuery(undefined, { skip: useSelector(selectUser) === null });

@@ -1,14 +1,14 @@
 import { DISPLAY_NAME_SCHEMA } from '@waslet/core/account/schemas.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { NameField } from '../../components/account/CredentialFields';
 import { Dialog } from '../../components/ui/Dialog';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { updateProfile } from '../../store/profileThunks';
 
 export function EditNameDialog({ displayName, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const form = useSchemaForm({
     schema: DISPLAY_NAME_SCHEMA,

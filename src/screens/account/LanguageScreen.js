@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Page } from '../../components/ui/Page';
 import { RadioRow } from '../../components/ui/RadioRow';
 import { Section } from '../../components/ui/Section';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getDeviceLanguage, LANGUAGE_NAMES } from '../../locales/i18n';
 import { setLanguage } from '../../store/deviceSlice';
 
 export function LanguageScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const chosenLanguage = useSelector((state) => state.device.language);
 

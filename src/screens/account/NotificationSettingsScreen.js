@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { PushNotice } from '../../components/account/PushNotice';
 import { ListRow } from '../../components/ui/ListRow';
@@ -6,6 +5,7 @@ import { Page } from '../../components/ui/Page';
 import { Section } from '../../components/ui/Section';
 import { Toggle } from '../../components/ui/Toggle';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { selectFavourites } from '../../store/favouritesSlice';
 import { updateProfile } from '../../store/profileThunks';
@@ -14,7 +14,7 @@ import { usePushPermission } from './usePushPermission';
 import { useLeaveWhenSignedOut } from './useSessionGuards';
 
 export function NotificationSettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const showError = useErrorToast();

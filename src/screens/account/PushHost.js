@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsWatched } from '../../hooks/useIsWatched';
 import { useServices } from '../../hooks/useServices';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { readNotificationPermission } from '../../services/notifications';
 import { setNotificationPermission } from '../../store/deviceSlice';
@@ -13,7 +13,7 @@ import { transitApi } from '../../store/transitApi';
 
 /** Keeps this phone registered for pushes only while a user is signed in, and opens a pushed alert. Mounted once. */
 export function PushHost() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const { pushService } = useServices();

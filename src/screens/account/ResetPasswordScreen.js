@@ -1,21 +1,21 @@
 import { PASSWORD_RESET_SCHEMA } from '@waslet/core/account/schemas.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { AuthPage } from '../../components/account/AuthPage';
 import { EmailField } from '../../components/account/CredentialFields';
 import { Button } from '../../components/ui/Button';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { requestPasswordReset } from '../../store/sessionThunks';
 
 export function ResetPasswordScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTextFormat();
   const dispatch = useDispatch();
   const [recipientEmail, setRecipientEmail] = useState(null);
 
   async function sendResetLink({ email }) {
-    await dispatch(requestPasswordReset({ email, language: i18n.language }));
+    await dispatch(requestPasswordReset({ email, language }));
     setRecipientEmail(email);
   }
 

@@ -1,16 +1,16 @@
 import { SIGN_IN_SCHEMA } from '@waslet/core/account/schemas.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { AuthPage } from '../../components/account/AuthPage';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { Button } from '../../components/ui/Button';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { signIn } from '../../store/sessionThunks';
 import { useLeaveWhenSignedIn } from './useSessionGuards';
 
 export function SignInScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const form = useSchemaForm({
     schema: SIGN_IN_SCHEMA,

@@ -1,5 +1,4 @@
 import { SIGN_UP_SCHEMA } from '@waslet/core/account/schemas.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { AuthPage } from '../../components/account/AuthPage';
 import { EmailField, NameField, PasswordField } from '../../components/account/CredentialFields';
@@ -7,12 +6,13 @@ import { Button } from '../../components/ui/Button';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { useToast } from '../../components/ui/Toast';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { updateProfile } from '../../store/profileThunks';
 import { signUp } from '../../store/sessionThunks';
 import { useLeaveWhenSignedIn } from './useSessionGuards';
 
 export function SignUpScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const showToast = useToast();
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { requestNotificationPermission } from '../../services/notifications';
 import { ALERT_CHANNEL_ID } from '../../services/pushService';
 import { setNotificationPermission } from '../../store/deviceSlice';
@@ -10,7 +10,7 @@ import { setNotificationPermission } from '../../store/deviceSlice';
  * `requestPermission()` prompts when needed, and resolves to whether permission is granted.
  */
 export function usePushPermission() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const { pushService } = useServices();
   const permission = useSelector((state) => state.device.notificationPermission);

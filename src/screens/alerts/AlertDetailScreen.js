@@ -1,7 +1,6 @@
 import { getBoundsAround } from '@waslet/core/geo/bounds.js';
 import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AlertSummary } from '../../components/alerts/AlertSummary';
 import { EmbeddedMap } from '../../components/map/EmbeddedMap';
@@ -18,7 +17,7 @@ import { Skeleton, SkeletonGroup } from '../../components/ui/Skeleton';
 import { useToast } from '../../components/ui/Toast';
 import { radii, spacing } from '../../config/theme';
 import { useClock } from '../../hooks/useNowMs';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { getAlertPeriod } from '../../utils/describeAlert';
 import { describeStop } from '../../utils/describeStop';
@@ -57,7 +56,7 @@ function listFramedPoints(positions) {
 }
 
 function AlertMap({ alert, stops }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const alerts = useMemo(() => [alert], [alert]);
   const framedPoints = useMemo(() => listFramedPoints(alert.positions), [alert.positions]);
   return (
@@ -71,9 +70,8 @@ function AlertMap({ alert, stops }) {
 }
 
 function AlertPeriod({ alert }) {
-  const { t } = useTranslation();
+  const { t, formatDateTime, zoneNote } = useTextFormat();
   const { startsAt, endsAt } = getAlertPeriod(alert, useClock().getTimeMs());
-  const { formatDateTime, zoneNote } = useTimeFormat();
   return (
     <Section label={t('alerts.when')} note={(startsAt || endsAt) && zoneNote}>
       <ListRow
@@ -91,7 +89,7 @@ function AlertPeriod({ alert }) {
 }
 
 function AlertContent({ alert, routes, stops }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const showToast = useToast();
   const openLink = () => Linking.openURL(alert.url).catch(() => showToast({ message: t('alerts.linkFailed') }));
@@ -135,7 +133,7 @@ function AlertContent({ alert, routes, stops }) {
 }
 
 export function AlertDetailScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { answer, error, hasEnded, isOffline, refetch } = useAlert(route.params.alertId);
 
   function renderBody() {

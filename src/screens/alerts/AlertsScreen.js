@@ -1,5 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertCard } from '../../components/alerts/AlertCard';
@@ -9,12 +7,14 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { SkeletonRows } from '../../components/ui/Skeleton';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useAlerts } from './useAlerts';
 
 function AlertsPlaceholder({ isLoading, error, onRetry, onOpenMap }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (error) return <ErrorState error={error} onRetry={onRetry} style={styles.state} />;
   if (isLoading) {
     return (
@@ -37,7 +37,7 @@ function AlertsPlaceholder({ isLoading, error, onRetry, onOpenMap }) {
 }
 
 export function AlertsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const safeArea = useSafeAreaInsets();
   const { alerts, routes, isLoading, error, isOffline, refetch } = useAlerts();
@@ -72,7 +72,7 @@ export function AlertsScreen() {
 
   return (
     <Page isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={alerts}
         keyExtractor={({ id }) => id}
         renderItem={renderAlert}

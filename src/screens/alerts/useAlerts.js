@@ -1,8 +1,8 @@
 import { getAlertPath, getAlertsPath } from '@waslet/core/api/paths.js';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { hasAlertEnded } from '../../utils/describeAlert';
 import { useSavedAlert, useSavedAlerts } from './useSavedAlerts';
@@ -30,7 +30,7 @@ function useAlertAnswer(path, savedAnswer) {
 
 /** All active alerts, most severe first, and their `routes`. `alerts` keeps its identity until its content changes. */
 export function useAlerts() {
-  const { language } = useTranslation().i18n;
+  const { language } = useTextFormat();
   const { answer, error, isOffline, refetch } = useAlertAnswer(getAlertsPath({ lang: language }), useSavedAlerts());
   const nowMs = useNowMs(EXPIRY_TICK_MS);
 
@@ -55,11 +55,17 @@ export function useAlerts() {
   };
 }
 
-/** One alert's `answer` (`{ alert, routes, stops }`). `hasEnded` is true once it is no longer active. */
+/**
+ * One alert's `answer` (`{ alert, routes, stops }`), which comes from the current list until the server has answered.
+ * `hasEnded` is true once it is no longer active.
+ */
 export function useAlert(alertId) {
-  const { language } = useTranslation().i18n;
-  const result = useAlertAnswer(getAlertPath(alertId, { lang: language }), useSavedAlert(alertId, language));
+  const { language } = useTextFormat();
+  const savedAlert = useSavedAlert(alertId, language);
+  const result = useAlertAnswer(getAlertPath(alertId, { lang: language }), savedAlert);
   const nowMs = useNowMs(EXPIRY_TICK_MS);
-  const isPastEnd = Boolean(result.answer) && hasAlertEnded(result.answer.alert, nowMs);
-  return { ...result, hasEnded: isPastEnd || result.error?.code === 'alert_not_found' };
+  const isListCurrent = Boolean(savedAlert) && nowMs - Date.parse(savedAlert.now) <= ALERT_POLL_INTERVAL_MS;
+  const answer = result.answer ?? (isListCurrent ? savedAlert : null);
+  const isPastEnd = Boolean(answer) && hasAlertEnded(answer.alert, nowMs);
+  return { ...result, answer, hasEnded: isPastEnd || result.error?.code === 'alert_not_found' };
 }

@@ -16,7 +16,7 @@ export function useSavedAlerts() {
   return answer && nowMs - Date.parse(answer.now) <= MAX_AGE_MS ? answer : null;
 }
 
-/** `{ alert, routes, stops }` from the saved alerts and the saved timetable, or null. */
+/** `{ now, alert, routes, stops }` from the saved alerts and the saved timetable, or null. */
 export function useSavedAlert(alertId, language) {
   const answer = useSavedAlerts();
   const network = useSavedNetwork();
@@ -24,6 +24,7 @@ export function useSavedAlert(alertId, language) {
     const alert = answer?.alerts.find(({ id }) => id === alertId);
     if (!alert) return null;
     return {
+      now: answer.now,
       alert,
       routes: answer.routes.filter(({ id }) => alert.routeIds.includes(id)),
       stops: network ? listStopRecords({ network, timetable: network.timetable, language }, alert.stopIds) : [],

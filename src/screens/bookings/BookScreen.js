@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ServiceCard } from '../../components/bookings/ServiceCard';
 import { OnDemandScene, ShuttleScene } from '../../components/bookings/ServiceScenes';
@@ -8,6 +7,7 @@ import { spacing } from '../../config/theme';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { getErrorMessage } from '../../utils/errors';
 import { formatMoney } from '../../utils/formatMoney';
 import { FORM_ROUTE_NAMES } from './bookingLinks';
@@ -20,7 +20,7 @@ const SERVICES = [
 ];
 
 export function BookScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
   const { catalogue, configurationErrors } = useCatalogue();

@@ -1,18 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Field } from '../../components/ui/Field';
 import { IconButton } from '../../components/ui/IconButton';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { PAGE_MAX_WIDTH, spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { filterLocations } from './filterLocations';
 
 /** A search field over the matching `locations`, each drawn by `renderLocation`. */
 export function LocationList({ locations, searchLabel, emptyMessage, renderLocation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const clearButton = <IconButton icon="close" label={t('map.search.clearText')} onPress={() => setQuery('')} />;
@@ -33,7 +33,7 @@ export function LocationList({ locations, searchLabel, emptyMessage, renderLocat
         onChangeText={setQuery}
         style={styles.field}
       />
-      <FlashList
+      <VirtualList
         // A new query starts at the top of its own results.
         key={query}
         data={filterLocations(locations, query)}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BookingRow } from '../../components/bookings/BookingRow';
@@ -12,7 +11,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { selectBookingLists } from '../../store/bookingsSlice';
 import { useBookingList } from './useBookingList';
 
@@ -31,7 +30,7 @@ function useSelectedList() {
 }
 
 function NoBookings({ list, query, isGuest }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   if (isGuest) {
     return (
@@ -55,9 +54,8 @@ function NoBookings({ list, query, isGuest }) {
 }
 
 export function MyBookings() {
-  const { t } = useTranslation();
+  const { t, zoneNote } = useTextFormat();
   const navigation = useNavigation();
-  const { zoneNote } = useTimeFormat();
   const [list, setList] = useSelectedList();
   const { bookings, isGuest, query } = useBookingList(list);
   return (

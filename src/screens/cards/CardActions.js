@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isTravelCard } from '@waslet/core/cards/wallet.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
@@ -9,6 +8,7 @@ import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { useToast } from '../../components/ui/Toast';
 import { spacing } from '../../config/theme';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { playLightHaptic } from '../../services/haptics';
 import { useRemoveSourceMutation, useSetDefaultSourceMutation } from '../../store/walletApi';
 import { describeSource } from '../../utils/describeSource';
@@ -16,7 +16,7 @@ import { describeSource } from '../../utils/describeSource';
 const getRemovalKey = (source) => (isTravelCard(source) ? 'cards.unlink' : 'cards.remove');
 
 function RemovalDialog({ source, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   const showToast = useToast();
   const [removeSource, { isLoading, error }] = useRemoveSourceMutation();
@@ -46,7 +46,7 @@ function RemovalDialog({ source, onClose }) {
 }
 
 export function CardActions({ source, isDisabled }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const showError = useErrorToast();
   const [isRemoving, setIsRemoving] = useState(false);
   const [setDefaultSource, { isLoading: isSettingDefault }] = useSetDefaultSourceMutation();

@@ -1,5 +1,4 @@
 import { findSource, isTravelCard } from '@waslet/core/cards/wallet.js';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_FACE_MAX_WIDTH, CardFace } from '../../components/cards/CardFace';
 import { WalletSkeleton } from '../../components/cards/WalletSkeleton';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeSource } from '../../utils/describeSource';
 import { CardActions } from './CardActions';
 import { CardHistory } from './CardHistory';
@@ -15,7 +15,7 @@ import { CardOffers } from './CardOffers';
 import { useWallet } from './useWallet';
 
 function MissingCard({ walletQuery: { wallet, isGuest, error, isFetching, refetch }, onSignIn }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (isGuest) {
     return (
       <EmptyState
@@ -32,13 +32,13 @@ function MissingCard({ walletQuery: { wallet, isGuest, error, isFetching, refetc
 }
 
 function MethodNotice({ method }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (method.isExpired) return <Banner tone="red" icon="alert" message={t('cards.expiredNotice')} />;
   return <Banner tone="blue" icon="lock" message={t('cards.methodNotice')} />;
 }
 
 export function CardDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isOffline = useIsOffline();
   const walletQuery = useWallet();
   const source = walletQuery.wallet && findSource(walletQuery.wallet, route.params.sourceId);

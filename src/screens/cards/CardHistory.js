@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { NextPageButton } from '../../components/ui/NextPageButton';
 import { TransactionDay } from '../../components/cards/TransactionDay';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -6,15 +5,15 @@ import { ErrorState } from '../../components/ui/ErrorState';
 import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useGetTransactionsInfiniteQuery } from '../../store/walletApi';
 import { appendZoneNote } from '../../utils/describeBooking';
 import { groupTransactionsByDay } from './groupTransactions';
 
 export function CardHistory({ travelCardId }) {
-  const { t, i18n } = useTranslation();
-  const format = useTimeFormat();
-  const query = useFreshQuery(useGetTransactionsInfiniteQuery({ travelCardId, language: i18n.language }));
+  const format = useTextFormat();
+  const { t, language } = format;
+  const query = useFreshQuery(useGetTransactionsInfiniteQuery({ travelCardId, language }));
   const { currentData, error } = query;
   const days = currentData && groupTransactionsByDay(currentData.pages, format.timeZone);
 

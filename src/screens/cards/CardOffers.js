@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListRow } from '../../components/ui/ListRow';
@@ -9,12 +8,11 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
 import { useFreshQuery } from '../../hooks/useFreshQuery';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useGetOffersQuery, useMarkOffersSeenMutation } from '../../store/walletApi';
 
 function OfferRow({ offer }) {
-  const { t } = useTranslation();
-  const { formatWithPattern } = useTimeFormat();
+  const { t, formatWithPattern } = useTextFormat();
   return (
     <ListRow accessible icon="tag" tone="amber" title={offer.title}>
       <View style={styles.details}>
@@ -29,8 +27,8 @@ function OfferRow({ offer }) {
 
 /** The card's offers, or nothing when it has none. Showing them marks them as seen for the next visit. */
 export function CardOffers({ travelCardId }) {
-  const { t, i18n } = useTranslation();
-  const query = useFreshQuery(useGetOffersQuery({ travelCardId, language: i18n.language }));
+  const { t, language } = useTextFormat();
+  const query = useFreshQuery(useGetOffersQuery({ travelCardId, language }));
   const { currentData: offers, error } = query;
   const [markOffersSeen] = useMarkOffersSeenMutation();
 

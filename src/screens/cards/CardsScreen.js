@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddRow } from '../../components/cards/AddRow';
 import { CARD_FACE_MAX_WIDTH, CardFace } from '../../components/cards/CardFace';
@@ -19,13 +18,14 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../hooks/useServices';
 import { useSignInGate } from '../../hooks/useSignInGate';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { describeSource } from '../../utils/describeSource';
 import { getErrorMessage } from '../../utils/errors';
 import { useAddPaymentMethod } from './useAddPaymentMethod';
 import { useWallet } from './useWallet';
 
 function TravelCardButton({ card, isOffline, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const offersLabel = card.newOfferCount > 0 && t('cards.newOffers', { count: card.newOfferCount });
   const spokenLabel = [describeSource(card, t).spokenLabel, offersLabel].filter(Boolean).join(', ');
   return (
@@ -36,7 +36,7 @@ function TravelCardButton({ card, isOffline, onPress }) {
 }
 
 function TravelCards({ cards, configurationError, isOffline, onOpen, onLink }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <View style={styles.group}>
       <SectionLabel>{t('cards.travelCards')}</SectionLabel>
@@ -63,7 +63,7 @@ function TravelCards({ cards, configurationError, isOffline, onOpen, onLink }) {
 }
 
 function PaymentMethodRow({ method, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { name, detail, spokenLabel } = describeSource(method, t);
   return (
     <ListRow leading={<SourceMark source={method} />} title={name} aria-label={spokenLabel} onPress={onPress}>
@@ -78,7 +78,7 @@ function PaymentMethodRow({ method, onPress }) {
 }
 
 function PaymentMethods({ methods, configurationError, isOffline, isAdding, onOpen, onAdd }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { paymentService } = useServices();
   return (
     <Section label={t('cards.paymentMethods')} note={configurationError && getErrorMessage(t, configurationError)}>
@@ -98,7 +98,7 @@ function PaymentMethods({ methods, configurationError, isOffline, isAdding, onOp
 }
 
 export function CardsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isOffline = useIsOffline();
   const { configurationErrors } = useCatalogue();
   const { wallet, isGuest, error, refetch } = useWallet();

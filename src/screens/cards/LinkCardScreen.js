@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BirthDateField } from '../../components/cards/BirthDateField';
 import { CardsIllustration } from '../../components/cards/CardsIllustration';
@@ -15,6 +14,7 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignInGate } from '../../hooks/useSignInGate';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { DiscardGuard } from '../../navigation/DiscardGuard';
 import { playLightHaptic } from '../../services/haptics';
 import { useLinkTravelCardMutation } from '../../store/walletApi';
@@ -22,7 +22,7 @@ import { EMPTY_LINK_FORM, LINK_FORM_SCHEMA } from './linkCardForm';
 
 /** With the param `isForBooking`, it returns to the booking form; otherwise it ends on the new card's Card Detail. */
 export function LinkCardScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isOffline = useIsOffline();
   const { configurationErrors } = useCatalogue();
   const [linkTravelCard] = useLinkTravelCardMutation();

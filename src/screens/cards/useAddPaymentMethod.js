@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui/Toast';
 import { useServices } from '../../hooks/useServices';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { playLightHaptic } from '../../services/haptics';
 import { useAddPaymentMethodMutation } from '../../store/walletApi';
 import { getErrorMessage, isRetryableError } from '../../utils/errors';
 
 /** `addMethod()` presents the payment sheet and saves its token. A failed save is retried without the sheet. */
 export function useAddPaymentMethod() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { paymentService } = useServices();
   const showToast = useToast();
   const [addPaymentMethod, { isLoading: isAdding }] = useAddPaymentMethodMutation();

@@ -1,14 +1,14 @@
 import { describeSubject, getFavouriteKey } from '@waslet/core/favourites/favourite.js';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/IconButton';
 import { useSignInGate } from '../../hooks/useSignInGate';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { playLightHaptic } from '../../services/haptics';
 import { useFavouriteActions } from './useFavouriteActions';
 import { useFavourites } from './useFavourites';
 
 /** The heart of a stop, route or place; see `describeSubject` for `subject`. */
 export function FavouriteButton({ kind, subject }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { addFavourite, removeFavourite } = useFavouriteActions();
   const subjectFields = describeSubject(kind, subject);
   const subjectKey = getFavouriteKey(subjectFields);

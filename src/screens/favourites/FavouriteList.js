@@ -1,6 +1,5 @@
 import { getRoutesPath, getStopBoardsPath } from '@waslet/core/api/paths.js';
 import { findLocality } from '@waslet/core/places/locality.js';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PushNotice } from '../../components/account/PushNotice';
 import {
@@ -16,6 +15,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSavedNetwork } from '../../hooks/useSavedNetwork';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useTranslateLocality } from '../../hooks/useTranslateLocality';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -30,7 +30,7 @@ const COUNTDOWN_TICK_MS = 5000;
 
 /** `items` come from `useFavourites`. */
 export function FavouriteList({ items, isEditing }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTextFormat();
   const openScreen = useOpenScreen();
   const showError = useErrorToast();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
@@ -43,7 +43,7 @@ export function FavouriteList({ items, isEditing }) {
 
   const listItems = (kind) => items.filter(({ favourite }) => favourite.kind === kind);
   const stopIds = listItems('stop').flatMap(({ currentId }) => currentId ?? []);
-  const boards = useTransit(stopIds.length > 0 ? getStopBoardsPath(stopIds, { lang: i18n.language }) : null, {
+  const boards = useTransit(stopIds.length > 0 ? getStopBoardsPath(stopIds, { lang: language }) : null, {
     pollIntervalMs: BOARDS_POLL_INTERVAL_MS,
     showSavedFirst: true,
   });

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/ui/Button';
@@ -11,6 +10,7 @@ import { Section } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { refreshFavourites } from '../../store/favouritesSlice';
 import { selectUser } from '../../store/sessionSlice';
@@ -18,7 +18,7 @@ import { FavouriteList } from './FavouriteList';
 import { useFavourites } from './useFavourites';
 
 function NoFavourites({ isSignedIn, onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const { entries, loadError } = useSelector((state) => state.favourites);
 
@@ -42,7 +42,7 @@ function NoFavourites({ isSignedIn, onRetry }) {
 }
 
 export function FavouritesScreen() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const uid = useSelector(selectUser)?.uid;
   const isOffline = useIsOffline();

@@ -1,9 +1,9 @@
 import { getFavouriteKey, MAX_FAVOURITE_COUNT } from '@waslet/core/favourites/favourite.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../../components/ui/Toast';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useClock } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createUuid } from '../../services/createUuid';
 import { selectFavourites, writeFavourite } from '../../store/favouritesSlice';
 import { updateProfile } from '../../store/profileThunks';
@@ -12,7 +12,7 @@ import { usePushPermission } from '../account/usePushPermission';
 
 /** Changes to the signed-in rider's favourites. Each shows at once; a failed one is undone and explained. */
 export function useFavouriteActions() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const clock = useClock();
   const showToast = useToast();

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NearbyStopRow, NearbyStopsSkeleton } from '../../components/home/NearbyStopRow';
 import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
@@ -9,6 +8,7 @@ import { COUNTDOWN_TICK_MS } from '../../config/refreshIntervals';
 import { spacing } from '../../config/theme';
 import { useLeadingItems } from '../../hooks/useLeadingItems';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 
 const FIRST_RENDER_ROW_COUNT = 3;
@@ -34,7 +34,7 @@ function NearbyRows({ data, showsWalkTimes }) {
 
 /** `nearby` is the result of useNearbyBoards. Walk times mean nothing unless measured from the rider. */
 export function NearbyList({ nearby, showsWalkTimes }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const { data, error, status, isOffline, isFetching, refetch } = nearby;
 

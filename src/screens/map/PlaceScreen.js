@@ -3,7 +3,6 @@ import { getPlacePath } from '@waslet/core/api/paths.js';
 import { getBoundsAround } from '@waslet/core/geo/bounds.js';
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
@@ -19,10 +18,12 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
 import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { playLightHaptic } from '../../services/haptics';
 import { FavouriteButton } from '../favourites/FavouriteButton';
+import { JourneyPrefetch } from '../planner/JourneyPrefetch';
 import { createPlaceParams, parsePlacePoint } from './placeParams';
 
 const SNAP_POINTS = [152, 0.48, 0.9];
@@ -48,7 +49,7 @@ function usePlaceScene({ point, reachingRoutes, onMovePin }) {
 }
 
 function RoutesPlaceholder({ isLoading, error, onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (error) return <ErrorState isCompact error={error} onRetry={onRetry} />;
   if (isLoading) return <SkeletonRows />;
   return <EmptyState isCompact icon="walk" title={t('map.place.noRoutes')} message={t('map.place.noRoutesHint')} />;
@@ -56,11 +57,11 @@ function RoutesPlaceholder({ isLoading, error, onRetry }) {
 
 /** `name` is undefined for a dropped pin, which is then described by the street or landmark beside it. */
 function PlaceSheet({ point, name, onMovePin, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTextFormat();
   const openScreen = useOpenScreen();
   const canPinHeader = useCanPinHeader();
   const { pace, stepFree } = useJourneyPreferences();
-  const path = getPlacePath(point, { pace, stepFree, lang: i18n.language });
+  const path = getPlacePath(point, { pace, stepFree, lang: language });
   const { data, error, isLoading, isOffline, refetch } = useTransit(path, { showSavedFirst: true });
   usePlaceScene({ point, reachingRoutes: data?.reachingRoutes, onMovePin });
 
@@ -84,6 +85,7 @@ function PlaceSheet({ point, name, onMovePin, onClose }) {
         onPlanTo={() => openScreen('Planner', { to: formatPoint(point), toName: title })}
         onPlanFrom={() => openScreen('Planner', { from: formatPoint(point), fromName: title })}
       />
+      <JourneyPrefetch to={point} />
       <LiveDataNotice isOffline={isOffline && !error} onRetry={refetch} style={styles.notice} />
       <SectionLabel style={styles.label}>{t('map.place.routes')}</SectionLabel>
     </>
@@ -117,7 +119,7 @@ function PlaceSheet({ point, name, onMovePin, onClose }) {
 }
 
 export function PlaceScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { lat, lon, name } = route.params ?? {};
   const point = useMemo(() => parsePlacePoint(lat, lon), [lat, lon]);
 

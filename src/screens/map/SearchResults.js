@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
@@ -9,6 +8,7 @@ import { ErrorState } from '../../components/ui/ErrorState';
 import { SectionLabel } from '../../components/ui/Section';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useRecentSearches } from './useRecentSearches';
 import { useSearchResults } from './useSearchResults';
 
@@ -21,7 +21,7 @@ function ResultRows({ results, onSelect }) {
 }
 
 function Matches({ search, kinds, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { searchedText, isLoading, error, isOffline, refetch } = search;
   const results = search.results.filter(({ kind }) => kinds.includes(kind));
 
@@ -43,7 +43,7 @@ function Matches({ search, kinds, onSelect }) {
 }
 
 function Recents({ recents, onSelect, onClear }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <>
       <View style={styles.recentsHeader}>

@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchBar } from '../../components/search/SearchBar';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PAGE_MAX_WIDTH, spacing } from '../../config/theme';
 import { useSideInsetStyle } from '../../hooks/useSideInsetStyle';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { createPlaceParams } from './placeParams';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const [query, setQuery] = useState('');

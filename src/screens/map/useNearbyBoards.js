@@ -1,8 +1,8 @@
 import { getNearbyBoardsPath } from '@waslet/core/api/paths.js';
-import { useTranslation } from 'react-i18next';
 import { DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 
 function getLiveStatus({ data, error, isOffline, isFromTimetable }) {
@@ -16,7 +16,7 @@ function getLiveStatus({ data, error, isOffline, isFromTimetable }) {
  * walks, the last live answer stays until the next arrives, so that rows do not flick to timetabled times.
  */
 export function useNearbyBoards({ point, isRider }) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTextFormat();
   const { pace, stepFree } = useJourneyPreferences();
   const path = point && getNearbyBoardsPath(point, { pace, stepFree, lang: language });
   const result = useTransit(path, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS, showSavedFirst: true });

@@ -1,6 +1,6 @@
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
-import { useEffect, useState } from 'react';
 import { useCoarsePosition } from '../../hooks/useCoarsePosition';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useNetworkInfo } from '../../hooks/useNetworkInfo';
 import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { useServices } from '../../hooks/useServices';
@@ -12,15 +12,6 @@ const FIRST_FIX_TIMEOUT_MS = 3000;
 function isOutsideNetwork([west, south, east, north], { lat, lon }) {
   const nearestPoint = { lat: Math.min(north, Math.max(south, lat)), lon: Math.min(east, Math.max(west, lon)) };
   return getDistanceMetres({ lat, lon }, nearestPoint) > NETWORK_MARGIN_METRES;
-}
-
-function useHasElapsed(durationMs) {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timerId = setTimeout(() => setHasElapsed(true), durationMs);
-    return () => clearTimeout(timerId);
-  }, [durationMs]);
-  return hasElapsed;
 }
 
 /**

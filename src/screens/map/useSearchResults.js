@@ -1,8 +1,8 @@
 import { getSearchPath } from '@waslet/core/api/paths.js';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useSavedNetwork } from '../../hooks/useSavedNetwork';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useNearbyOrigin } from './useNearbyOrigin';
 
@@ -25,7 +25,7 @@ function usePrebuiltSearchIndex() {
  * late reply to an earlier text is never shown. The saved timetable answers at once, until the server does.
  */
 export function useSearchResults(query) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTextFormat();
   const origin = useNearbyOrigin();
   usePrebuiltSearchIndex();
   // Slicing code points never splits a surrogate pair, which could not be URL-encoded.

@@ -1,10 +1,10 @@
 import { getJourneyPath, getJourneysPath } from '@waslet/core/api/paths.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { BrokenPlanCard } from '../../components/planner/BrokenPlanCard';
 import { useRiderLocation } from '../../hooks/useRiderLocation';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { playLightHaptic } from '../../services/haptics';
 import { rerouteJourney, startJourney } from '../../store/activeJourneySlice';
@@ -18,8 +18,8 @@ import { useIsActiveJourney } from './useActiveJourney';
  * rides, that journey includes them, so guidance continues on the current ride.
  */
 function useReplacement(link, { from, fromName, departAtMs, keptRides }, nowMs) {
-  const { t, i18n } = useTranslation();
-  const lang = i18n.language;
+  const { t, language } = useTextFormat();
+  const lang = language;
   const request = { ...link, from, fromName: fromName ?? t('planner.ends.riderLocation') };
   const searchPath = getJourneysPath({ ...request, departAt: departAtMs > nowMs ? departAtMs : null, lang });
   const search = useTransit(searchPath, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS });

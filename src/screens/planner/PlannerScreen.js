@@ -1,75 +1,63 @@
 import { getStopsPath } from '@waslet/core/api/paths.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MapTopBar } from '../../components/map/MapTopBar';
-import { PinPicker } from '../../components/planner/form/PinPicker';
 import { Card } from '../../components/ui/Card';
 import { SkeletonRows } from '../../components/ui/Skeleton';
+import { useClock } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
-import { EndsOnMap } from './form/EndsOnMap';
-import { PlannerCard } from './form/PlannerCard';
+import { PlannerForm } from './form/PlannerForm';
 import { createPlannerLink, getPlannerLinkKey, listLinkedStopIds, parsePlannerLink } from './form/plannerLink';
-import { useEndName } from './form/useEndName';
-import { usePlannerForm } from './form/usePlannerForm';
+import { resolvePlannerForm } from './form/resolvePlannerForm';
+import { useRiderEnd } from './form/useRiderEnd';
 import { JourneyResults } from './results/JourneyResults';
-import { useAndroidBack } from './useAndroidBack';
 
-/** Shows the form, the pin picker or the results. `onSubmit` receives each valid search. */
+/** The search for the form's `values`, or null when they are invalid. */
+function resolveSearch(values, context) {
+  const { errors, values: search } = resolvePlannerForm(values, context);
+  return Object.keys(errors).length === 0 ? search : null;
+}
+
+/** Shows the results of valid values, and otherwise the form. `onSubmit` receives each search that the rider makes. */
 function Planner({ initialValues, onSubmit, onClose }) {
-  const [search, setSearch] = useState(null);
-  const [pinnedEnd, setPinnedEnd] = useState(null);
-  const form = usePlannerForm({ initialValues, onSearch: handleSearch });
-  const [isLinkPending, setIsLinkPending] = useState(form.isSubmitPending);
-  const names = { from: useEndName(form.values.from), to: useEndName(form.values.to) };
-  const closePinPicker = () => setPinnedEnd(null);
-  useAndroidBack(pinnedEnd && closePinPicker);
+  const context = { position: useRiderEnd().position, clock: useClock() };
+  const [values, setValues] = useState(initialValues);
+  const [search, setSearch] = useState(() => resolveSearch(initialValues, context));
+  const [isEditing, setIsEditing] = useState(false);
 
-  function handleSearch(nextSearch) {
-    setIsLinkPending(false);
+  function submitValues(nextValues) {
+    const nextSearch = resolveSearch(nextValues, context);
+    setValues(nextValues);
     setSearch(nextSearch);
+    setIsEditing(false);
     if (nextSearch) onSubmit(nextSearch);
   }
 
-  function handlePick(point) {
-    form.changeValues({ [pinnedEnd]: point });
-    closePinPicker();
-  }
-
-  function handleReverse() {
-    form.swapEnds();
-    form.submitSearch();
-  }
-
-  // A link with both ends goes straight to its results, without a frame of the form.
-  if (isLinkPending && form.isSubmitPending && !form.isLocating) return null;
-  if (pinnedEnd) return <PinPicker end={pinnedEnd} onPick={handlePick} onCancel={closePinPicker} />;
-  if (search) {
+  if (isEditing || !search) {
+    // Both ends without a search lack the rider's position or are invalid. The form waits for it or shows the error.
+    const submitsOnMount = !search && Boolean(values.from && values.to);
     return (
-      <JourneyResults
-        key={getPlannerLinkKey(createPlannerLink(search))}
-        search={search}
-        names={names}
-        onEdit={() => setSearch(null)}
-        onSwap={handleReverse}
-        onClose={onClose}
-      />
+      <PlannerForm initialValues={values} submitsOnMount={submitsOnMount} onSubmit={submitValues} onClose={onClose} />
     );
   }
   return (
-    <>
-      <EndsOnMap from={form.values.from} to={form.values.to} />
-      <PlannerCard form={form} names={names} onChooseOnMap={setPinnedEnd} onClose={onClose} />
-    </>
+    <JourneyResults
+      key={getPlannerLinkKey(createPlannerLink(search))}
+      search={search}
+      onEdit={() => setIsEditing(true)}
+      onSwap={() => submitValues({ ...values, from: values.to, to: values.from })}
+      onClose={onClose}
+    />
   );
 }
 
 /** Opens the planner on `params` as they are at mount, once the stops that they name are known. */
 function LinkedPlanner({ params, ...props }) {
-  const { i18n } = useTranslation();
+  const { language } = useTextFormat();
   const [initialValues, setInitialValues] = useState(null);
   const stopIds = initialValues ? [] : listLinkedStopIds(params);
-  const path = stopIds.length > 0 ? getStopsPath(stopIds, { lang: i18n.language }) : null;
+  const path = stopIds.length > 0 ? getStopsPath(stopIds, { lang: language }) : null;
   const { data, isLoading } = useTransit(path, { showSavedFirst: true });
   if (!initialValues && !isLoading) setInitialValues(parsePlannerLink(params, data?.stops ?? []));
 

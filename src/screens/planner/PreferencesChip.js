@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { PreferencesDialog } from '../../components/planner/form/PreferencesDialog';
 import { Chip } from '../../components/ui/Chip';
 import { useJourneyPreferences } from '../../hooks/useJourneyPreferences';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { setJourneyPreferences } from '../../store/journeyPreferencesSlice';
 import { joinDetails } from '../../utils/journey/describeJourney';
 
 /** Names the rider's journey preferences, and opens their dialog. */
 export function PreferencesChip() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const preferences = useJourneyPreferences();
   const [isDialogVisible, setIsDialogVisible] = useState(false);

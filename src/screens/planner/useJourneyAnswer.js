@@ -1,8 +1,8 @@
 import { getJourneyPath } from '@waslet/core/api/paths.js';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { getRunKey } from '../../utils/runKeys';
 
@@ -18,8 +18,8 @@ function listVehiclesWithRoutes({ option, vehicles }) {
  * with its `route`; the last known ones outlive a failed fetch.
  */
 export function useJourneyAnswer(link, pollIntervalMs) {
-  const { i18n } = useTranslation();
-  const result = useTransit(getJourneyPath(link.id, { ...link, lang: i18n.language }), { pollIntervalMs });
+  const { language } = useTextFormat();
+  const result = useTransit(getJourneyPath(link.id, { ...link, lang: language }), { pollIntervalMs });
   const serverAnswer = useLastServerAnswer(result, link.id);
   const vehicles = useMemo(() => (serverAnswer ? listVehiclesWithRoutes(serverAnswer) : []), [serverAnswer]);
   return { ...result, vehicles };

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { Banner } from '../../components/ui/Banner';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { spacing } from '../../config/theme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 
 function RunBanner({ run, isTracked, onShowRoute }) {
-  const { t } = useTranslation();
-  const { formatClock, formatDay, getDayOffset, zoneNote } = useTimeFormat();
+  const { t, formatClock, formatDay, getDayOffset, zoneNote } = useTextFormat();
   const startsAt = run.calls[0].scheduledAt;
   const isCancelled = run.status === 'cancelled';
   const status = isCancelled ? t('stop.cancelled') : t(isTracked ? 'route.runLive' : 'route.runScheduled');
@@ -26,7 +24,7 @@ function RunBanner({ run, isTracked, onShowRoute }) {
 
 /** The notices and the direction switch above the rail. `view` is the result of `useRouteView`. */
 export function RouteControls({ view }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { route, run, directionIndex, selectDirection } = view;
   return (
     <View style={styles.controls}>

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AlertLine } from '../../components/alerts/AlertLine';
 import { RailRow } from '../../components/route/RailRow';
@@ -10,6 +9,7 @@ import { Sheet, SheetFlashList } from '../../components/ui/Sheet';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { spacing } from '../../config/theme';
 import { useCanPinHeader } from '../../hooks/useCanPinHeader';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { FavouriteButton } from '../favourites/FavouriteButton';
 import { LookupError } from '../stop/LookupError';
@@ -30,14 +30,14 @@ function useLeadingStopCount() {
 }
 
 function RailPlaceholder({ view }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (view.error) return <LookupError error={view.error} onRetry={view.refetch} />;
   if (view.isLoading) return <SkeletonRows rowCount={6} />;
   return <EmptyState isCompact icon="route" title={t('route.empty')} />;
 }
 
 function RouteDetail({ params, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const canPinHeader = useCanPinHeader();
   const leadingStopCount = useLeadingStopCount();

@@ -1,9 +1,9 @@
 import { getRoutePath, getRunPath, getVehiclesPath } from '@waslet/core/api/paths.js';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { useLiveVehicles } from '../../hooks/useLiveVehicles';
 import { useNowMs } from '../../hooks/useNowMs';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { isAnswerStale, removeLiveData } from '../../utils/departureFreshness';
 import { findById } from '../../utils/findById';
@@ -17,7 +17,7 @@ const QUERY_OPTIONS = { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS, showSavedFir
  * otherwise one direction of the route with all its buses.
  */
 export function useRouteView({ routeId, tripId, serviceDate, startTime, stopId, stopSequence }) {
-  const lang = useTranslation().i18n.language;
+  const lang = useTextFormat().language;
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const [selectedDirectionIndex, selectDirection] = useState(null);
 

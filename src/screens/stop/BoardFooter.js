@@ -1,16 +1,16 @@
 import { formatJourneyEnd } from '@waslet/core/api/journeyEnd.js';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DataAge } from '../../components/stop/DataAge';
 import { StopActions } from '../../components/stop/StopActions';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 
 /** Below the rows: later departures, the age of the data, and what the rider can do from this stop. */
 export function BoardFooter({ board, onOpenTimetable }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const { stop, departures, now: answeredAt } = board.answer;
   const journeyEnd = formatJourneyEnd({ stopId: stop.id });

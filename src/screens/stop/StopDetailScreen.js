@@ -1,5 +1,4 @@
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMapScene } from '../../components/map/useMapScene';
 import { StopHeader } from '../../components/stop/StopHeader';
@@ -7,6 +6,7 @@ import { createHeightHandler } from '../../components/ui/createHeightHandler';
 import { Divider } from '../../components/ui/Divider';
 import { Sheet, SheetScrollView } from '../../components/ui/Sheet';
 import { spacing } from '../../config/theme';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { FavouriteButton } from '../favourites/FavouriteButton';
 import { StopBoard } from './StopBoard';
 import { StopMapLayer } from './StopMapLayer';
@@ -15,7 +15,7 @@ import { SNAP_INDEXES, useSnapPoints } from './useSnapPoints';
 import { useStopWalk } from './useStopWalk';
 
 function StopDetail({ stopId, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const board = useBoard(stopId);
   // The first render has only what the rider sees at once. The rest follows in a background render.
   const isFirstRender = useDeferredValue(false, true);

@@ -1,11 +1,11 @@
 import { getVehiclesPath } from '@waslet/core/api/paths.js';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
 import { BusCard } from '../../components/stop/BusCard';
 import { LiveBusesPill, MapPillRow, SiblingsPill } from '../../components/stop/StopMapPills';
 import { useLiveVehicles } from '../../hooks/useLiveVehicles';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { listApproachingVehicles, listFramedVehicles, listFramePoints } from './approachingVehicles';
 import { useBusSelection } from './useBusSelection';
@@ -17,11 +17,11 @@ import { useRouteLines } from './useRouteLines';
  */
 export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, onOpenStop, onShowBays }) {
   const { stop, alerts, siblings } = answer;
-  const { i18n } = useTranslation();
+  const { language } = useTextFormat();
   const openScreen = useOpenScreen();
   const camera = useMapCamera();
 
-  const live = useLiveVehicles(showsBuses ? getVehiclesPath({ stopId: stop.id, lang: i18n.language }) : null);
+  const live = useLiveVehicles(showsBuses ? getVehiclesPath({ stopId: stop.id, lang: language }) : null);
   const vehicles = useMemo(
     () => live.vehicles.filter((vehicle) => !routeId || vehicle.routeId === routeId),
     [live.vehicles, routeId],

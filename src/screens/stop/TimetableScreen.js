@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { getStopTimetablePath } from '@waslet/core/api/paths.js';
 import { formatIsoDate, getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
-import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DayStrip } from '../../components/stop/DayStrip';
@@ -18,37 +16,43 @@ import { Page } from '../../components/ui/Page';
 import { Pill } from '../../components/ui/Pill';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { spacing } from '../../config/theme';
 import { useCanPinHeader } from '../../hooks/useCanPinHeader';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { getRunParams } from '../route/runParams';
 import { listSelectableDays, listTimetableItems, omitPastHours } from './timetableItems';
 
 const TICK_MS = 30_000;
+// Enough to fill a phone when each has one hour left.
+const FIRST_RENDER_SERVICE_COUNT = 8;
 
 /** A stop's timetable for one service day. `date` (YYYY-MM-DD) and `routeId` are link parameters. */
 export function TimetableScreen({ route, navigation }) {
   const { stopId, routeId = null, date } = route.params;
-  const { t, i18n } = useTranslation();
-  const { timeZone, zoneNote } = useTimeFormat();
+  const { t, language, timeZone, zoneNote } = useTextFormat();
   const insets = useSafeAreaInsets();
   const canPinHeader = useCanPinHeader();
   const openScreen = useOpenScreen();
   // Rounded, so that a station's thousands of departures are grouped once a tick and not in every render.
   const nowMs = Math.floor(useNowMs(TICK_MS) / TICK_MS) * TICK_MS;
 
-  const result = useTransit(getStopTimetablePath(stopId, { date, routeId, lang: i18n.language }), {
+  const result = useTransit(getStopTimetablePath(stopId, { date, routeId, lang: language }), {
     showSavedFirst: true,
   });
   const { data, error } = result;
   // The pickers stay on screen while another day or route loads.
   const previousAnswer = useLastServerAnswer(result, stopId);
   const summary = data ?? previousAnswer;
-  const items = useMemo(() => (data ? listTimetableItems(data, { timeZone, nowMs }) : []), [data, timeZone, nowMs]);
+  const maxServiceCount = useDeferredValue(Infinity, FIRST_RENDER_SERVICE_COUNT);
+  const items = useMemo(
+    () => (data ? listTimetableItems(data, { timeZone, nowMs, maxServiceCount }) : []),
+    [data, timeZone, nowMs, maxServiceCount],
+  );
 
   const today = getLocalDay(timeZone, nowMs);
   const selectedDay = (date && parseIsoDate(date)) || today;
@@ -125,7 +129,7 @@ export function TimetableScreen({ route, navigation }) {
   return (
     <Page isScrollable={false}>
       {canPinHeader && pickers}
-      <FlashList
+      <VirtualList
         key={routeId}
         tabIndex={0}
         data={shownItems}

@@ -29,11 +29,13 @@ function groupByHour(departures, timeZone, day) {
 /**
  * Flattens a timetable answer into list items: for each route and destination a 'service' heading, then an 'hour' item
  * for each hour with departures. `nextDeparture` is the service's first one after `nowMs`, and only today has one.
+ * `maxServiceCount` is optional.
  */
-export function listTimetableItems({ date, departures, routes }, { timeZone, nowMs }) {
+export function listTimetableItems({ date, departures, routes }, { timeZone, nowMs, maxServiceCount }) {
   const day = parseIsoDate(date);
   const isToday = day === getLocalDay(timeZone, nowMs);
-  return groupByService(departures, routes).flatMap((service) => {
+  const services = groupByService(departures, routes).slice(0, maxServiceCount);
+  return services.flatMap((service) => {
     const nextDeparture = isToday
       ? service.departures.find(({ scheduledAt }) => Date.parse(scheduledAt) >= nowMs)
       : null;

@@ -1,9 +1,9 @@
 import { getDeparturesPath } from '@waslet/core/api/paths.js';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { useLastServerAnswer } from '../../hooks/useLastServerAnswer';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { selectGrouping, setGrouping } from '../../store/boardSlice';
 import { removeLiveData } from '../../utils/departureFreshness';
@@ -33,7 +33,7 @@ function resolveAnswer(result, previousAnswer, query) {
  * `isPending` is true while `answer` only stands in for the server's.
  */
 export function useBoard(stopId) {
-  const { i18n } = useTranslation();
+  const { language } = useTextFormat();
   const dispatch = useDispatch();
   const grouping = useSelector(selectGrouping);
   const [routeId, setRouteId] = useState(null);
@@ -42,7 +42,7 @@ export function useBoard(stopId) {
 
   const isByRoute = grouping === 'route';
   const query = isByRoute ? { routeId, limit: MAX_DEPARTURE_COUNT, perRoute } : { routeId, limit: rowLimit };
-  const result = useTransit(getDeparturesPath(stopId, { ...query, lang: i18n.language }), {
+  const result = useTransit(getDeparturesPath(stopId, { ...query, lang: language }), {
     pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS,
     showSavedFirst: true,
   });

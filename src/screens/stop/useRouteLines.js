@@ -1,14 +1,14 @@
 import { getRoutePath } from '@waslet/core/api/paths.js';
 import { decodePolyline } from '@waslet/core/geo/polyline.js';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { createRouteLine } from '../route/routeLines';
 
 /** Map lines of the directions of `routeId` (null for none) that call at `stopId`. */
 export function useRouteLines(routeId, stopId) {
-  const { i18n } = useTranslation();
-  const { data } = useTransit(routeId ? getRoutePath(routeId, { lang: i18n.language }) : null, {
+  const { language } = useTextFormat();
+  const { data } = useTransit(routeId ? getRoutePath(routeId, { lang: language }) : null, {
     showSavedFirst: true,
   });
   const route = data?.route;

@@ -1,4 +1,4 @@
-// Labels of a journey option and its legs. `format` is `t` plus the result of `useTimeFormat`.
+// Labels of a journey option and its legs. `format` is the result of `useTextFormat`.
 import { DEPARTURE_EXPIRY_MS } from '@waslet/core/departures/rules.js';
 import { isRide } from '@waslet/core/guidance/track.js';
 

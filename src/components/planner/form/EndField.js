@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 
 import { fonts, radii, spacing, TOUCH_TARGET, typography } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles, useTheme } from '../../../hooks/useTheme';
 import { FieldError } from '../../ui/FieldError';
 import { DottedRail } from '../DottedRail';
@@ -15,7 +15,7 @@ const UNFOCUSED_SELECTION = Platform.select({ android: { start: 0, end: 0 } });
 
 /** The input of the 'from' or 'to' end. It shows `name`, or the typed `query` while `isEditing`. */
 export function EndField({ ref, end, name, query, hasRail, isEditing, error, onFocus, onChangeQuery }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const theme = useTheme();
   const styles = useStyles();
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { MapBottomBar } from '../../map/MapBottomBar';
 import { MapCentrePin } from '../../map/MapCentrePin';
 import { MapTopBar } from '../../map/MapTopBar';
@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 
 /** Lets the rider move the map under a fixed pin. `onPick` receives the point for the 'from' or 'to' `end`. */
 export function PinPicker({ end, onPick, onCancel }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const camera = useMapCamera();
   useMapScene({ showsNetworkStops: true, onPressMap: (point) => camera.centreOn(point) });
 

@@ -1,8 +1,8 @@
 import { getWalkSeconds, WALKING_PACES } from '@waslet/core/planner/rules.js';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { Dialog } from '../../ui/Dialog';
 import { Divider } from '../../ui/Divider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -14,7 +14,7 @@ const EXAMPLE_WALK_METRES = 500;
 
 /** `onChange` receives the changed fields of `preferences`. */
 export function PreferencesDialog({ isVisible, preferences, onChange, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const exampleMinutes = Math.round(getWalkSeconds(EXAMPLE_WALK_METRES, preferences.pace) / 60);
   return (
     <Dialog

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../../config/theme';
 import { useCanPinHeader } from '../../../hooks/useCanPinHeader';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { Note } from '../../stop/DepartureDetails';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,7 +13,7 @@ const SOURCE_ICONS = { rider: 'locate', vehicle: 'bus', clock: 'clock' };
 
 /** Go's card: `children` over the source of the guidance and the actions of its stage. */
 export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, onShowSteps, onEnd, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { stage, source } = guidance;
   const canPinNotes = useCanPinHeader();
   const notes = stage !== 'arrived' && (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../../config/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -11,7 +11,7 @@ import { getStageAppearance } from './stageAppearance';
 
 /** The minimised form of Go: one bar in the colour of the stage, which reopens it. */
 export function StageBar({ guidance, headline, targetName, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { background, foreground, icon } = getStageAppearance(guidance);

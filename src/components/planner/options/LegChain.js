@@ -1,8 +1,8 @@
 import { isRide } from '@waslet/core/guidance/track.js';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { createStyles } from '../../../hooks/useTheme';
 import { describeAlert } from '../../../utils/describeAlert';
 import { getLegMinutes } from '../../../utils/journey/describeJourney';
@@ -40,7 +40,7 @@ function WalkDisc({ minutes }) {
 }
 
 function RideBadge({ leg, alerts }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const styles = useStyles();
   const alert = alerts.find(({ id }) => leg.alertIds.includes(id));
   const sign = alert && describeAlert(alert, t);

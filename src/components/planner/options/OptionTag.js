@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { Pill } from '../../ui/Pill';
 
 const PILL_PROPS = {
@@ -13,6 +12,6 @@ const PILL_PROPS = {
 
 /** `name` is one of the results of `listOptionTags`. */
 export function OptionTag({ name }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return <Pill label={t(`planner.tags.${name}`)} hasDot={false} {...PILL_PROPS[name]} />;
 }

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { Button } from '../../ui/Button';
 
 /** Earlier and Later. `onTurn` receives 'earlier' or 'later'. */
 export function PageButtons({ hasEarlier, hasLater, onTurn }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (!hasEarlier && !hasLater) return null;
   const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button };
   return (

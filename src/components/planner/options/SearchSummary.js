@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -21,7 +21,7 @@ function EndLine({ end, name }) {
 
 /** The folded planner card. `names` is `{ from, to }`. */
 export function SearchSummary({ names, onEdit, onSwap, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   return (
     <Card isFloating isPadded={false} style={styles.card}>
       <Touchable aria-label={t('planner.results.editSpoken', names)} onPress={onEdit} style={styles.ends}>

@@ -1,5 +1,4 @@
 import { isTravelCard } from '@waslet/core/cards/wallet.js';
-import { useTranslation } from 'react-i18next';
 import { AddRow } from '../../../components/cards/AddRow';
 import { SourceMark } from '../../../components/cards/SourceMark';
 import { ErrorBanner } from '../../../components/ui/ErrorBanner';
@@ -7,11 +6,12 @@ import { RadioRow } from '../../../components/ui/RadioRow';
 import { Section } from '../../../components/ui/Section';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { describeSource } from '../../../utils/describeSource';
 
 /** A low balance only warns. The one shown may be 5 minutes old, so the card service decides. */
 function SourceRow({ source, priceCents, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { name, detail, spokenLabel } = describeSource(source, t);
   const isBalanceLow = isTravelCard(source) && source.balanceCents !== null && source.balanceCents < priceCents;
   const warning = isBalanceLow ? `, ${t('bookings.checkout.lowBalance')}` : '';
@@ -26,7 +26,7 @@ function SourceRow({ source, priceCents, ...props }) {
 
 /** `payment` is the value of usePaymentSource(). */
 export function PaymentSection({ payment, priceCents, isOffline }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const label = t('bookings.checkout.payWith');
 
   if (!payment.isLoaded) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 
 /** Leads to `booking`, whose payment must be settled before another is made. */
 export function UnsettledBanner({ booking }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   return (
     <Banner

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isCancellable, isQuoteExpired } from '@waslet/core/bookings/rules.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
@@ -13,7 +12,7 @@ import { FORM_ROUTE_NAMES, getRepeatParams, getReturnParams } from '../bookingLi
 import { CancelDialog } from './CancelDialog';
 
 function ReturnButton({ booking, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   const openForm = () => navigation.push(FORM_ROUTE_NAMES[booking.service], getReturnParams(booking));
   return <Button label={t('bookings.ticket.bookReturn')} icon="swap" onPress={openForm} {...props} />;
@@ -21,7 +20,7 @@ function ReturnButton({ booking, ...props }) {
 
 /** Once the quote has expired, resending the request can no longer charge: it only reveals the outcome. */
 function RetryButton({ booking, retry }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const labelKey = isQuoteExpired(booking, useNowMs()) ? 'bookings.unsettled.check' : 'bookings.unsettled.retry';
   return <Button label={t(labelKey)} icon="refresh" isBusy={retry.isBusy} onPress={retry.resendPayment} />;
 }
@@ -56,7 +55,7 @@ function ConfirmedActions({ booking, isOffline }) {
 
 /** What the rider can do next with `booking`. `retry` is the value of usePaymentRetry(). */
 export function BookingActions({ booking, retry, isOffline }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   const repeatBooking = () => navigation.replace(FORM_ROUTE_NAMES[booking.service], getRepeatParams(booking));
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TicketSkeleton } from '../../../components/bookings/BookingSkeletons';
@@ -15,6 +14,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useIsWatched } from '../../../hooks/useIsWatched';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useGetBookingQuery } from '../../../store/bookingsApi';
 import { isUnsettled, selectBookings } from '../../../store/bookingsSlice';
@@ -37,7 +37,7 @@ function getPollIntervalMs(booking) {
 }
 
 function MissingBooking({ query, isGuest, onSignIn }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (isGuest) {
     return (
       <EmptyState
@@ -54,7 +54,7 @@ function MissingBooking({ query, isGuest, onSignIn }) {
 }
 
 function DirectionsSection({ booking: { service, status, pickup, travelAt } }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
   const isPickupAhead = useNowMs(60_000) < Date.parse(travelAt);
   if (service !== 'on_demand' || status !== 'confirmed' || !isPickupAhead) return null;
@@ -67,7 +67,7 @@ function DirectionsSection({ booking: { service, status, pickup, travelAt } }) {
 }
 
 export function BookingDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { bookingId } = route.params;
   const isOffline = useIsOffline();
   const isWatched = useIsWatched();

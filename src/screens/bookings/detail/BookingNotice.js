@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui/Banner';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { isUnsettled } from '../../../store/bookingsSlice';
 import { describeRefund } from '../../../utils/describeBooking';
 
 /** What happened to the payment of `booking`. A confirmed or completed booking needs no notice. */
 export function BookingNotice({ booking }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { status } = booking;
   if (isUnsettled(booking)) {
     return <Banner icon="clock" title={t(`bookings.unsettled.${status}`)} message={t('bookings.unsettled.promise')} />;

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/ui/Dialog';
 import { ErrorBanner } from '../../../components/ui/ErrorBanner';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { playLightHaptic } from '../../../services/haptics';
 import { useCancelBookingMutation } from '../../../store/bookingsApi';
 import { formatPaymentLabel } from '../../../utils/describeSource';
 import { formatMoney } from '../../../utils/formatMoney';
 
 export function CancelDialog({ booking, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const [cancelBooking, { isLoading, error }] = useCancelBookingMutation();
   const refund = { amount: formatMoney(booking.priceCents), source: formatPaymentLabel(booking.paymentLabel, t) };
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../../../components/ui/Toast';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { isQuoteRefusal, payForQuote } from '../../../store/bookingsApi';
 import { getErrorMessage } from '../../../utils/errors';
 import { FORM_ROUTE_NAMES, getRepeatParams } from '../bookingLinks';
 
 /** Resends the confirm request of a `booking` with status 'unknown'. A refusal returns the rider to the form. */
 export function usePaymentRetry(booking) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();

@@ -3,7 +3,6 @@ import { findTravelTimeError, SERVICE_RULES } from '@waslet/core/bookings/rules.
 import { ON_DEMAND_REQUEST_SCHEMA } from '@waslet/core/bookings/schemas.js';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../../components/bookings/Stepper';
 import { TravelTimeField } from '../../../components/bookings/TravelTimeField';
 import { Banner } from '../../../components/ui/Banner';
@@ -12,6 +11,7 @@ import { Section } from '../../../components/ui/Section';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useClock } from '../../../hooks/useNowMs';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { formatMoney } from '../../../utils/formatMoney';
 import { BookingFormLoader } from '../BookingFormLoader';
 import { parseOnDemandParams, suggestTravelTime } from '../bookingLinks';
@@ -24,14 +24,14 @@ import { useOnDemandQuotes } from './useOnDemandQuotes';
 const SERVICE = 'on_demand';
 
 function ServiceTerms({ onDemand: { opensAt, closesAt, slotMinutes } }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const hoursKey = opensAt === closesAt ? 'bookings.on_demand.allDay' : 'bookings.on_demand.hours';
   const title = t(hoursKey, { opensAt, closesAt, slotMinutes });
   return <Banner tone="blue" title={title} message={t('bookings.on_demand.cancellationRule')} />;
 }
 
 function OnDemandForm({ catalogue: { onDemand }, params }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const clock = useClock();
   const isOffline = useIsOffline();
   const checkout = useCheckout(SERVICE);

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TripEnd } from '../../../components/bookings/TripEnd';
 import { Card } from '../../../components/ui/Card';
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { describeStop } from '../../../utils/describeStop';
 import { getErrorMessage } from '../../../utils/errors';
 import { findById } from '../../../utils/findById';
@@ -13,7 +13,7 @@ const FIELD_NAMES = { pickup: 'pickupStopId', dropoff: 'dropoffStopId' };
 
 /** The pickup and the drop-off of `form`, whose current values are `values`. */
 export function StopFields({ form, values, stops }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const [editedEnd, setEditedEnd] = useState(null);
   const findStop = (end) => findById(stops, values[FIELD_NAMES[end]]);
   const otherStop = findStop(editedEnd === 'pickup' ? 'dropoff' : 'pickup');

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmbeddedMap } from '../../../components/map/EmbeddedMap';
@@ -7,12 +6,13 @@ import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { PAGE_MAX_WIDTH, spacing } from '../../../config/theme';
 import { useIsLandscapePhone } from '../../../hooks/useIsLandscapePhone';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { describeStop } from '../../../utils/describeStop';
 import { findById } from '../../../utils/findById';
 
 /** Chooses the `end` ('pickup' or 'dropoff') among `stops` on a map that also marks `otherStop`, the opposite end. */
 export function StopMap({ end, stops, initialStop, otherStop, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const insets = useSafeAreaInsets();
   const isLandscapePhone = useIsLandscapePhone();
   const [selectedStop, setSelectedStop] = useState(initialStop);

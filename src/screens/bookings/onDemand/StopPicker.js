@@ -1,6 +1,5 @@
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
@@ -8,6 +7,7 @@ import { Text } from '../../../components/ui/Text';
 import { PAGE_MAX_WIDTH, spacing } from '../../../config/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { describeStop } from '../../../utils/describeStop';
 import { formatDistance } from '../../../utils/formatDistance';
 import { LocationList } from '../LocationList';
@@ -25,7 +25,7 @@ function sortByDistance(stops, position) {
 }
 
 function StopRow({ stop, isSelected, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const isLargeText = useIsLargeText();
   const distance = stop.distanceMetres !== undefined && (
     <Text variant="detail" tone="secondary">
@@ -34,6 +34,7 @@ function StopRow({ stop, isSelected, onPress }) {
   );
   return (
     <ListRow
+      testID="picker-row"
       icon={isSelected ? 'check' : 'pin'}
       tone={isSelected ? 'green' : 'blue'}
       title={stop.name}
@@ -48,7 +49,7 @@ function StopRow({ stop, isSelected, onPress }) {
 
 /** Chooses the `end` ('pickup' or 'dropoff') among the premium `stops`, by search or on the map. */
 export function StopPicker({ end, stops, selectedStop, otherStop, onSelect, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { position } = useRiderLocation();
   const [view, setView] = useState('list');
   // Sorted once, so that a GPS fix never moves a row under the rider's finger.

@@ -1,13 +1,13 @@
 import { findBaseCents } from '@waslet/core/bookings/fare.js';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { formatMoney } from '../../../utils/formatMoney';
 import { LocationList } from '../LocationList';
 import { PickerModal } from '../PickerModal';
 
 /** Chooses one of the hotels of `shuttle`. Each shows its fare to `terminalId`. */
 export function HotelPicker({ shuttle: { hotels, fares }, terminalId, selectedId, onSelect, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
 
   function renderHotel(hotel) {
     const isSelected = hotel.id === selectedId;
@@ -16,6 +16,7 @@ export function HotelPicker({ shuttle: { hotels, fares }, terminalId, selectedId
     });
     return (
       <ListRow
+        testID="picker-row"
         icon={isSelected ? 'check' : 'hotel'}
         tone={isSelected ? 'green' : 'blue'}
         title={hotel.name}

@@ -2,7 +2,6 @@ import { findTravelTimeError, MAX_LUGGAGE, MAX_REFERENCE_LENGTH, SERVICE_RULES }
 import { SHUTTLE_REQUEST_SCHEMA } from '@waslet/core/bookings/schemas.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stepper } from '../../../components/bookings/Stepper';
 import { TravelTimeField } from '../../../components/bookings/TravelTimeField';
@@ -12,6 +11,7 @@ import { Section } from '../../../components/ui/Section';
 import { spacing } from '../../../config/theme';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useCreateShuttleQuoteMutation } from '../../../store/bookingsApi';
 import { BookingFormLoader } from '../BookingFormLoader';
@@ -25,7 +25,7 @@ const SERVICE = 'shuttle';
 const CLOCK_TICK_MS = 30_000;
 
 function PublicBusButton({ values, shuttle, nowMs }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const openScreen = useOpenScreen();
 
   function openPlanner() {
@@ -38,7 +38,7 @@ function PublicBusButton({ values, shuttle, nowMs }) {
 }
 
 function ShuttleForm({ catalogue: { shuttle }, params }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const nowMs = useNowMs(CLOCK_TICK_MS);
   const checkout = useCheckout(SERVICE);
   const [createShuttleQuote] = useCreateShuttleQuoteMutation();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TripEnd } from '../../../components/bookings/TripEnd';
 import { Card } from '../../../components/ui/Card';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { spacing } from '../../../config/theme';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { getErrorMessage } from '../../../utils/errors';
 import { HotelPicker } from './HotelPicker';
 import { findShuttleEnds } from './shuttleTrip';
@@ -13,7 +13,7 @@ const DIRECTIONS = ['from_terminal', 'to_terminal'];
 
 /** The terminal, the direction and the hotel of `form`, whose current values are `values`. */
 export function TransferFields({ form, values, shuttle }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const ends = findShuttleEnds(values, shuttle);
   const hotelError = form.formState.errors.hotelId;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconTile } from '../../../components/ui/IconTile';
@@ -7,6 +6,7 @@ import { SectionLabel } from '../../../components/ui/Section';
 import { useToast } from '../../../components/ui/Toast';
 import { spacing } from '../../../config/theme';
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useFavouriteEnds } from '../../favourites/useFavouriteEnds';
 import { SearchResults } from '../../map/SearchResults';
 import { createEnd, RIDER_LOCATION } from './plannerLink';
@@ -19,7 +19,7 @@ function SuggestionRow({ icon, tone, ...props }) {
 
 /** The list under an end's field: matches of `query`, or else the rider's location, the map, favourites and recents. */
 export function EndSuggestions({ query, locationProblem, onSelect, onChooseOnMap }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { requestPermission } = useRiderLocation();
   const showToast = useToast();
   const favourites = useFavouriteEnds();

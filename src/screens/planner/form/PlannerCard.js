@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapTopBar } from '../../../components/map/MapTopBar';
@@ -9,6 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { SheetTitle } from '../../../components/ui/SheetTitle';
 import { spacing } from '../../../config/theme';
 import { useIsLandscapePhone } from '../../../hooks/useIsLandscapePhone';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useAndroidBack } from '../useAndroidBack';
 import { EndSuggestions } from './EndSuggestions';
 import { SearchControls } from './SearchControls';
@@ -18,7 +18,7 @@ import { SearchControls } from './SearchControls';
  * `form` is the result of `usePlannerForm`, and `names` is `{ from, to }`.
  */
 export function PlannerCard({ form, names, onChooseOnMap, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { height: windowHeight } = useWindowDimensions();
   const isLandscapePhone = useIsLandscapePhone();
   const editedInputRef = useRef(null);

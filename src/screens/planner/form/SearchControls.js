@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
@@ -6,13 +5,14 @@ import { DateTimeField } from '../../../components/ui/DateTimeField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { spacing } from '../../../config/theme';
 import { useClock } from '../../../hooks/useNowMs';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { PreferencesChip } from '../PreferencesChip';
 import { TIME_MODES } from './plannerLink';
 import { QuickEnds } from './QuickEnds';
 
 /** The part of the planner's card beneath its ends. `form` is the result of `usePlannerForm`. */
 export function SearchControls({ form }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const clock = useClock();
   const { values, errors } = form;
   const emptyEnd = ['to', 'from'].find((end) => !values[end]);

@@ -2,43 +2,34 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useClock } from '../../../hooks/useNowMs';
-import { useRiderLocation } from '../../../hooks/useRiderLocation';
-import { useNearbyOrigin } from '../../map/useNearbyOrigin';
 import { resolvePlannerForm } from './resolvePlannerForm';
+import { useRiderEnd } from './useRiderEnd';
 
 const TIME_STEP_MS = 5 * 60_000;
 // How far ahead the time field starts in each mode.
 const DEFAULT_LEAD_MS = { departAt: TIME_STEP_MS, arriveBy: 60 * 60_000 };
 
-/** The rider's `position` as a journey's end. `problem` is 'denied' or 'outside' when it cannot be one. */
-function useRiderEnd() {
-  const { position } = useRiderLocation();
-  const { fallbackReason } = useNearbyOrigin();
-  const problem = fallbackReason === 'locating' ? null : fallbackReason;
-  return { position: problem ? null : position, problem };
-}
-
 /**
- * The state of the planner's form. `onSearch` receives the values of a submission, or null when they are invalid.
- * `initialValues` with both ends are submitted at once. A submission waits for the rider's position if an end needs it.
+ * The state of the planner's form. `onSubmit` receives its values once they are valid. With `submitsOnMount`,
+ * `initialValues` are submitted at once. A submission waits for the rider's position if an end needs it.
  */
-export function usePlannerForm({ initialValues, onSearch }) {
+export function usePlannerForm({ initialValues, submitsOnMount, onSubmit }) {
   const clock = useClock();
   const { position, problem: locationProblem } = useRiderEnd();
   const form = useForm({ defaultValues: initialValues, resolver: resolvePlannerForm, context: { position, clock } });
   const storedValues = useWatch({ control: form.control });
-  const [isSubmitPending, setIsSubmitPending] = useState(Boolean(initialValues.from && initialValues.to));
+  const [isSubmitPending, setIsSubmitPending] = useState(submitsOnMount);
 
   const getUsableEnd = (end) => (end?.isRiderLocation && locationProblem ? null : end);
   const values = { ...storedValues, from: getUsableEnd(storedValues.from), to: getUsableEnd(storedValues.to) };
   const isLocating = !position && [values.from, values.to].some((end) => end?.isRiderLocation);
 
-  function completeSubmission(search) {
+  function handleValidSubmit() {
     setIsSubmitPending(false);
-    onSearch(search);
+    onSubmit(values);
   }
 
-  const submitPendingValues = useEffectEvent(form.handleSubmit(completeSubmission, () => completeSubmission(null)));
+  const submitPendingValues = useEffectEvent(form.handleSubmit(handleValidSubmit, () => setIsSubmitPending(false)));
   useEffect(() => {
     if (isSubmitPending && !isLocating) submitPendingValues();
   }, [isSubmitPending, isLocating]);

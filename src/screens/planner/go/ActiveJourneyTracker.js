@@ -1,10 +1,10 @@
 import { isProgressAhead } from '@waslet/core/guidance/progress.js';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { playAlertHaptic } from '../../../services/haptics';
 import { confirmProgress, endJourney, markLegAlerted, updateJourneyOption } from '../../../store/activeJourneySlice';
 import { useActiveGuidance } from './useActiveGuidance';
@@ -17,7 +17,7 @@ const EXPIRY_AFTER_ARRIVAL_MS = 60 * 60_000;
 
 /** Keeps the journey under Go up to date on whichever screen is open, and signals when the rider's stop is next. */
 export function ActiveJourneyTracker() {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const { confirmed, alertedLegIndex } = useSelector((state) => state.activeJourney);
   const { option, result, guidance, nowMs, targetName } = useActiveGuidance();

@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -13,6 +12,7 @@ import { Card } from '../../../components/ui/Card';
 import { Dialog } from '../../../components/ui/Dialog';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { playLightHaptic } from '../../../services/haptics';
 import { confirmProgress, endJourney } from '../../../store/activeJourneySlice';
 import { BrokenPlan } from '../BrokenPlan';
@@ -21,7 +21,7 @@ import { useActiveGuidance } from './useActiveGuidance';
 import { useGuidanceMap } from './useGuidanceMap';
 
 function Guidance({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const dispatch = useDispatch();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const { link, option, result, guidance, nowMs, targetName } = useActiveGuidance();
@@ -99,7 +99,7 @@ function Guidance({ navigation }) {
 }
 
 export function GoScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   if (useHasActiveJourney()) return <Guidance navigation={navigation} />;
   return (
     <MapBottomBar>

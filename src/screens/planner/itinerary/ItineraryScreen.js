@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MapTopBar } from '../../../components/map/MapTopBar';
@@ -6,6 +5,7 @@ import { TimelineSkeleton } from '../../../components/planner/timeline/TimelineS
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Sheet, SheetScrollView } from '../../../components/ui/Sheet';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { isRetryableError } from '../../../utils/errors';
 import { getItineraryKey } from '../itineraryLink';
 import { DEPARTURE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
@@ -18,7 +18,7 @@ const SNAP_POINTS = [0.28, 0.55, 0.9];
 const MIDDLE_SNAP_INDEX = 1;
 
 export function ItineraryScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTextFormat();
   const { sheetRef, handleSheetChange, revealMap } = useMapReveal(MIDDLE_SNAP_INDEX);
   // With these defaults, the API refuses a link that lacks a part.
   const link = {

@@ -1,6 +1,5 @@
 import { getJourneysPath } from '@waslet/core/api/paths.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MapTopBar } from '../../../components/map/MapTopBar';
@@ -12,8 +11,10 @@ import { spacing } from '../../../config/theme';
 import { useCanPinHeader } from '../../../hooks/useCanPinHeader';
 import { useJourneyPreferences } from '../../../hooks/useJourneyPreferences';
 import { useNowMs } from '../../../hooks/useNowMs';
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { useTransit } from '../../../hooks/useTransit';
 import { EndsOnMap } from '../form/EndsOnMap';
+import { useEndName } from '../form/useEndName';
 import { createItineraryLink } from '../itineraryLink';
 import { PreferencesChip } from '../PreferencesChip';
 import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
@@ -24,19 +25,20 @@ import { useOpenItinerary } from './useOpenItinerary';
 
 const SNAP_POINTS = [0.27, 0.48, 0.86];
 
-/** The options of a submitted `search`, kept live, under its folded card. `names` is `{ from, to }`. */
-export function JourneyResults({ search, names, onEdit, onSwap, onClose }) {
-  const { t, i18n } = useTranslation();
+/** The options of a submitted `search`, kept live, under its folded card. */
+export function JourneyResults({ search, onEdit, onSwap, onClose }) {
+  const { t, language } = useTextFormat();
   const openItinerary = useOpenItinerary();
   const preferences = useJourneyPreferences();
   const canPinHeader = useCanPinHeader();
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
+  const names = { from: useEndName(search.from), to: useEndName(search.to) };
   const [pages, setPages] = useState([]);
 
   const page = pages[pages.length - 1];
   const request = { from: search.from, fromName: names.from, to: search.to, toName: names.to, ...preferences };
   const time = getTimeParameter(page ?? search, nowMs);
-  const path = getJourneysPath({ ...request, ...time, lang: i18n.language });
+  const path = getJourneysPath({ ...request, ...time, lang: language });
   const result = useTransit(path, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS });
   const options = result.data?.options ?? [];
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { getJourneyPath } from '@waslet/core/api/paths.js';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { useTextFormat } from '../../../hooks/useTextFormat';
 import { transitApi } from '../../../store/transitApi';
 
 /**
@@ -12,11 +12,11 @@ import { transitApi } from '../../../store/transitApi';
 export function useOpenItinerary() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { i18n } = useTranslation();
+  const { language } = useTextFormat();
 
   return function openItinerary(link, answer) {
     if (answer) {
-      const path = getJourneyPath(link.id, { ...link, lang: i18n.language });
+      const path = getJourneyPath(link.id, { ...link, lang: language });
       const entry = { endpointName: 'getAnswer', arg: path, value: { ...answer, vehicles: [] } };
       dispatch(transitApi.util.upsertQueryEntries([entry]));
     }

@@ -1,0 +1,12 @@
+import { FlashList } from '@shopify/flash-list';
+import { motionMs } from '../../config/theme';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+
+/** FlashList's default on a phone, in points. */
+const DRAW_DISTANCE = 250;
+
+/** A FlashList that mounts only its visible rows while its screen slides in, and the rows around them afterwards. */
+export function VirtualList(props) {
+  const hasEntered = useHasElapsed(motionMs.normal);
+  return <FlashList drawDistance={hasEntered ? DRAW_DISTANCE : 0} {...props} />;
+}

@@ -7,6 +7,8 @@ export class RequestError extends Error {
   }
 }
 
+export const INTERNAL_ERROR = { status: 500, code: 'internal', message: 'The request failed on the server.' };
+
 export function createInvalidRequestError(message) {
   return new RequestError(400, 'invalid_request', message);
 }
@@ -14,4 +16,8 @@ export function createInvalidRequestError(message) {
 /** `subject` is 'stop', 'route', 'run', 'alert' or 'journey'. */
 export function createNotFoundError(subject, id) {
   return new RequestError(404, `${subject}_not_found`, `There is no ${subject} with id ${JSON.stringify(id)}.`);
+}
+
+export function buildErrorResponse({ status, code, message }, nowMs) {
+  return { status, body: { now: new Date(nowMs).toISOString(), error: { code, message } } };
 }

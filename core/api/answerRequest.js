@@ -12,7 +12,7 @@ import { stopsEndpoint, stopWalkEndpoint } from './endpoints/stops.js';
 import { vehiclesEndpoint } from './endpoints/vehicles.js';
 import { LANGUAGE } from './parameters.js';
 import { parseRequestPath } from './parseRequestPath.js';
-import { createInvalidRequestError, RequestError } from './RequestError.js';
+import { buildErrorResponse, createInvalidRequestError, RequestError } from './RequestError.js';
 
 const ID_PLACEHOLDER = ':id';
 // In ['', 'v1', collection, id, ...], the only segment that varies.
@@ -69,10 +69,6 @@ function buildBody({ network, realtime, nowMs }, path) {
   if (endpoint.realtimeKind) body.realtime = getRealtimeState(realtime, endpoint.realtimeKind, nowMs);
   const id = segments[ID_SEGMENT_INDEX];
   return Object.assign(body, endpoint.answer(context, validateQuery(endpoint.querySchema, query), id));
-}
-
-export function buildErrorResponse({ status, code, message }, nowMs) {
-  return { status, body: { now: new Date(nowMs).toISOString(), error: { code, message } } };
 }
 
 /** Whether the answer to `path` depends on the realtime snapshot. */

@@ -3,6 +3,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { TIMETABLE_PATH } from '@waslet/core/api/paths.js';
+import { loadTimetable } from '@waslet/core/timetable/loadTimetable.js';
 import { startFeedServer } from '../../functions/src/testing/feedServer.js';
 import { buildRegion } from '../../scripts/region/buildRegion.js';
 import { createExtractSource } from '../../scripts/region/extractSource.js';
@@ -41,6 +43,8 @@ test('the bundle imports a feed and serves it with its region, outside the proje
   await fetch(importer.origin, { method: 'POST' });
   const { stop } = await (await fetch(transit.origin + BOARD_PATH)).json();
   assert.equal(stop.locality, 'Ħal Żgħir');
+  const timetableBytes = await (await fetch(transit.origin + TIMETABLE_PATH)).arrayBuffer();
+  assert.deepEqual(loadTimetable(new Uint8Array(timetableBytes)).trips.ids, ['t1']);
 });
 
 test('the build says how to build a region when there is none', async () => {

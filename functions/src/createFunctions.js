@@ -1,12 +1,17 @@
+import { callbackify } from 'node:util';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createLazyHandler } from './lazyHandler.js';
+import { createTransitHandler } from './transit/transitHandler.js';
 
 export const REGION = 'europe-west1';
 
 const HTTP_OPTIONS = { region: REGION, invoker: 'public', memory: '512MiB', cpu: 1 };
 const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memory: '512MiB', timeoutSeconds: 540 };
+
+const importTransitService = async () => (await import('./transit/transitService.js')).createTransitService;
 
 /**
  * Defines the Cloud Functions. An entry hands in:
@@ -17,8 +22,10 @@ const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memo
  *   functions are being discovered.
  * - `createPushSender({ database, logger })`: optional; resolves to a PushSender (pushes/sendDeliveries.js).
  * - `createPaymentService({ database, logger })`: optional; resolves to a PaymentService (payments/paymentService.js).
+ * - `requestTransitReply(request, callback)`: optional; calls transit/transitService.js in a worker thread. Without it
+ *   the service runs in the main thread.
  */
-export function createFunctions({ clock, getSettings, createPushSender, createPaymentService }) {
+export function createFunctions({ clock, getSettings, createPushSender, createPaymentService, requestTransitReply }) {
   /** `importFactory` resolves to a function that takes the services and returns the handler. */
   function defineHandler(importFactory, loadExtraServices) {
     return createLazyHandler(async (firebaseServices) => {
@@ -48,8 +55,12 @@ export function createFunctions({ clock, getSettings, createPushSender, createPa
   return {
     // Its CORS headers are constant (transit/responses.js). The `cors` option would build a middleware for each request.
     transit: onRequest(
-      { ...HTTP_OPTIONS, concurrency: 250, timeoutSeconds: 30 },
-      defineHandler(async () => (await import('./transit/transitHandler.js')).createTransitHandler),
+      { ...HTTP_OPTIONS, cpu: 2, concurrency: 250, timeoutSeconds: 30 },
+      createTransitHandler({
+        clock,
+        logger,
+        requestReply: requestTransitReply ?? callbackify(defineHandler(importTransitService)),
+      }),
     ),
     account: onRequest(
       { ...HTTP_OPTIONS, cors: true, timeoutSeconds: 60 },

@@ -10,7 +10,7 @@ const REQUIRE_DEFINITION =
   'const require = createBundleRequire(import.meta.url);';
 
 /**
- * Bundles the release entry into `outputDirectory` with the streets and places of `regionDirectory`. Only the
+ * Bundles the release entry and its worker into `outputDirectory` with the streets and places of `regionDirectory`. Only the
  * dependencies in functions/package.json stay external. Writes esbuild's metafile to meta.json and returns it.
  */
 export async function buildFunctions({ regionDirectory, outputDirectory }) {
@@ -22,7 +22,7 @@ export async function buildFunctions({ regionDirectory, outputDirectory }) {
   const { dependencies } = JSON.parse(readFileSync(resolveProjectPath('functions/package.json'), 'utf8'));
   const { metafile } = await build({
     absWorkingDir: resolveProjectPath('.'),
-    entryPoints: ['functions/index.js'],
+    entryPoints: ['functions/index.js', 'functions/transitWorker.js'],
     outdir: outputDirectory,
     external: Object.keys(dependencies),
     bundle: true,

@@ -19,8 +19,8 @@ function linkDeclaredDependencies(directory) {
 
 /** Runs the export `functionName` of the module at `entryPath` in the Functions Framework, in a new process. */
 export async function startProcess(entryPath, functionName, environment) {
-  const child = fork(path.join(import.meta.dirname, 'releaseProcess.js'), [entryPath, functionName], {
-    env: { ...process.env, ...environment },
+  const child = fork(path.join(import.meta.dirname, 'releaseProcess.js'), [entryPath], {
+    env: { ...process.env, ...environment, FUNCTION_TARGET: functionName },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exitController = new AbortController();

@@ -3,8 +3,8 @@
 import { pathToFileURL } from 'node:url';
 import { createFunctionServer } from './functionServer.js';
 
-const [entryPath, functionName] = process.argv.slice(2);
-const server = createFunctionServer((await import(pathToFileURL(entryPath)))[functionName]);
+const entryPath = process.argv[2];
+const server = createFunctionServer((await import(pathToFileURL(entryPath)))[process.env.FUNCTION_TARGET]);
 server.listen(0, '127.0.0.1', () => process.send(server.address().port));
 process.on('message', () => process.send(process.resourceUsage()));
 process.on('disconnect', () => process.exit());

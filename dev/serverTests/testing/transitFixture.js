@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { callbackify } from 'node:util';
 import { buildFeedZip, getTestTimeMs, TEST_DATE } from '@waslet/core/testing/feedBuilder.js';
 import { listenDuringTest, startFeedServer } from '../../../functions/src/testing/feedServer.js';
 import { createManualClock, createRecordingLogger } from '../../../functions/src/testing/services.js';
 import { createImportHandler } from '../../../functions/src/timetable/importHandler.js';
 import { createTransitHandler } from '../../../functions/src/transit/transitHandler.js';
+import { createTransitService } from '../../../functions/src/transit/transitService.js';
 import { getAdminClients } from '../../adminClients.js';
 import { waitUntil } from '../../stack/waitUntil.js';
 import { createFunctionServer } from './functionServer.js';
@@ -53,7 +55,9 @@ export async function createTransitFixture(t) {
     ...overrides
   } = {}) {
     const settings = { realtimeFeeds, waitLimits, regionDirectory: import.meta.dirname };
-    const handler = createTransitHandler({ ...services, settings, ...overrides });
+    const instanceServices = { ...services, settings, ...overrides };
+    const requestReply = callbackify(createTransitService(instanceServices));
+    const handler = createTransitHandler({ ...instanceServices, requestReply });
     const origin = await listenDuringTest(t, createFunctionServer(handler));
     const fetchPath = (path, options) => fetch(origin + path, options);
     const fetchBody = async (path) => (await fetchPath(path)).json();

@@ -1,5 +1,9 @@
-import { buildErrorResponse } from '@waslet/core/api/answerRequest.js';
-import { createInvalidRequestError, RequestError } from '@waslet/core/api/RequestError.js';
+import {
+  buildErrorResponse,
+  createInvalidRequestError,
+  INTERNAL_ERROR,
+  RequestError,
+} from '@waslet/core/api/RequestError.js';
 import express from 'express';
 import { createBookingEndpoints } from '../bookings/bookingEndpoints.js';
 import { createQuoteEndpoints } from '../bookings/quoteEndpoints.js';
@@ -11,7 +15,6 @@ import { authenticateRequest } from './authenticate.js';
 import { createDeletionEndpoints } from './deletion.js';
 
 const NOT_FOUND = { status: 404, code: 'not_found', message: 'There is no such endpoint.' };
-const INTERNAL_ERROR = { status: 500, code: 'internal', message: 'The request failed on the server.' };
 
 /**
  * Each factory takes the services and returns endpoints: `{ method, path, bodySchema, isPublic, handle }`.

@@ -21,11 +21,15 @@ export function sendPreflight(response) {
 }
 
 /** Every JSON body carries the server's time, from which the app counts, so none may be cached. */
-export function sendJson(request, response, { status, body }) {
-  const bytes = Buffer.from(JSON.stringify(body));
+export function sendJsonText(request, response, { status, json }) {
+  const bytes = Buffer.from(json);
   const isGzipped = bytes.length >= MIN_GZIP_BYTES && acceptsGzip(request);
   const headers = { 'Content-Type': 'application/json; charset=utf-8', 'Cache-Control': 'no-store' };
   sendResponse(response, { status, headers, content: isGzipped ? gzipSync(bytes) : bytes, isGzipped });
+}
+
+export function sendJson(request, response, { status, body }) {
+  sendJsonText(request, response, { status, json: JSON.stringify(body) });
 }
 
 export function sendTimetable(request, response, { version, gzippedBytes }) {

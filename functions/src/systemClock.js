@@ -1,0 +1,5 @@
+export const SYSTEM_CLOCK = {
+  getTimeMs: () => Date.now(),
+  getUptimeMs: () => performance.now(),
+  getAuthTimeMs: () => Date.now(),
+};

@@ -22,17 +22,17 @@ function isSuccessor(event, other) {
   );
 }
 
-/** `sortedEvents` may contain `event` itself, in which case the search starts after it. */
-function containsSuccessor(sortedEvents, event) {
-  for (let index = sortedEvents.indexOf(event) + 1; index < sortedEvents.length; index++) {
+function containsSuccessor(sortedEvents, event, startIndex = 0) {
+  for (let index = startIndex; index < sortedEvents.length; index++) {
     if (isSuccessor(event, sortedEvents[index])) return true;
   }
   return false;
 }
 
-/** A successor is usually among `windowEvents` or soon after `event`, so the rest of the day is seldom collected. */
-function isLastOfDay(source, event, windowEvents) {
-  if (!event.isRunning || containsSuccessor(windowEvents, event)) return false;
+/** A successor is usually among `windowEvents` or soon after the event, so the rest of the day is seldom collected. */
+function isLastEventOfDay(source, windowEvents, eventIndex) {
+  const event = windowEvents[eventIndex];
+  if (!event.isRunning || containsSuccessor(windowEvents, event, eventIndex + 1)) return false;
   const dayEndMs = getServiceDay(source.timetable, event.day).startMs + source.timetable.maxTimeSeconds * 1000;
   const { routeIndex, timeMs: fromMs } = event;
   const hasSuccessorBy = (toMs) => containsSuccessor(collectEvents(source, { routeIndex, fromMs, toMs }), event);
@@ -54,7 +54,7 @@ function isRunUntracked({ timetable, realtime, nowMs }, run, vehicle) {
 }
 
 // The record names each field, because spreading objects into it costs more than the rest of a board.
-function describeDeparture(context, source, event, windowEvents) {
+function describeDeparture(context, event, isLastOfDay) {
   const { timetable, language } = context;
   const { position } = event;
   const run = event.liveRun ?? createDatedRun(timetable, event.runIndex, event.day);
@@ -80,12 +80,16 @@ function describeDeparture(context, source, event, windowEvents) {
     headsign: getRunHeadsign(timetable, run, position, language),
     vehicleId: vehicle?.id ?? run.vehicleId,
     occupancy: run.occupancies?.[position] ?? vehicle?.occupancy ?? null,
-    isLastOfDay: isLastOfDay(source, event, windowEvents),
+    isLastOfDay,
     isUntracked: event.isRunning && isRunUntracked(context, run, vehicle),
   };
 }
 
-/** Turns `selectedEvents`, a subset of the `windowEvents` that were collected from `source`, into API records. */
+/** Turns `selectedEvents`, a subsequence of the `windowEvents` that were collected from `source`, into API records. */
 export function describeDepartures(context, source, selectedEvents, windowEvents) {
-  return selectedEvents.map((event) => describeDeparture(context, source, event, windowEvents));
+  let eventIndex = 0;
+  return selectedEvents.map((event) => {
+    eventIndex = windowEvents.indexOf(event, eventIndex);
+    return describeDeparture(context, event, isLastEventOfDay(source, windowEvents, eventIndex));
+  });
 }

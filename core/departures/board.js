@@ -10,7 +10,7 @@ import { DEPARTURE_EXPIRY_MS } from './rules.js';
 
 const BOARD_WINDOW_MS = MS_PER_DAY;
 // Most boards are full within a few hours, so the window widens only as far as it has to.
-const SEARCH_WINDOWS_MS = [BOARD_WINDOW_MS / 12, BOARD_WINDOW_MS / 3, BOARD_WINDOW_MS];
+const SEARCH_WINDOWS_MS = [BOARD_WINDOW_MS / 48, BOARD_WINDOW_MS / 12, BOARD_WINDOW_MS / 3, BOARD_WINDOW_MS];
 const DEFAULT_ROW_COUNT = 20;
 const MAX_LOOKAHEAD_DAYS = 366;
 

@@ -9,9 +9,8 @@ import { buildStopRecord, buildWalkRecord, findIndexes, listRouteSummaries } fro
 const DEFAULT_BOARD_COUNT = 12;
 const MAX_BOARD_COUNT = 50;
 const DEPARTURES_PER_BOARD = 3;
-const MAX_WALK_METRES = 2500;
-// The cost of a street search grows with the square of its radius, so a shorter one is tried first.
-const INITIAL_WALK_METRES = 900;
+// The cost of a street search grows with the square of its radius, so shorter ones are tried first.
+const WALK_RADII_METRES = [900, 1500, 2500];
 // The bays of a larger station would fill the nearby list, and still leave most of its routes out.
 const MAX_LISTED_BAY_COUNT = 6;
 
@@ -24,7 +23,7 @@ function buildBoard(context, stopIndex, walk) {
 /** Yields `{ stopIndex, metres }` for the nearby stops, shortest walk first; then, with null metres, those with no walk. */
 function* generateStopWalks({ network }, point, stepFree) {
   let remainingIndexes = findNearbyStops(network, point).map(({ stopIndex }) => stopIndex);
-  for (const maxMetres of [INITIAL_WALK_METRES, MAX_WALK_METRES]) {
+  for (const maxMetres of WALK_RADII_METRES) {
     if (remainingIndexes.length === 0) return;
     const metresByStopIndex = getWalkMetresToStops(network.planner, point, maxMetres, { stepFree });
     yield* remainingIndexes

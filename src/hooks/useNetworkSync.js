@@ -6,8 +6,8 @@ import { useIsOffline } from './useIsOffline';
 import { useIsStartingUp } from './useIsStartingUp';
 import { useIsWatched } from './useIsWatched';
 import { useNetworkInfo } from './useNetworkInfo';
-import { useSavedNetworkWarmUp } from './useSavedNetworkWarmUp';
 import { useServices } from './useServices';
+import { useWarmUp } from './useWarmUp';
 
 const ONLINE_POLL_INTERVAL_MS = 15 * 60_000;
 const OFFLINE_POLL_INTERVAL_MS = 10_000;
@@ -58,5 +58,5 @@ export function useNetworkSync() {
     return () => clearInterval(retryTimer);
   }, [savedNetwork, networkInfo, isDecodingDeferred]);
 
-  useSavedNetworkWarmUp();
+  useWarmUp();
 }

@@ -16,6 +16,7 @@ function StatusBarInset() {
 /** One screen's layer over the map. Touches that miss the screen's own views reach the map. */
 function MapOverlay({ viewport, isTopmost, onActivate, children }) {
   const [scope] = useState(() => createMapScope(viewport));
+  const wasTopmost = useDeferredValue(isTopmost);
 
   useLayoutEffect(() => {
     if (isTopmost) onActivate(scope);
@@ -25,7 +26,12 @@ function MapOverlay({ viewport, isTopmost, onActivate, children }) {
     <View
       aria-hidden={!isTopmost}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, isTopmost ? styles.shown : styles.hidden]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        !isTopmost && styles.hidden,
+        !isTopmost && !wasTopmost && styles.unfocusable,
+      ]}
     >
       <MapScopeContext value={scope}>
         <StatusBarInset />
@@ -83,7 +89,9 @@ export function createMapStackNavigator() {
 
 const styles = StyleSheet.create({
   navigator: { flex: 1, overflow: 'hidden' },
-  shown: { pointerEvents: 'box-none' },
-  // In a browser, only `visibility` also takes a screen's controls out of the tab order.
-  hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
+  overlay: { pointerEvents: 'box-none' },
+  hidden: { opacity: 0, ...Platform.select({ web: { clipPath: 'inset(50%)' }, default: { pointerEvents: 'none' } }) },
+  // In a browser, only `visibility` takes a screen's controls out of the tab order. Like `pointerEvents`, it restyles
+  // every descendant, so it follows the first frame of the screen on top.
+  unfocusable: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useTextFormat } from '../../hooks/useTextFormat';
@@ -52,7 +53,7 @@ function comparePlatforms(first, second) {
  * The stop across the road and a terminus's other bays, each with its badges from `routes`. For a bay of a
  * station, it adds a row for the combined board of all the bays.
  */
-export function SiblingStops({ stop, siblings, routes, onPressStop }) {
+export const SiblingStops = memo(function SiblingStops({ stop, siblings, routes, onPressStop }) {
   const { stationId } = stop;
   const { t } = useTextFormat();
   const styles = useStyles();
@@ -77,7 +78,7 @@ export function SiblingStops({ stop, siblings, routes, onPressStop }) {
       {bays.map(renderRow)}
     </>
   );
-}
+});
 
 const useStyles = createStyles((theme) => ({
   label: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.xs },

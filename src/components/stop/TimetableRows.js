@@ -44,16 +44,13 @@ export function TimetableHour({ item, nowMs, onPressDeparture }) {
   const { t, formatClock } = useTextFormat();
   const styles = useStyles();
   const hourWidth = HOUR_COLUMN_WIDTH * Math.sqrt(useFontScale());
+  const service = describeService(item.route, item.departures[0].headsign, t);
 
   function renderTime(departure, index) {
     const time = formatClock(departure.scheduledAt);
     const isNext = departure === item.nextDeparture;
     const isPast = Date.parse(departure.scheduledAt) < nowMs;
-    const spokenParts = [
-      time,
-      item.isNextDay && t('stop.timetable.nextDay'),
-      describeService(item.route, departure.headsign, t),
-    ];
+    const spokenParts = [time, item.isNextDay && t('stop.timetable.nextDay'), service];
     return (
       <Touchable
         key={index}

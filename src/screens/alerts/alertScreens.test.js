@@ -12,9 +12,10 @@ jest.mock('../../navigation/useOpenScreen', () => ({ useOpenScreen: () => jest.f
 jest.mock('../../components/map/EmbeddedMap', () => ({ EmbeddedMap: () => null }));
 
 const advanceTimers = () => act(() => jest.advanceTimersByTimeAsync(300));
+const rejectRequest = () => Promise.reject(new TypeError('Network request failed'));
 
-/** Fetches the alerts in one launch, then renders `element` in a second launch with no connection. */
-async function renderAfterOfflineRestart(element, elapsedMs = 0) {
+/** Fetches the alerts in one launch, then renders `element` in a second launch, by default with no connection. */
+async function renderAfterRestart(element, elapsedMs = 0, fetchAfterRestart = rejectRequest) {
   jest.spyOn(globalThis, 'fetch').mockImplementation(fetchFromTestNetwork);
   const { store, unmount } = renderWithProviders(<></>);
   persistStore(store);
@@ -24,7 +25,7 @@ async function renderAfterOfflineRestart(element, elapsedMs = 0) {
   unmount();
 
   jest.setSystemTime(Date.now() + elapsedMs);
-  fetch.mockRejectedValue(new TypeError('Network request failed'));
+  fetch.mockImplementation(fetchAfterRestart);
   persistStore(renderWithProviders(element, { network: testNetwork }).store);
   await advanceTimers();
 }
@@ -32,17 +33,26 @@ async function renderAfterOfflineRestart(element, elapsedMs = 0) {
 beforeEach(() => jest.useFakeTimers({ now: START_MS }));
 
 test('the list shows the saved alerts after an offline restart', async () => {
-  await renderAfterOfflineRestart(<AlertsScreen />);
+  await renderAfterRestart(<AlertsScreen />);
   expect(screen.getByText(/Roadworks/)).toBeOnTheScreen();
   expect(screen.getByText('Offline – alerts may be out of date')).toBeOnTheScreen();
 });
 
 test('an alert that was never opened online shows its stops offline', async () => {
-  await renderAfterOfflineRestart(<AlertDetailScreen route={{ params: { alertId: 'Roadworks' } }} />);
+  await renderAfterRestart(<AlertDetailScreen route={{ params: { alertId: 'Roadworks' } }} />);
   expect(screen.getByText('Stop H')).toBeOnTheScreen();
 });
 
 test('alerts saved over a day ago are not shown', async () => {
-  await renderAfterOfflineRestart(<AlertsScreen />, MS_PER_DAY + 1000);
+  await renderAfterRestart(<AlertsScreen />, MS_PER_DAY + 1000);
   expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+});
+
+test.each([
+  [30_000, 1],
+  [90_000, 0],
+])('while an alert loads, a list that is %d ms old shows %d of its stops', async (elapsedMs, expectedCount) => {
+  const element = <AlertDetailScreen route={{ params: { alertId: 'Roadworks' } }} />;
+  await renderAfterRestart(element, elapsedMs, () => new Promise(() => {}));
+  expect(screen.queryAllByText('Stop H')).toHaveLength(expectedCount);
 });

@@ -82,6 +82,19 @@ test('swapping the ends of the results searches the return journey', async () =>
   expect(screen.getByTestId('journey-option')).toHaveAccessibleName(/^Leave at 09:30, arrive at 09:55/);
 });
 
+test('the form reopens on the ends of the results', async () => {
+  await renderPlanner();
+  await pressElement(screen.getByLabelText('Swap From and To'));
+  await pressElement(screen.getByLabelText(/Change search$/));
+  await pressElement(screen.getByText('Search'));
+  expect(screen.getByLabelText(/^From Stop D to Stop A/)).toBeOnTheScreen();
+});
+
+test('a link with equal ends opens the form on its error', async () => {
+  await renderPlanner({ from: 'stop:A', to: 'stop:A' });
+  expect(screen.getByText('From and To must be at least 100 m apart')).toBeOnTheScreen();
+});
+
 test('a search with no option shows the message of the specification', async () => {
   await renderPlanner({ from: 'stop:A', to: 'stop:H' });
   expect(screen.getByText('No bus route found; try another time')).toBeOnTheScreen();

@@ -33,7 +33,7 @@ function StopDetail({ stopId, navigation }) {
   useMapScene({ showsNetworkStops: true });
 
   const snapSheet = (index) => sheetRef.current?.snapToIndex(index);
-  const openStop = (otherStopId) => navigation.setParams({ stopId: otherStopId });
+  const openStop = useCallback((otherStopId) => navigation.setParams({ stopId: otherStopId }), [navigation]);
   const handleSnapIndexChange = useCallback((index) => {
     snapIndexRef.current = index;
   }, []);

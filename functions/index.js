@@ -1,8 +1,10 @@
 // The release entry. `npm run build:functions` bundles it into dist/, beside the region's streets and places.
 import path from 'node:path';
 import { defineString } from 'firebase-functions/params';
+import { createLazyHandler } from './src/lazyHandler.js';
 import { listRealtimeFeeds } from './src/operator/realtimeFeeds.js';
 import { SYSTEM_CLOCK } from './src/systemClock.js';
+import { createServedTimetableReader } from './src/timetable/servedTimetable.js';
 import { createWorkerFunction } from './src/workerFunction.js';
 
 const GTFS_URL = defineString('GTFS_URL', { description: "The operator's GTFS zip." });
@@ -24,8 +26,11 @@ const getSettings = () => ({
 });
 
 // The host's HTTP stack and gzip cost as much as computing a reply, so each half has a thread.
-const transitWorker = createWorkerFunction(new URL('./transitWorker.js', import.meta.url), getSettings);
-// The worker starts before the import below, so that both threads load their Firebase libraries at once.
+const transitWorker = createWorkerFunction(new URL('./transitWorker.js', import.meta.url), {
+  getWorkerData: getSettings,
+  handleCall: createLazyHandler(({ database }) => createServedTimetableReader(database)),
+});
+// The worker starts before the import below, so that it loads the region while this thread loads Firebase.
 if (process.env.FUNCTION_TARGET === 'transit') transitWorker.start();
 const { createFunctions } = await import('./src/createFunctions.js');
 

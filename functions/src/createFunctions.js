@@ -11,7 +11,12 @@ export const REGION = 'europe-west1';
 const HTTP_OPTIONS = { region: REGION, invoker: 'public', memory: '512MiB', cpu: 1 };
 const EVERY_MINUTE_OPTIONS = { region: REGION, schedule: 'every 1 minutes', memory: '512MiB', timeoutSeconds: 540 };
 
-const importTransitService = async () => (await import('./transit/transitService.js')).createTransitService;
+async function importTransitService() {
+  const { createServedTimetableReader } = await import('./timetable/servedTimetable.js');
+  const { createTransitService } = await import('./transit/transitService.js');
+  return ({ database, ...services }) =>
+    createTransitService({ ...services, readServedTimetable: createServedTimetableReader(database) });
+}
 
 /**
  * Defines the Cloud Functions. An entry hands in:

@@ -1,27 +1,20 @@
-// Calls an async function that lives in a worker thread. The Functions Framework tracks every promise of the main thread
-// with async hooks, so a call takes a callback. With a promise, as piscina has, throughput is about a tenth lower.
+// Lets the main thread and one worker thread call an async function of each other. The Functions Framework tracks every
+// promise of the main thread with async hooks, so a call takes a callback. With a promise, as piscina has, throughput
+// is about a tenth lower.
 import { parentPort, Worker } from 'node:worker_threads';
 
-/** In the worker: serves the calls of the main thread with `handleCall(input)`. */
-export function exposeWorkerFunction(handleCall) {
-  parentPort.on('message', async ({ callId, input }) => {
-    try {
-      parentPort.postMessage({ callId, error: null, output: await handleCall(input) });
-    } catch (error) {
-      parentPort.postMessage({ callId, error });
-    }
-  });
-}
-
-/**
- * In the main thread: returns `{ start(), call(input, callback) }` for the function that the module at `moduleUrl`
- * exposes. `getWorkerData()` gives its `workerData`. When the worker exits, its pending calls fail and the next call
- * starts a new one.
- */
-export function createWorkerFunction(moduleUrl, getWorkerData) {
+/** Serves the calls that arrive on `port` with `handleCall(input)`, and returns the means to call the other end. */
+function connectPort(port, handleCall) {
   const callbackByCallId = new Map();
   let callCount = 0;
-  let worker = null;
+
+  async function serveCall({ callId, input }) {
+    try {
+      port.postMessage({ isResult: true, callId, error: null, output: await handleCall(input) });
+    } catch (error) {
+      port.postMessage({ isResult: true, callId, error });
+    }
+  }
 
   function completeCall({ callId, error, output }) {
     const callback = callbackByCallId.get(callId);
@@ -29,29 +22,50 @@ export function createWorkerFunction(moduleUrl, getWorkerData) {
     callback(error, output);
   }
 
-  function handleExit(exitCode, cause) {
-    worker = null;
-    const error = cause ?? new Error(`The worker thread exited with code ${exitCode}.`);
-    for (const callId of [...callbackByCallId.keys()]) completeCall({ callId, error });
-  }
+  port.on('message', (message) => (message.isResult ? completeCall(message) : serveCall(message)));
 
-  function createWorker() {
-    let cause;
-    return new Worker(moduleUrl, { workerData: getWorkerData() })
-      .on('message', completeCall)
-      .on('error', (error) => (cause = error))
-      .on('exit', (exitCode) => handleExit(exitCode, cause));
-  }
+  return {
+    call(input, callback) {
+      const callId = callCount++;
+      callbackByCallId.set(callId, callback);
+      port.postMessage({ isResult: false, callId, input });
+    },
+    failPendingCalls(error) {
+      for (const callId of callbackByCallId.keys()) completeCall({ callId, error });
+    },
+  };
+}
+
+/** In the worker: serves the main thread with `handleCall(input)`. Returns `call(input, callback)` to the main thread. */
+export function connectToMainThread(handleCall) {
+  return connectPort(parentPort, handleCall).call;
+}
+
+/**
+ * In the main thread: returns `{ start(), call(input, callback) }` for a worker that runs the module at `moduleUrl` with
+ * `getWorkerData()`, and serves its calls with `handleCall(input)`. When the worker exits, its pending calls fail and
+ * the next call starts a new one.
+ */
+export function createWorkerFunction(moduleUrl, { getWorkerData, handleCall }) {
+  let connection = null;
 
   function start() {
-    worker ??= createWorker();
+    const worker = new Worker(moduleUrl, { workerData: getWorkerData() });
+    connection = connectPort(worker, handleCall);
+    let crashError = null;
+    worker.on('error', (error) => {
+      crashError = error;
+    });
+    worker.on('exit', (exitCode) => {
+      const { failPendingCalls } = connection;
+      connection = null;
+      failPendingCalls(crashError ?? new Error(`The worker thread exited with code ${exitCode}.`));
+    });
   }
 
   function call(input, callback) {
-    start();
-    const callId = callCount++;
-    callbackByCallId.set(callId, callback);
-    worker.postMessage({ callId, input });
+    if (!connection) start();
+    connection.call(input, callback);
   }
 
   return { start, call };

@@ -3,8 +3,12 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { createWorkerFunction } from './workerFunction.js';
 
+/** The worker has the main thread convert `text` to upper case, and adds its prefix. */
 function createEchoFunction(t) {
-  const { call } = createWorkerFunction(new URL('./testing/echoWorker.js', import.meta.url), () => ({ prefix: '>' }));
+  const { call } = createWorkerFunction(new URL('./testing/echoWorker.js', import.meta.url), {
+    getWorkerData: () => ({ prefix: '>' }),
+    handleCall: async (text) => text.toUpperCase(),
+  });
   const callEcho = promisify(call);
   t.after(() => assert.rejects(callEcho({ exitCode: 0 })));
   return callEcho;
@@ -15,7 +19,7 @@ test('gives each call its own output when they complete out of order', async (t)
   const outputs = await Promise.all([callEcho({ text: 'slow', delayMs: 30 }), callEcho({ text: 'fast' })]);
   assert.deepEqual(
     outputs.map(({ text }) => text),
-    ['>slow', '>fast'],
+    ['>SLOW', '>FAST'],
   );
 });
 
@@ -23,7 +27,7 @@ test('fails only the call that throws, with the stack of the worker', async (t) 
   const callEcho = createEchoFunction(t);
   const otherCall = callEcho({ text: 'other', delayMs: 30 });
   await assert.rejects(callEcho({ errorMessage: 'bad input' }), { message: 'bad input', stack: /echoWorker\.js/ });
-  assert.equal((await otherCall).text, '>other');
+  assert.equal((await otherCall).text, '>OTHER');
 });
 
 test('fails every pending call with the error that crashed the worker', async (t) => {

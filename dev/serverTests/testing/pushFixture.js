@@ -6,6 +6,7 @@ import { getPushTokenReference } from '../../../functions/src/pushes/pushTokens.
 import { createFavouritesWriteHandler } from '../../../functions/src/pushes/subscriptions.js';
 import { listFavouriteTargets } from '../../../functions/src/pushes/targets.js';
 import { startFeedServer } from '../../../functions/src/testing/feedServer.js';
+import { createServedTimetableReader } from '../../../functions/src/timetable/servedTimetable.js';
 import { createNetworkCache } from '../../../functions/src/transit/networkCache.js';
 import { createLocalPushSender } from '../../push/localPushQueue.js';
 import { createTransitFixture } from './transitFixture.js';
@@ -59,7 +60,8 @@ export async function createPushFixture(t) {
 
   /** Stores many users with their index entries in batches. `getFavourites` takes the user's index. */
   async function seedUsers(userCount, getFavourites) {
-    const { network } = await createNetworkCache({ ...services, ...settings }).reloadLatest();
+    const readServedTimetable = createServedTimetableReader(services.database);
+    const { network } = await createNetworkCache({ ...services, ...settings, readServedTimetable }).reloadLatest();
     const timetableVersion = network.timetable.version;
     for (let startIndex = 0; startIndex < userCount; startIndex += USERS_PER_BATCH) {
       const batch = database.batch();

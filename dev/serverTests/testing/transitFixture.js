@@ -5,6 +5,7 @@ import { buildFeedZip, getTestTimeMs, TEST_DATE } from '@waslet/core/testing/fee
 import { listenDuringTest, startFeedServer } from '../../../functions/src/testing/feedServer.js';
 import { createManualClock, createRecordingLogger } from '../../../functions/src/testing/services.js';
 import { createImportHandler } from '../../../functions/src/timetable/importHandler.js';
+import { createServedTimetableReader } from '../../../functions/src/timetable/servedTimetable.js';
 import { createTransitHandler } from '../../../functions/src/transit/transitHandler.js';
 import { createTransitService } from '../../../functions/src/transit/transitService.js';
 import { getAdminClients } from '../../adminClients.js';
@@ -56,7 +57,8 @@ export async function createTransitFixture(t) {
   } = {}) {
     const settings = { realtimeFeeds, waitLimits, regionDirectory: import.meta.dirname };
     const instanceServices = { ...services, settings, ...overrides };
-    const requestReply = callbackify(createTransitService(instanceServices));
+    const readServedTimetable = createServedTimetableReader(instanceServices.database);
+    const requestReply = callbackify(createTransitService({ ...instanceServices, readServedTimetable }));
     const handler = createTransitHandler({ ...instanceServices, requestReply });
     const origin = await listenDuringTest(t, createFunctionServer(handler));
     const fetchPath = (path, options) => fetch(origin + path, options);

@@ -1,5 +1,6 @@
 import { listStopRecords } from '@waslet/core/api/records.js';
 import { RequestError } from '@waslet/core/api/RequestError.js';
+import { createServedTimetableReader } from '../timetable/servedTimetable.js';
 import { createNetworkCache } from '../transit/networkCache.js';
 import { compareNames, readOperatorData } from './operatorData.js';
 
@@ -22,7 +23,12 @@ export function createCatalogue({ database, clock, logger, settings }) {
   }
 
   async function requireNetwork() {
-    networkCache ??= createNetworkCache({ database, clock, logger, regionDirectory: settings.regionDirectory });
+    networkCache ??= createNetworkCache({
+      readServedTimetable: createServedTimetableReader(database),
+      clock,
+      logger,
+      regionDirectory: settings.regionDirectory,
+    });
     const latest = await networkCache.getLatest();
     if (!latest) throw new RequestError(503, 'timetable_unavailable', 'No timetable is loaded.');
     return latest.network;

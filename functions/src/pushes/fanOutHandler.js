@@ -1,5 +1,6 @@
 import { listAlerts } from '@waslet/core/alerts/alerts.js';
 import { getRealtimeState } from '@waslet/core/realtime/freshness.js';
+import { createServedTimetableReader } from '../timetable/servedTimetable.js';
 import { createNetworkCache } from '../transit/networkCache.js';
 import { createRealtimeCache } from '../transit/realtimeCache.js';
 import { recordDeliveries } from './recordDeliveries.js';
@@ -19,7 +20,12 @@ export function createFanOutHandler(services) {
   const { database, settings, clock, logger, pushSender } = services;
   if (!pushSender) return async () => {};
 
-  const networkCache = createNetworkCache({ database, regionDirectory: settings.regionDirectory, clock, logger });
+  const networkCache = createNetworkCache({
+    readServedTimetable: createServedTimetableReader(database),
+    regionDirectory: settings.regionDirectory,
+    clock,
+    logger,
+  });
   // A feed of no stated kind may hold any entity.
   const alertFeeds = settings.realtimeFeeds.filter(({ kind }) => !kind || kind === 'alerts');
   const realtimeCache = createRealtimeCache({ feeds: alertFeeds, clock, logger });

@@ -1,6 +1,7 @@
 // The index of users by stop and route: `subscriptions/{uid}` holds `{ targets, timetableVersion }`.
 import { getTombstoneReference } from '../account/authenticate.js';
 import { readQueryPages } from '../queryPages.js';
+import { createServedTimetableReader } from '../timetable/servedTimetable.js';
 import { createNetworkCache } from '../transit/networkCache.js';
 import { listFavouriteTargets } from './targets.js';
 
@@ -52,7 +53,12 @@ export async function* readSubscriberIdPages(database, targets) {
 
 /** Returns the handler of writes to `favourites/{userId}`. */
 export function createFavouritesWriteHandler({ database, settings, clock, logger }) {
-  const networkCache = createNetworkCache({ database, regionDirectory: settings.regionDirectory, clock, logger });
+  const networkCache = createNetworkCache({
+    readServedTimetable: createServedTimetableReader(database),
+    regionDirectory: settings.regionDirectory,
+    clock,
+    logger,
+  });
   return async function handleFavouritesWrite({ params: { userId } }) {
     const latest = await networkCache.getLatest();
     await indexUser(database, latest?.network, userId);

@@ -11,6 +11,15 @@ export function countChunks(gzippedBytes) {
   return Math.ceil(gzippedBytes.length / CHUNK_BYTES);
 }
 
+/** Returns null when `gzippedBytes` are incomplete, damaged or of another format version. */
+export function decodeStoredTimetable(gzippedBytes) {
+  try {
+    return loadTimetable(gunzipSync(gzippedBytes));
+  } catch {
+    return null;
+  }
+}
+
 function listVersions({ current, upcoming, changeover }) {
   return [current, upcoming, changeover].filter(Boolean).map(({ version }) => version);
 }
@@ -22,6 +31,11 @@ export function createTimetableStore(database) {
   const listChunkReferences = ({ version, chunkCount }) =>
     Array.from({ length: chunkCount }, (_, index) => chunkCollection.doc(`${version}-${index}`));
 
+  async function readChunks(entry) {
+    const snapshots = await database.getAll(...listChunkReferences(entry));
+    return Buffer.concat(snapshots.map((snapshot) => snapshot.get('bytes')).filter(Buffer.isBuffer));
+  }
+
   return {
     async readPointer() {
       return (await pointerReference.get()).data() ?? EMPTY_POINTER;
@@ -32,14 +46,12 @@ export function createTimetableStore(database) {
      * version. Rejects only when Firestore fails.
      */
     async readTimetable(entry) {
-      const snapshots = await database.getAll(...listChunkReferences(entry));
-      try {
-        const gzippedBytes = Buffer.concat(snapshots.map((snapshot) => snapshot.get('bytes')));
-        return { timetable: loadTimetable(gunzipSync(gzippedBytes)), gzippedBytes };
-      } catch {
-        return null;
-      }
+      const gzippedBytes = await readChunks(entry);
+      const timetable = decodeStoredTimetable(gzippedBytes);
+      return timetable && { timetable, gzippedBytes };
     },
+
+    readChunks,
 
     async writeChunks(entry, gzippedBytes) {
       const writeChunk = (reference, index) =>

@@ -1,7 +1,6 @@
 import { createNetwork, replacePremiumStops } from '@waslet/core/api/network.js';
 import * as z from 'zod/mini';
-import { getServedEntry } from '../timetable/pointer.js';
-import { createTimetableStore } from '../timetable/timetableStore.js';
+import { decodeStoredTimetable } from '../timetable/timetableStore.js';
 import { readRegion } from './readRegion.js';
 import { createRefresher, waitWithTimeout } from './refresher.js';
 
@@ -11,29 +10,27 @@ const DEFAULT_FIRST_LOAD_WAIT_MS = 5000;
 const PREMIUM_STOP_IDS_SCHEMA = z.catch(z.array(z.string()), []);
 
 /**
- * Keeps the active timetable in memory and follows its pointer and `settings/onDemand` in Firestore. Once a timetable
- * is loaded, no failure of Firestore removes it.
+ * Keeps in memory what `readServedTimetable` (timetable/servedTimetable.js) gives, and follows its changes. Once a
+ * timetable is loaded, no failure of Firestore removes it.
  */
-export function createNetworkCache({ database, regionDirectory, clock, logger, waitLimits = {} }) {
+export function createNetworkCache({ readServedTimetable, regionDirectory, clock, logger, waitLimits = {} }) {
   const { refreshMs, firstLoadMs = DEFAULT_FIRST_LOAD_WAIT_MS } = waitLimits;
-  const store = createTimetableStore(database);
   const region = readRegion(regionDirectory);
   let loaded = null;
   let pendingLoad = null;
 
-  async function loadEntry(entry) {
-    const stored = await store.readTimetable(entry);
-    if (!stored) throw new Error(`Stored timetable ${entry.version} is unreadable. The next import replaces it.`);
-    return { network: createNetwork({ timetable: stored.timetable, ...region }), gzippedBytes: stored.gzippedBytes };
+  function loadServed({ version, gzippedBytes }) {
+    const timetable = decodeStoredTimetable(gzippedBytes);
+    if (!timetable) throw new Error(`Stored timetable ${version} is unreadable. The next import replaces it.`);
+    return { network: createNetwork({ timetable, ...region }), gzippedBytes };
   }
 
   async function loadLatest() {
-    const [pointer, onDemand] = await Promise.all([store.readPointer(), database.doc('settings/onDemand').get()]);
-    const entry = getServedEntry(pointer, clock.getTimeMs());
-    if (!entry) return;
-    const { network, gzippedBytes } =
-      entry.version === loaded?.network.timetable.version ? loaded : await loadEntry(entry);
-    const premiumStopIds = PREMIUM_STOP_IDS_SCHEMA.parse(onDemand.get('stopIds'));
+    const loadedVersion = loaded?.network.timetable.version;
+    const served = await readServedTimetable({ nowMs: clock.getTimeMs(), loadedVersion });
+    if (!served) return;
+    const { network, gzippedBytes } = served.version === loadedVersion ? loaded : loadServed(served);
+    const premiumStopIds = PREMIUM_STOP_IDS_SCHEMA.parse(served.onDemandStopIds);
     loaded = { network: replacePremiumStops(network, premiumStopIds), gzippedBytes };
   }
 

@@ -13,9 +13,9 @@ const buildJsonReply = ({ status, body }) => ({ status, json: JSON.stringify(bod
  * `{ timetable: { version, gzippedBytes } }`, which are cheap to copy between threads. Its caches live as long as the
  * instance. The optional `settings.waitLimits` overrides how long a request waits for data: `{ refreshMs, firstLoadMs }`.
  */
-export function createTransitService({ clock, database, logger, settings }) {
+export function createTransitService({ clock, logger, settings, readServedTimetable }) {
   const { regionDirectory, realtimeFeeds, waitLimits } = settings;
-  const networkCache = createNetworkCache({ database, regionDirectory, clock, logger, waitLimits });
+  const networkCache = createNetworkCache({ readServedTimetable, regionDirectory, clock, logger, waitLimits });
   const realtimeCache = createRealtimeCache({ feeds: realtimeFeeds, clock, logger, waitLimits });
 
   return async function getReply({ url, path }) {

@@ -1,5 +1,5 @@
 import { createNavigatorFactory, StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { startTransition, useCallback, useDeferredValue, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,15 +41,27 @@ function MapOverlay({ viewport, isTopmost, onActivate, children }) {
   );
 }
 
+/**
+ * Returns `[drawnScope, activateScope]`. The map redraws after a new screen's first frame, by which time that screen has
+ * declared its scene. The first screen's scene is drawn at once, because start-up leaves no time for a background render.
+ */
+function useDrawnScope(emptyScope) {
+  const [drawnScope, setDrawnScope] = useState(emptyScope);
+  const isFirstScopeRef = useRef(true);
+  const activateScope = useCallback((scope) => {
+    if (isFirstScopeRef.current) setDrawnScope(scope);
+    else startTransition(() => setDrawnScope(scope));
+    isFirstScopeRef.current = false;
+  }, []);
+  return [drawnScope, activateScope];
+}
+
 function MapStackNavigator(props) {
   const { t } = useTranslation();
   const { operator } = useServices();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
   const [emptyScope] = useState(() => createMapScope(createViewport(operator.capital)));
-  const [activeScope, setActiveScope] = useState(null);
-  // The map redraws after a new screen's first frame, by which time that screen has declared its scene. The
-  // first screen's scene is drawn at once, because start-up leaves no time for a background render.
-  const drawnScope = useDeferredValue(activeScope) ?? activeScope ?? emptyScope;
+  const [drawnScope, activateScope] = useDrawnScope(emptyScope);
 
   useEffect(
     () =>
@@ -69,7 +81,7 @@ function MapStackNavigator(props) {
             key={route.key}
             viewport={emptyScope.viewport}
             isTopmost={index === state.index}
-            onActivate={setActiveScope}
+            onActivate={activateScope}
           >
             {descriptors[route.key].render()}
           </MapOverlay>

@@ -1,11 +1,11 @@
 // The release entry. Its settings are listed in .env.example.
-import { registerRootComponent } from 'expo';
 import { createApp } from './App';
 import { region } from './assets/region';
 import { operator } from './src/config/operator';
 import { createFirebaseClients } from './src/services/firebase';
+import { registerApp } from './src/startUp/registerApp';
 
-registerRootComponent(
+registerApp(() =>
   createApp({
     ...createFirebaseClients({
       apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,

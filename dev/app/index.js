@@ -1,10 +1,10 @@
 // The dev entry: the app on the emulators, with the local stand-ins and the region that `npm run dev` built.
-import { registerRootComponent } from 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { createApp } from '../../App';
 import { operator } from '../../src/config/operator';
 import { createFirebaseClients } from '../../src/services/firebase';
+import { registerApp } from '../../src/startUp/registerApp';
 import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
 import { localPaymentService } from '../payments/localPaymentService';
 import { PaymentSheet } from '../payments/PaymentSheet';
@@ -20,7 +20,7 @@ const { auth, firestore } = createFirebaseClients({ apiKey: 'emulator', projectI
 connectAuthEmulator(auth, `http://${emulatorHost}:${PORTS.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(firestore, emulatorHost, PORTS.firestore);
 
-registerRootComponent(
+registerApp(() =>
   createApp({
     auth,
     firestore,

@@ -18,6 +18,8 @@ export function startExpo(supervisor, host) {
     cwd: DEV_APP_DIRECTORY,
     env: {
       ...EXPO_ENVIRONMENT,
+      // The web entry imports the app asynchronously. Without this, `warmWebBundle` would build only the entry.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_EMULATOR_HOST: host,
       REACT_NATIVE_PACKAGER_HOSTNAME: isLoopback ? undefined : host,
     },

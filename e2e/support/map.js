@@ -5,9 +5,10 @@ import { ALERT_SIGN_OFFSET } from '../../src/config/mapStyle/markSizes.js';
 const LONG_PRESS_MS = 900;
 
 /** Runs in the page. MapView.web.js keeps its maplibre-gl map in a ref, which is reachable from its DOM node. */
-function findMapInstance(container) {
-  const fiberKey = Object.keys(container).find((key) => key.startsWith('__reactFiber$'));
-  for (let fiber = container[fiberKey]; fiber; fiber = fiber.return) {
+export function findMapInstance(container) {
+  const view = container.parentElement;
+  const fiberKey = Object.keys(view).find((key) => key.startsWith('__reactFiber$'));
+  for (let fiber = view[fiberKey]; fiber; fiber = fiber.return) {
     for (let hook = fiber.memoizedState; hook; hook = hook.next) {
       const candidate = hook.memoizedState?.current;
       if (candidate?.getContainer?.() === container) return candidate;
@@ -18,7 +19,7 @@ function findMapInstance(container) {
 
 /** Calls `pageFunction(map, argument)` in the page with the visible maplibre-gl map. */
 export async function evaluateOnMap(page, pageFunction, argument) {
-  const mapHandle = await page.locator('.maplibregl-map:visible').last().evaluateHandle(findMapInstance);
+  const mapHandle = await page.locator('#root .maplibregl-map:visible').last().evaluateHandle(findMapInstance);
   return mapHandle.evaluate(pageFunction, argument);
 }
 
@@ -29,6 +30,7 @@ export async function waitForMap(page) {
     const isSettled = () =>
       Boolean(map.getSource('stop')) &&
       !map.isMoving() &&
+      map.getCanvas().checkVisibility({ visibilityProperty: true }) &&
       Object.keys(map.getStyle().sources).every((sourceId) => sourceId === 'vehicle' || map.isSourceLoaded(sourceId));
     for (let settledCount = 0; settledCount < 3; settledCount = isSettled() ? settledCount + 1 : 0) {
       await new Promise((resolve) => setTimeout(resolve, 60));

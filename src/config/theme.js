@@ -105,3 +105,7 @@ export const darkTheme = {
 export function getToneColour(theme, tone) {
   return theme.tones[tone]?.text ?? theme.colours[tone];
 }
+
+export function getTheme(colourScheme) {
+  return colourScheme === 'dark' ? darkTheme : lightTheme;
+}

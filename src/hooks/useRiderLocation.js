@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { preloaded } from '../startUp/preloaded';
 import { useIsWatched } from './useIsWatched';
 import { useClock } from './useNowMs';
 
@@ -27,6 +28,10 @@ export function useRiderLocation({ isPrecise = false } = {}) {
   return location;
 }
 
+function createPosition({ latitude, longitude, accuracy }, clock) {
+  return { lat: latitude, lon: longitude, accuracyMetres: accuracy, timeMs: clock.getTimeMs() };
+}
+
 async function readLocationStatus() {
   const permission = await Location.getForegroundPermissionsAsync();
   const { granted } =
@@ -46,8 +51,8 @@ async function promptForLocation() {
 export function RiderLocationProvider({ children }) {
   const clock = useClock();
   const isInForeground = useIsWatched();
-  const [status, setStatus] = useState('pending');
-  const [position, setPosition] = useState(null);
+  const [status, setStatus] = useState(preloaded.coordinates ? 'granted' : 'pending');
+  const [position, setPosition] = useState(() => preloaded.coordinates && createPosition(preloaded.coordinates, clock));
   const [preciseCallerCount, setPreciseCallerCount] = useState(0);
   const watchOptions = preciseCallerCount > 0 ? PRECISE_WATCH_OPTIONS : WATCH_OPTIONS;
 
@@ -58,12 +63,7 @@ export function RiderLocationProvider({ children }) {
   useEffect(() => {
     if (status !== 'granted' || !isInForeground) return undefined;
     const pendingSubscription = Location.watchPositionAsync(watchOptions, ({ coords }) =>
-      setPosition({
-        lat: coords.latitude,
-        lon: coords.longitude,
-        accuracyMetres: coords.accuracy,
-        timeMs: clock.getTimeMs(),
-      }),
+      setPosition(createPosition(coords, clock)),
     ).catch(() => setStatus('denied'));
     return () => {
       pendingSubscription.then((subscription) => subscription?.remove());

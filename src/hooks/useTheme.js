@@ -1,11 +1,11 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { darkTheme, lightTheme } from '../config/theme';
+import { getTheme, lightTheme } from '../config/theme';
 
 const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = getTheme(useColorScheme());
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

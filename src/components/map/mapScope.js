@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
+import { INITIAL_ZOOM } from './camera/framing';
 import { createObservable } from './observable';
-
-const INITIAL_ZOOM = 14.5;
 
 /** The state of one map: its `view` (`{ centre, zoom }`) and its `size` (`{ width, height }`, null before layout). */
 export function createViewport(centre) {

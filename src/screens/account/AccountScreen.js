@@ -10,7 +10,7 @@ import { Section } from '../../components/ui/Section';
 import { useToast } from '../../components/ui/Toast';
 import { useServices } from '../../hooks/useServices';
 import { useTextFormat } from '../../hooks/useTextFormat';
-import { LANGUAGE_NAMES } from '../../locales/i18n';
+import { LANGUAGE_NAMES } from '../../locales/languages';
 import { selectProfile, selectUser } from '../../store/sessionSlice';
 import { signOut } from '../../store/sessionThunks';
 import { EditNameDialog } from './EditNameDialog';

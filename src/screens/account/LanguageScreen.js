@@ -3,7 +3,7 @@ import { Page } from '../../components/ui/Page';
 import { RadioRow } from '../../components/ui/RadioRow';
 import { Section } from '../../components/ui/Section';
 import { useTextFormat } from '../../hooks/useTextFormat';
-import { getDeviceLanguage, LANGUAGE_NAMES } from '../../locales/i18n';
+import { getDeviceLanguage, LANGUAGE_NAMES } from '../../locales/languages';
 import { setLanguage } from '../../store/deviceSlice';
 
 export function LanguageScreen() {

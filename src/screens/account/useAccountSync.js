@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsWatched } from '../../hooks/useIsWatched';
 import { useServices } from '../../hooks/useServices';
-import { getDeviceLanguage } from '../../locales/i18n';
+import { getDeviceLanguage } from '../../locales/languages';
 import { refreshFavourites } from '../../store/favouritesSlice';
 import { synchroniseProfile } from '../../store/profileThunks';
 import { selectUser } from '../../store/sessionSlice';

@@ -3,6 +3,7 @@ import { projectPoint, unprojectPoint } from './mercator';
 
 export const MIN_ZOOM = 6;
 export const MAX_ZOOM = 18.5;
+export const INITIAL_ZOOM = 14.5;
 export const STREET_ZOOM = 15.5;
 
 const MAX_FIT_ZOOM = 16.5;

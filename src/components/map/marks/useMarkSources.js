@@ -1,23 +1,15 @@
 import { memoizePerTimetable } from '@waslet/core/timetable/memoize.js';
 import { getBayIndexes, getStopCallIndexes, getStopPoint } from '@waslet/core/timetable/stops.js';
 import { useEffect, useState } from 'react';
-import { MARK_SOURCE_IDS } from '../../../config/mapStyle/createMapStyle';
 import { useTheme } from '../../../hooks/useTheme';
-import { createObservable } from '../observable';
 import {
   buildAlertCollection,
   buildLineCollection,
   buildRiderCollection,
   buildStopCollection,
   buildWaypointCollection,
-  createCollection,
 } from './features';
-
-const EMPTY_COLLECTION = createCollection([]);
-
-function createMarkSources() {
-  return Object.fromEntries(MARK_SOURCE_IDS.map((sourceId) => [sourceId, createObservable(EMPTY_COLLECTION)]));
-}
+import { createMarkSources, EMPTY_COLLECTION } from './markSources';
 
 function listServedStops(timetable) {
   const { ids, names, isStation, parentIndexes } = timetable.stops;

@@ -1,26 +1,8 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-import { Map as WebMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM } from '../camera/framing';
+import { preloaded } from '../../../startUp/preloaded';
+import { convertToCameraOptions, createWebMap, revealMap, setMapStyle } from './createWebMap';
 import { trackPointer } from './trackPointer';
-
-const MAP_OPTIONS = {
-  minZoom: MIN_ZOOM,
-  maxZoom: MAX_ZOOM,
-  maxPitch: 0,
-  dragRotate: false,
-  attributionControl: false,
-  trackResize: false,
-  // A label fade repaints at the full frame rate for its duration after every frame of a gliding vehicle.
-  fadeDuration: 0,
-  // createMapStyle.test.js validates the style.
-  validateStyle: false,
-};
-
-function convertToCameraOptions({ centre, zoom }) {
-  return { center: [centre.lon, centre.lat], zoom };
-}
 
 function convertToPoint(lngLat) {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
@@ -33,9 +15,13 @@ function resizeToContainer(map) {
   if (clientHeight > 0 && (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight)) map.resize();
 }
 
-function addMarkSources(mapStyle, sources) {
-  const entries = Object.entries(sources).map(([id, source]) => [id, { type: 'geojson', data: source.get() }]);
-  return { ...mapStyle, sources: { ...mapStyle.sources, ...Object.fromEntries(entries) } };
+/** Moves the preloaded map into the element `parent` and returns it. Returns null if there is none. */
+function takePreloadedMap(parent) {
+  const { map } = preloaded;
+  if (!map) return null;
+  preloaded.map = null;
+  parent.append(map.getContainer());
+  return map;
 }
 
 /** Keeps the map's mark sources in step with `sources`. Returns a function that unsubscribes. */
@@ -67,9 +53,8 @@ function bindEvents(map, getProps) {
       if (!pointer.isDown()) map.jumpTo(convertToCameraOptions(view));
     },
   };
-  map.once('style.load', () => getProps().onLoad(handle));
-  map.once('load', () => getProps().onFirstDraw());
-  map.on('styleimagemissing', ({ id }) => map.addImage(id, getProps().resources.images[id]));
+  if (map.getStyle()) getProps().onLoad(handle);
+  else map.once('style.load', () => getProps().onLoad(handle));
   map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onUserMove());
   map.on('wheel', () => getProps().onUserMove());
   map.on('moveend', () => getProps().onViewChange({ centre: convertToPoint(map.getCenter()), zoom: map.getZoom() }));
@@ -83,14 +68,13 @@ export function MapView(props) {
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
-    const map = new WebMap({
-      ...MAP_OPTIONS,
-      ...convertToCameraOptions(getProps().initialView),
-      container: containerRef.current,
-    });
-    map.touchZoomRotate.disableRotation();
-    map.keyboard.disableRotation();
+    const { initialView, resources } = getProps();
+    const parent = containerRef.current;
+    const map = takePreloadedMap(parent) ?? createWebMap({ parent, view: initialView, images: resources.images });
     bindEvents(map, () => getProps());
+    // This also reports a preloaded map's view, which can differ from `initialView`.
+    map.resize();
+    revealMap(map).then(() => getProps().onFirstDraw());
     const unbindSources = bindSources(map, sources);
     mapRef.current = map;
     return () => {
@@ -100,7 +84,7 @@ export function MapView(props) {
   }, [sources]);
 
   useEffect(() => {
-    mapRef.current.setStyle(addMarkSources(mapStyle, sources));
+    setMapStyle(mapRef.current, mapStyle, sources);
   }, [mapStyle, sources]);
 
   useEffect(() => {

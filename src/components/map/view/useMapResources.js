@@ -4,12 +4,14 @@ import { loadMapResources } from './loadMapResources';
 
 const loadsByRegion = new WeakMap();
 
-/** Starts to load the map's files unless a load exists. A failed load is discarded, so the next call retries. */
+/** The result of loadMapResources, loaded once per region. A failed load is discarded, so the next call retries. */
 export function preloadMapResources(region) {
-  if (loadsByRegion.has(region)) return;
-  const load = loadMapResources(region);
-  loadsByRegion.set(region, load);
-  load.catch(() => loadsByRegion.delete(region));
+  if (!loadsByRegion.has(region)) {
+    const load = loadMapResources(region);
+    loadsByRegion.set(region, load);
+    load.catch(() => loadsByRegion.delete(region));
+  }
+  return loadsByRegion.get(region);
 }
 
 /** The result of loadMapResources, shared by all maps, or null while loading. A failure goes to the error boundary. */
@@ -18,8 +20,7 @@ export function useMapResources(region) {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    preloadMapResources(region);
-    loadsByRegion.get(region).then(setResources, showBoundary);
+    preloadMapResources(region).then(setResources, showBoundary);
   }, [region, showBoundary]);
 
   return resources;

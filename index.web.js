@@ -1,0 +1,8 @@
+// The release entry of browsers. The map starts while index.js and the rest of the app load as a second bundle.
+import 'expo';
+import { region } from './assets/region';
+import { operator } from './src/config/operator';
+import { preloadHome } from './src/startUp/preloadHome';
+
+import('./index.js');
+preloadHome({ region, operator });

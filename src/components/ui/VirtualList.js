@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { Platform } from 'react-native';
 import { motionMs } from '../../config/theme';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 
-/** FlashList's default on a phone, in points. */
-const DRAW_DISTANCE = 250;
+/** FlashList's defaults, in points. */
+const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
 // By default, FlashList fills its first screen two rows at a time, with a layout pass after each pair.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
 

@@ -2,7 +2,7 @@
 import pTimeout from 'p-timeout';
 import { Appearance } from 'react-native';
 import { INITIAL_ZOOM } from '../components/map/camera/framing';
-import { buildRiderCollection } from '../components/map/marks/features';
+import { buildRiderCollection, buildWaypointCollection } from '../components/map/marks/features';
 import { createMarkSources } from '../components/map/marks/markSources';
 import { createWebMap, setMapStyle } from '../components/map/view/createWebMap';
 import { preloadMapResources } from '../components/map/view/useMapResources';
@@ -25,20 +25,28 @@ async function preloadCoordinates() {
   });
 }
 
-/** Resolves at the worker's first tile, which is one of marks. The worker has the base map's requests by then. */
+/** A disc, an icon and a label at `point`, which make the hidden map compile their shaders. The app replaces them. */
+function createWarmUpSources(point, label) {
+  const sources = createMarkSources();
+  sources.rider.set(buildRiderCollection(point));
+  sources.waypoint.set(buildWaypointCollection([{ ...point, kind: 'pin', name: label }]));
+  return sources;
+}
+
+/** Resolves once the worker has returned the warm-up icon, by which time it has started on the base map. */
 async function preloadMap({ region, operator }) {
   const resources = await preloadMapResources(region);
   const { coordinates } = preloaded;
-  const riderPoint = coordinates && { lat: coordinates.latitude, lon: coordinates.longitude };
-  const view = { centre: riderPoint ?? operator.capital, zoom: INITIAL_ZOOM };
+  const centre = coordinates ? { lat: coordinates.latitude, lon: coordinates.longitude } : operator.capital;
   const theme = getTheme(Appearance.getColorScheme());
-  const sources = createMarkSources();
-  sources.rider.set(buildRiderCollection(riderPoint));
+  const mapStyle = createMapStyle({ theme, language: getDeviceLanguage(), region, ...resources });
 
-  const map = createWebMap({ parent: document.body, view, images: resources.images });
-  setMapStyle(map, createMapStyle({ theme, language: getDeviceLanguage(), region, ...resources }), sources);
+  const map = createWebMap({ parent: document.body, view: { centre, zoom: INITIAL_ZOOM }, images: resources.images });
+  setMapStyle(map, mapStyle, createWarmUpSources(centre, operator.name));
   preloaded.map = map;
-  await new Promise((resolve) => map.on('sourcedata', ({ tile }) => tile && resolve()));
+  await new Promise((resolve) =>
+    map.on('sourcedata', ({ tile, sourceId }) => tile && sourceId === 'waypoint' && resolve()),
+  );
 }
 
 /** Starts the position and the map if the page opens on the home screen. The app repeats a step that fails here. */

@@ -1,8 +1,12 @@
+import pTimeout from 'p-timeout';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { preloaded } from '../../../startUp/preloaded';
 import { convertToCameraOptions, createWebMap, revealMap, setMapStyle } from './createWebMap';
 import { trackPointer } from './trackPointer';
+
+/** A preloaded map is ready before the home screen's stops. It waits this long, to appear once and already framed. */
+const STOPS_TIMEOUT_MS = 400;
 
 function convertToPoint(lngLat) {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
@@ -22,6 +26,16 @@ function takePreloadedMap(parent) {
   preloaded.map = null;
   parent.append(map.getContainer());
   return map;
+}
+
+async function waitForStops(stopSource) {
+  if (stopSource.get().features.length > 0) return;
+  let unsubscribe;
+  const arrival = new Promise((resolve) => {
+    unsubscribe = stopSource.subscribe(({ features }) => features.length > 0 && resolve());
+  });
+  await pTimeout(arrival, { milliseconds: STOPS_TIMEOUT_MS, message: false });
+  unsubscribe();
 }
 
 /** Keeps the map's mark sources in step with `sources`. Returns a function that unsubscribes. */
@@ -70,11 +84,14 @@ export function MapView(props) {
   useEffect(() => {
     const { initialView, resources } = getProps();
     const parent = containerRef.current;
-    const map = takePreloadedMap(parent) ?? createWebMap({ parent, view: initialView, images: resources.images });
+    const preloadedMap = takePreloadedMap(parent);
+    const map = preloadedMap ?? createWebMap({ parent, view: initialView, images: resources.images });
     bindEvents(map, () => getProps());
     // This also reports a preloaded map's view, which can differ from `initialView`.
     map.resize();
-    revealMap(map).then(() => getProps().onFirstDraw());
+    Promise.resolve(preloadedMap && waitForStops(sources.stop))
+      .then(() => revealMap(map))
+      .then(() => getProps().onFirstDraw());
     const unbindSources = bindSources(map, sources);
     mapRef.current = map;
     return () => {

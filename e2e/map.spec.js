@@ -60,6 +60,8 @@ test.describe('with location denied', () => {
     await openHome(page);
     await expect(page.getByText('Location is off')).toBeVisible();
     expect(getDistanceMetres((await getMapView(page)).centre, operator.capital)).toBeLessThan(400);
+    expect(await getDrawnMarks(page, 'rider')).toEqual([]);
+    expect(await getDrawnMarks(page, 'waypoint')).toEqual([]);
 
     await context.grantPermissions(['geolocation']);
     await context.setGeolocation({ latitude: MOSTA.lat, longitude: MOSTA.lon });

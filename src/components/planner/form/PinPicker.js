@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../config/theme';
@@ -16,7 +17,9 @@ import { Text } from '../../ui/Text';
 export function PinPicker({ end, onPick, onCancel }) {
   const { t } = useTextFormat();
   const camera = useMapCamera();
-  useMapScene({ showsNetworkStops: true, onPressMap: (point) => camera.centreOn(point) });
+  // Handing thousands of stops to the map would delay the picker's first frame.
+  const showsNetworkStops = useDeferredValue(true, false);
+  useMapScene({ showsNetworkStops, onPressMap: (point) => camera.centreOn(point) });
 
   return (
     <>

@@ -1,6 +1,9 @@
 // Reads and replaces the timetable that the web app keeps in IndexedDB.
 import { expect } from '@playwright/test';
 
+// The benchmarks run outside the test runner, where the default is 5 s.
+const SAVE_TIMEOUT_MS = 30_000;
+
 /** Runs in the page. Stores `replacement` when it is given, and resolves to the stored bytes as base64, or null. */
 function accessStoredTimetable(replacement) {
   return new Promise((resolve, reject) => {
@@ -34,5 +37,5 @@ export async function writeSavedTimetable(page, bytes) {
 }
 
 export function waitForSavedTimetable(page) {
-  return expect.poll(async () => (await readSavedTimetable(page)) !== null).toBe(true);
+  return expect.poll(async () => (await readSavedTimetable(page)) !== null, { timeout: SAVE_TIMEOUT_MS }).toBe(true);
 }

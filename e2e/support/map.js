@@ -19,7 +19,8 @@ export function findMapInstance(container) {
 
 /** Calls `pageFunction(map, argument)` in the page with the visible maplibre-gl map. */
 export async function evaluateOnMap(page, pageFunction, argument) {
-  const mapHandle = await page.locator('#root .maplibregl-map:visible').last().evaluateHandle(findMapInstance);
+  // A preloaded map is a child of the body until the app takes it over.
+  const mapHandle = await page.locator('div > .maplibregl-map:visible').last().evaluateHandle(findMapInstance);
   return mapHandle.evaluate(pageFunction, argument);
 }
 

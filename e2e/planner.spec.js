@@ -91,3 +91,15 @@ test('offline, the phone plans the journey and says so', async ({ page, firebase
   await getOptionCards(page).first().click();
   await expect(page.getByText(/^Ferry to /).last()).toBeAttached();
 });
+
+test('the map credit is absent while the suggestions cover the map', async ({ page }) => {
+  const credit = page.getByText('Sample map');
+  await page.goto('/plan');
+  await expect(credit).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'To', exact: true }).click();
+  await expect(credit).toHaveCount(0);
+
+  await getButton(page, 'Cancel').click();
+  await expect(credit).toBeVisible();
+});

@@ -57,7 +57,10 @@ export function TimetableScreen({ route, navigation }) {
   const today = getLocalDay(timeZone, nowMs);
   const selectedDay = (date && parseIsoDate(date)) || today;
   const validUntil = summary?.validUntil;
-  const days = useMemo(() => (validUntil ? listSelectableDays(today, validUntil) : []), [today, validUntil]);
+  const days = useMemo(
+    () => (validUntil ? listSelectableDays(today, validUntil, selectedDay) : []),
+    [today, validUntil, selectedDay],
+  );
   const selectDay = (day) => navigation.setParams({ date: formatIsoDate(day) });
   const selectRoute = useCallback((id) => navigation.setParams({ routeId: id ?? undefined }), [navigation]);
 

@@ -5,10 +5,15 @@ import { groupByService } from './boardRows';
 
 const MAX_DAY_COUNT = 366;
 
-/** The days that the rider can pick: from `today` to the end of the timetable, for at most a year. */
-export function listSelectableDays(today, validUntil) {
+/**
+ * The days that the rider can pick: from `today` to the end of the timetable, for at most a year. `selectedDay` is
+ * always among them, because a link can name any day.
+ */
+export function listSelectableDays(today, validUntil, selectedDay) {
   const dayCount = Math.min(MAX_DAY_COUNT, Math.max(1, parseIsoDate(validUntil) - today + 1));
-  return Array.from({ length: dayCount }, (_, index) => today + index);
+  const days = Array.from({ length: dayCount }, (_, index) => today + index);
+  if (days.includes(selectedDay)) return days;
+  return selectedDay < today ? [selectedDay, ...days] : [...days, selectedDay];
 }
 
 /** Hours are told apart by their start instant, because one repeats on the night when the clocks go back. */

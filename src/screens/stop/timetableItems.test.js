@@ -1,4 +1,4 @@
-import { parseIsoDate } from '@waslet/core/time/serviceDay.js';
+import { formatIsoDate, parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { createDeparture, createRoute, NOW_MS } from '../../testing/departureFixtures';
 import { listSelectableDays, listTimetableItems, omitPastHours } from './timetableItems';
 
@@ -63,5 +63,14 @@ test.each([
   ['2026-01-01', 1],
   ['2099-12-31', 366],
 ])('a timetable valid until %s offers %i days', (validUntil, expectedCount) => {
-  expect(listSelectableDays(parseIsoDate('2026-03-10'), validUntil)).toHaveLength(expectedCount);
+  const today = parseIsoDate('2026-03-10');
+  expect(listSelectableDays(today, validUntil, today)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['2026-03-08', ['2026-03-08', '2026-03-10', '2026-03-11']],
+  ['2026-04-01', ['2026-03-10', '2026-03-11', '2026-04-01']],
+])('a selected date of %s, outside the usual days, is listed in order', (selectedDate, expectedDates) => {
+  const days = listSelectableDays(parseIsoDate('2026-03-10'), '2026-03-11', parseIsoDate(selectedDate));
+  expect(days.map(formatIsoDate)).toEqual(expectedDates);
 });

@@ -85,9 +85,8 @@ defineScreen('stop-bays', async ({ page, t }) => {
     page,
     await findStop(({ siblings }) => siblings.length > 0 && siblings.every(({ relation }) => relation === 'bay')),
   );
-  await expect(page.getByRole('heading', { name: t('stop.siblings.bays') })).toBeAttached();
   await waitForMap(page);
-  await page.getByRole('button', { name: t('stop.siblings.bays') }).click();
+  await page.getByRole('heading', { name: t('stop.siblings.bays') }).evaluate((heading) => heading.scrollIntoView());
 });
 
 defineScreen('stop-station', async ({ page, t }) => {

@@ -31,6 +31,10 @@ function matchesDirection(selector, directionId) {
   return directionId < 0 || matchesField(selector.directionId, directionId);
 }
 
+export function matchesRouteAndDirection(timetable, selector, routeIndex, directionId) {
+  return matchesRouteFields(timetable, selector, routeIndex) && matchesDirection(selector, directionId);
+}
+
 function matchesPattern(timetable, selector, patternIndex) {
   const { patterns, trips } = timetable;
   return (
@@ -96,8 +100,7 @@ export function createRideMatcher(timetable, run, fromPosition, toPosition) {
   return (selector) => {
     const isNamedByStart = run.startTime !== null || selector.tripId === null;
     return (
-      matchesRouteFields(timetable, selector, run.routeIndex) &&
-      matchesDirection(selector, run.directionId) &&
+      matchesRouteAndDirection(timetable, selector, run.routeIndex, run.directionId) &&
       matchesField(selector.tripId, run.tripId) &&
       matchesField(selector.day, run.day) &&
       (!isNamedByStart || matchesField(selector.startSeconds, run.scheduledDepartureSeconds[0])) &&

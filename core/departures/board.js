@@ -1,9 +1,10 @@
 // A context is `{ timetable, realtime, nowMs, language }`, where `realtime` may be null and `language` absent.
 // The board of a station is that of its bays.
+import { getClosures, isWithinPeriod, listCallClosedPeriods } from '../alerts/closures.js';
 import { getLiveRuns } from '../realtime/freshness.js';
 import { getLocalDay, MS_PER_DAY } from '../time/serviceDay.js';
 import { getRunHeadsign, getTripHeadsign } from '../timetable/datedRun.js';
-import { getActiveServices, getServiceDay, listServiceDays } from '../timetable/services.js';
+import { getServiceDay, listServiceDays } from '../timetable/services.js';
 import { describeDepartures } from './describeDepartures.js';
 import { collectEvents, listBoardingCalls } from './events.js';
 import { DEPARTURE_EXPIRY_MS } from './rules.js';
@@ -43,7 +44,8 @@ export function listDepartures(context, stopIndex, options = {}) {
   const { limit = DEFAULT_ROW_COUNT, fromMs = nowMs - DEPARTURE_EXPIRY_MS, routeIndex } = options;
   const windowStartMs = options.fromMs ?? nowMs;
   const serviceDays = listServiceDays(timetable, fromMs, windowStartMs + BOARD_WINDOW_MS);
-  const source = { timetable, liveRuns: getLiveRuns(realtime, nowMs), serviceDays, stopIndex };
+  const liveRuns = getLiveRuns(realtime, nowMs);
+  const source = { timetable, liveRuns, closures: getClosures(realtime), serviceDays, stopIndex };
 
   let events;
   let rows;
@@ -56,29 +58,37 @@ export function listDepartures(context, stopIndex, options = {}) {
 }
 
 /** The source of the timetabled events of `day`, and of the day after, which may overlap it. */
-function createDaySource(timetable, stopIndex, day) {
+function createDaySource({ timetable, realtime }, stopIndex, day) {
   const serviceDays = [getServiceDay(timetable, day), getServiceDay(timetable, day + 1)];
-  return { timetable, liveRuns: getLiveRuns(null), serviceDays, stopIndex };
+  return { timetable, liveRuns: getLiveRuns(null), closures: getClosures(realtime), serviceDays, stopIndex };
 }
 
 /** Every timetabled departure of one service day, with nothing live. */
 export function listDayDepartures(context, stopIndex, { day, routeIndex }) {
-  const source = createDaySource(context.timetable, stopIndex, day);
+  const timetableContext = { ...context, realtime: null };
+  const source = createDaySource(timetableContext, stopIndex, day);
   const events = collectEvents(source, { routeIndex, fromMs: -Infinity, toMs: Infinity });
   const rows = events.filter((event) => event.day === day);
-  return describeDepartures({ ...context, realtime: null }, source, rows, events);
+  return describeDepartures(timetableContext, source, rows, events);
 }
 
-function listBoardingServices(timetable, stopIndex, routeIndex) {
-  const { calls, patterns, runs } = timetable;
+function listCallServices({ calls, patterns, runs }, callIndex) {
+  const patternIndex = calls.patternIndexes[callIndex];
   const serviceIndexes = new Set();
-  for (const callIndex of listBoardingCalls(timetable, stopIndex, routeIndex)) {
-    const patternIndex = calls.patternIndexes[callIndex];
-    for (let run = patterns.runOffsets[patternIndex]; run < patterns.runOffsets[patternIndex + 1]; run++) {
-      serviceIndexes.add(runs.serviceIndexes[run]);
-    }
+  for (let run = patterns.runOffsets[patternIndex]; run < patterns.runOffsets[patternIndex + 1]; run++) {
+    serviceIndexes.add(runs.serviceIndexes[run]);
   }
   return [...serviceIndexes];
+}
+
+/** Whether one of `calls` has an active service on `day`, and is not closed for all of that day. */
+function hasOpenCall(timetable, calls, day) {
+  const { startMs, activeServices } = getServiceDay(timetable, day);
+  const endMs = startMs + timetable.maxTimeSeconds * 1000;
+  return calls.some(
+    ({ serviceIndexes, closedPeriods }) =>
+      !isWithinPeriod(closedPeriods, startMs, endMs) && serviceIndexes.some((index) => activeServices[index]),
+  );
 }
 
 /** The next running departure, looking up to a year beyond the board's window; or null. */
@@ -86,20 +96,23 @@ export function findNextDeparture(context, stopIndex, { routeIndex } = {}) {
   const [onBoard] = listDepartures(context, stopIndex, { limit: 1, routeIndex, runningOnly: true });
   if (onBoard) return onBoard;
 
-  const { timetable, nowMs } = context;
+  const { timetable, realtime, nowMs } = context;
   const fromMs = nowMs + BOARD_WINDOW_MS;
-  const serviceIndexes = listBoardingServices(timetable, stopIndex, routeIndex);
+  const calls = listBoardingCalls(timetable, stopIndex, routeIndex).map((callIndex) => ({
+    serviceIndexes: listCallServices(timetable, callIndex),
+    closedPeriods: listCallClosedPeriods(timetable, getClosures(realtime), callIndex),
+  }));
   const firstDay = Math.max(
     timetable.firstDay,
     getLocalDay(timetable.timeZone, fromMs - timetable.maxTimeSeconds * 1000),
   );
   const lastDay = Math.min(timetable.lastDay, firstDay + MAX_LOOKAHEAD_DAYS);
   for (let day = firstDay; day <= lastDay; day++) {
-    const activeServices = getActiveServices(timetable, day);
-    if (!serviceIndexes.some((serviceIndex) => activeServices[serviceIndex])) continue;
-    const source = createDaySource(timetable, stopIndex, day);
+    if (!hasOpenCall(timetable, calls, day)) continue;
+    const source = createDaySource(context, stopIndex, day);
     const events = collectEvents(source, { routeIndex, fromMs, toMs: Infinity });
-    if (events.length > 0) return describeDepartures(context, source, events.slice(0, 1), events)[0];
+    const nextEvent = events.find((event) => event.isRunning);
+    if (nextEvent) return describeDepartures(context, source, [nextEvent], events)[0];
   }
   return null;
 }

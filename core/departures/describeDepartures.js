@@ -1,3 +1,4 @@
+import { getClosures, skipClosedCalls } from '../alerts/closures.js';
 import { getRealtimeState } from '../realtime/freshness.js';
 import { IS_LIVE } from '../timetable/callFlags.js';
 import { createDatedRun, getRunHeadsign, identifyRun } from '../timetable/datedRun.js';
@@ -53,11 +54,17 @@ function isRunUntracked({ timetable, realtime, nowMs }, run, vehicle) {
   );
 }
 
+function getEventRun({ timetable, realtime }, { liveRun, runIndex, day, isRunning }) {
+  if (liveRun) return liveRun;
+  const run = createDatedRun(timetable, runIndex, day);
+  return isRunning ? run : skipClosedCalls(timetable, getClosures(realtime), run);
+}
+
 // The record names each field, because spreading objects into it costs more than the rest of a board.
 function describeDeparture(context, event, isLastOfDay) {
   const { timetable, language } = context;
   const { position } = event;
-  const run = event.liveRun ?? createDatedRun(timetable, event.runIndex, event.day);
+  const run = getEventRun(context, event);
   const stopIndex = run.stopIndexes[position];
   const runFields = identifyRun(timetable, run);
   const call = describeCall(run, position);

@@ -1,6 +1,7 @@
 // An event is a departure before it is described:
 // `{ timeMs, isRunning, routeIndex, directionIndex, day, runIndex, position, liveRun }`.
 // `timeMs` is the live time where there is one, and `liveRun` is null for a run with no trip update.
+import { isWithinPeriod, listCallClosedPeriods, skipClosedCalls } from '../alerts/closures.js';
 import { CAN_BOARD, IS_PASSED } from '../timetable/callFlags.js';
 import { getRunKey } from '../timetable/datedRun.js';
 import { memoizePerIndex } from '../timetable/memoize.js';
@@ -21,7 +22,9 @@ export function listBoardingCalls(timetable, stopIndex, routeIndex) {
   return callIndexes;
 }
 
-function appendLiveEvent(events, { timetable, fromMs, toMs }, liveRun, position) {
+function appendLiveEvent(events, { timetable, closures, fromMs, toMs }, updatedRun, position) {
+  const hasClosure = closures.has(updatedRun.stopIndexes[position]);
+  const liveRun = hasClosure ? skipClosedCalls(timetable, closures, updatedRun) : updatedRun;
   const flags = liveRun.flags[position];
   if (liveRun.status === 'deleted' || !(flags & CAN_BOARD) || flags & IS_PASSED) return;
   const { scheduledMs, expectedMs } = getCallTimes(liveRun, position);
@@ -55,10 +58,12 @@ function findFirstUnfinishedRunIndex(timetable, patternIndex, seconds) {
 }
 
 /** Appends the events of the runs that have no trip update. */
-function appendScheduledEvents(events, { timetable, liveRuns, serviceDays, fromMs, toMs }, patternIndex, position) {
+function appendScheduledEvents(events, query, patternIndex, position) {
+  const { timetable, liveRuns, closures, serviceDays, fromMs, toMs } = query;
   const { patterns, runs, times, maxTimeSeconds } = timetable;
   const routeIndex = patterns.routeIndexes[patternIndex];
   const directionIndex = patterns.directionIndexes[patternIndex];
+  const closedPeriods = listCallClosedPeriods(timetable, closures, patterns.callOffsets[patternIndex] + position);
   const endRunIndex = patterns.runOffsets[patternIndex + 1];
   for (const { day, startMs, activeServices } of serviceDays) {
     if (startMs > toMs || startMs + maxTimeSeconds * 1000 < fromMs) continue;
@@ -69,7 +74,8 @@ function appendScheduledEvents(events, { timetable, liveRuns, serviceDays, fromM
       if (!activeServices[runs.serviceIndexes[runIndex]]) continue;
       const timeMs = runStartMs + times.departureSeconds[runs.timeOffsets[runIndex] + position] * 1000;
       if (timeMs < fromMs || timeMs > toMs || liveRuns.byKey.has(getRunKey(timetable, runIndex, day))) continue;
-      events.push({ timeMs, isRunning: true, routeIndex, directionIndex, day, runIndex, position, liveRun: null });
+      const isRunning = !isWithinPeriod(closedPeriods, timeMs);
+      events.push({ timeMs, isRunning, routeIndex, directionIndex, day, runIndex, position, liveRun: null });
     }
   }
 }
@@ -90,10 +96,10 @@ function compareEvents(first, second) {
 
 /**
  * The events from `fromMs` to `toMs`, both inclusive, by time; only those of `routeIndex` if it is given.
- * `source` is `{ timetable, liveRuns, serviceDays, stopIndex }`.
+ * `source` is `{ timetable, liveRuns, closures, serviceDays, stopIndex }`.
  */
-export function collectEvents({ timetable, liveRuns, serviceDays, stopIndex }, { routeIndex, fromMs, toMs }) {
-  const query = { timetable, liveRuns, serviceDays, stopIndex, routeIndex, fromMs, toMs };
+export function collectEvents({ timetable, liveRuns, closures, serviceDays, stopIndex }, { routeIndex, fromMs, toMs }) {
+  const query = { timetable, liveRuns, closures, serviceDays, stopIndex, routeIndex, fromMs, toMs };
   const events = [];
   for (const callIndex of listBoardingCalls(timetable, stopIndex, routeIndex)) {
     const patternIndex = timetable.calls.patternIndexes[callIndex];

@@ -1,3 +1,4 @@
+import { getClosures, skipClosedCalls } from '../alerts/closures.js';
 import { encodePolyline } from '../geo/polyline.js';
 import { getLiveRuns } from '../realtime/freshness.js';
 import { parseGtfsTime } from '../time/gtfsTime.js';
@@ -28,19 +29,18 @@ function findTimetabledRun(timetable, { tripId, day, startTime }) {
   return runIndex === undefined ? null : createDatedRun(timetable, runIndex, day);
 }
 
-/** The dated run with `{ tripId, day, startTime }`, live where it is updated, deleted ones included; or null. */
+/** The dated run with `{ tripId, day, startTime }`, with its updates and closures, deleted ones included; or null. */
 export function findRun(context, requestedName) {
   const { timetable, realtime, nowMs } = context;
   const timetabledRun = findTimetabledRun(timetable, requestedName);
   const tripRuns = getLiveRuns(realtime, nowMs).byTripId.get(requestedName.tripId) ?? [];
   const findLiveRun = (name) => name && tripRuns.find((run) => isSameRun(run, name));
-  return (
+  const run =
     findLiveRun(requestedName) ??
     findLiveRun(timetabledRun) ??
     timetabledRun ??
-    findRunVehicle(context, requestedName)?.run ??
-    null
-  );
+    findRunVehicle(context, requestedName)?.run;
+  return run ? skipClosedCalls(timetable, getClosures(realtime), run) : null;
 }
 
 /** The number of calls behind the vehicle: by its position when it is tracked, and else by the clock. */

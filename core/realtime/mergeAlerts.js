@@ -23,13 +23,18 @@ function convertEnumName(name) {
   return name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 }
 
-/** Returns `[{ startMs, endMs }]`, with an infinite bound where it is open. */
-function listPeriods({ activePeriod, communicationPeriod }) {
-  const ranges = [activePeriod, communicationPeriod].find((periods) => periods.length > 0) ?? [{}];
-  return ranges.map(({ start, end }) => ({
+/** Returns `{ startMs, endMs }`, with an infinite bound where it is open. */
+function convertTimeRange({ start, end }) {
+  return {
     startMs: start ? start * 1000 : -Infinity,
     endMs: end && end < MAX_EPOCH_SECONDS ? end * 1000 : Infinity,
-  }));
+  };
+}
+
+/** The periods in which the alert is shown. */
+function listPeriods({ activePeriod, communicationPeriod }) {
+  const ranges = [activePeriod, communicationPeriod].find((periods) => periods.length > 0) ?? [{}];
+  return ranges.map(convertTimeRange);
 }
 
 /** Flattens an EntitySelector, with null for each absent field. A trip implies its route. */
@@ -89,6 +94,7 @@ function resolveAlert(timetable, { id, alert, reportedAtMs }) {
     effect: convertEnumName(alert.effect),
     cause: convertEnumName(alert.cause),
     periods: listPeriods(alert),
+    impactPeriods: alert.impactPeriod.map(convertTimeRange),
     reportedAtMs,
     selectors,
     routeIds: [...new Set(selectors.flatMap((selector) => listSelectedRouteIds(timetable, selector)))],

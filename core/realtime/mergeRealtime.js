@@ -1,3 +1,4 @@
+import { indexClosures } from '../alerts/closures.js';
 import { isMessageFresh, REALTIME_KINDS } from './freshness.js';
 import { mergeAlerts } from './mergeAlerts.js';
 import { mergeTripUpdates } from './mergeTripUpdates.js';
@@ -18,11 +19,13 @@ export function mergeRealtime(timetable, messages, nowMs) {
   const freshMessages = sortedMessages.filter(({ timeMs }) => isMessageFresh(timeMs, nowMs));
   const tripUpdates = freshMessages.flatMap((message) => message.tripUpdates);
   const { liveRuns, report } = mergeTripUpdates(timetable, tripUpdates, nowMs);
+  const alerts = mergeAlerts(timetable, sortedMessages);
   return {
     timesMs: Object.fromEntries(REALTIME_KINDS.map((kind) => [kind, getKindTimeMs(sortedMessages, kind, nowMs)])),
     liveRuns,
     ...mergeVehicles(timetable, liveRuns, sortedMessages),
-    alerts: mergeAlerts(timetable, sortedMessages),
+    alerts,
+    closures: indexClosures(timetable, alerts),
     report,
   };
 }

@@ -1,6 +1,6 @@
 import { listDepartures } from '../departures/board.js';
 import { buildTimetable, formatTestTime, getTestTimeMs } from './feedBuilder.js';
-import { buildRealtime } from './realtimeBuilder.js';
+import { buildRealtime, createAlert } from './realtimeBuilder.js';
 
 /** Builds `{ timetable, realtime, nowMs }` from a feed specification with a clock time and realtime `entities`. */
 export function buildContext({ now = '08:50', date, entities, ageSeconds, ...specification }) {
@@ -26,4 +26,11 @@ export function formatBoard(context, stopId, options) {
 /** A StopTimeEvent with a clock time. */
 export function createTimeEvent(clockTime, date) {
   return { time: getTestTimeMs(clockTime, date) / 1000 };
+}
+
+/** A NO_SERVICE alert with one impact period. A bound is `'09:00'` or `'09:00 2026-03-11'`, and `end` is optional. */
+export function createClosure(selector, start, end) {
+  const parseSeconds = (text) => text && createTimeEvent(...text.split(' ')).time;
+  const impactPeriod = [{ start: parseSeconds(start), end: parseSeconds(end) }];
+  return createAlert('closure', [selector], { effect: 'NO_SERVICE', impactPeriod });
 }

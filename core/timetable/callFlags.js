@@ -1,4 +1,4 @@
-// Bit flags of a call. The timetable holds the first two; trip updates add the others to a dated run.
+// Bit flags of a call. The timetable holds the first two; trip updates and closures add the others to a dated run.
 
 /** Never set on the last call of a run. */
 export const CAN_BOARD = 1;

@@ -1,3 +1,4 @@
+import { getClosures, skipClosedCalls } from '../alerts/closures.js';
 import { describeCall } from '../departures/callTimes.js';
 import { getRealtimeState } from '../realtime/freshness.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_SKIPPED } from '../timetable/callFlags.js';
@@ -26,6 +27,11 @@ export function findRunVehicle(context, run) {
     if (isSameRun(vehicle.run, run) && (!newest || vehicle.timeMs >= newest.timeMs)) newest = vehicle;
   }
   return newest && !isPositionExpired(newest.timeMs, context.nowMs) ? dropStalePredictions(context, newest) : null;
+}
+
+function applyClosures({ timetable, realtime }, vehicle) {
+  const run = vehicle.run && skipClosedCalls(timetable, getClosures(realtime), vehicle.run);
+  return run === vehicle.run ? vehicle : { ...vehicle, run };
 }
 
 function findNextServedPosition({ flags }, fromPosition) {
@@ -98,5 +104,6 @@ export function listVehicles(context, { stopIndex, routeIndex }) {
     : realtime.vehicles.filter((vehicle) => vehicle.routeIndex === routeIndex);
   return vehicles
     .filter((vehicle) => !isPositionExpired(vehicle.timeMs, nowMs))
-    .map((vehicle) => describeVehicle(context, dropStalePredictions(context, vehicle), bayIndexes));
+    .map((vehicle) => applyClosures(context, dropStalePredictions(context, vehicle)))
+    .map((vehicle) => describeVehicle(context, vehicle, bayIndexes));
 }

@@ -1,3 +1,4 @@
+import { getClosures } from '../alerts/closures.js';
 import { getLiveRuns } from '../realtime/freshness.js';
 import { createPointEnd, createStopEnd } from './itinerary/places.js';
 import { getSchedule } from './network/schedule.js';
@@ -27,6 +28,7 @@ export function createPlanContext(planner, request, { realtime = null, nowMs, la
       toMs: timeMs + SEARCH_WINDOW_SECONDS * 1000,
       stepFree,
       liveRuns: getLiveRuns(realtime, nowMs),
+      closures: getClosures(realtime),
     }),
   };
 }

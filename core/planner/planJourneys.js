@@ -27,7 +27,7 @@ function listRideOptions(plan, criteria) {
     : searchRides(plan, criteria, MAX_WIDENED_END_WALK_METRES);
 
   const journeys = rankJourneys(candidates).slice(0, MAX_OPTIONS);
-  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan.timetable, journey)));
+  const options = journeys.map((journey) => describeItinerary(plan, buildItinerary(plan, journey)));
   options.forEach((option, index) => {
     option.lastOfNight = isLastOfNight(plan.timetable.timeZone, query, { option, journey: journeys[index] }, options);
   });

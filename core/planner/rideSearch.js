@@ -1,5 +1,6 @@
 // Translates between a rider's request and the search. The search always reads as arrive-by, so a depart-at request
 // runs on the mirrored network, from the destination to the origin.
+import { getClosures, skipClosedCalls } from '../alerts/closures.js';
 import { getOrCreate } from '../gtfs/collections.js';
 import { getDatedRun } from './network/runs.js';
 import { getScheduleSlice } from './network/scheduleSlice.js';
@@ -99,7 +100,7 @@ export function hasJourneyBetween(query, fromMs, toMs, knownJourney) {
 }
 
 /** Converts a journey of the search into an itinerary (see itinerary/option.js), in the rider's order. */
-export function buildItinerary(timetable, { search: { network }, rides, lastWalkMetres }) {
+export function buildItinerary({ timetable, realtime }, { search: { network }, rides, lastWalkMetres }) {
   // Connection `i` precedes ride `i`, and the last one follows the last ride.
   const connections = [...rides, { walkMetres: lastWalkMetres, staysAboard: false }];
   const orderedRides = network.isMirrored ? rides.slice().reverse() : rides;
@@ -107,7 +108,7 @@ export function buildItinerary(timetable, { search: { network }, rides, lastWalk
 
   return {
     rides: orderedRides.map(({ run, fromCall, toCall }, index) => ({
-      datedRun: getDatedRun(timetable, network.runs[run]),
+      datedRun: skipClosedCalls(timetable, getClosures(realtime), getDatedRun(timetable, network.runs[run])),
       fromPosition: getCallPosition(network, network.isMirrored ? toCall : fromCall),
       toPosition: getCallPosition(network, network.isMirrored ? fromCall : toCall),
       walkMetres: connections[index].walkMetres,

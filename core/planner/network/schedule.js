@@ -4,6 +4,7 @@ import { getOrCreate } from '../../gtfs/collections.js';
 import { getLocalDay, getServiceDayStartMs, SECONDS_PER_DAY } from '../../time/serviceDay.js';
 import { CAN_ALIGHT, CAN_BOARD, IS_LIVE, IS_PASSED, IS_SKIPPED } from '../../timetable/callFlags.js';
 import { getOrCreateWithEviction } from '../cache.js';
+import { splitRouteByClosures } from './closedRoutes.js';
 import { listInSeatLinks } from './inSeatLinks.js';
 import { buildNodes, findCallNode } from './nodes.js';
 import { buildRoutes, insertRun } from './routes.js';
@@ -58,7 +59,7 @@ function groupIntoRoutes(timetable, runs, { nodes, inSeatLinks, stepFree }) {
 
 /** Returns the empty caches of what derives from a schedule's routes. */
 function createRouteCaches() {
-  return { routesByStop: null, slices: new Map(), searchNetworks: new Map() };
+  return { routesByStop: null, slices: new Map(), searchNetworks: new Map(), closedSchedules: new WeakMap() };
 }
 
 function buildTimetabledSchedule(timetable, { firstDay, lastDay, stepFree }) {
@@ -123,6 +124,13 @@ function applyLiveRuns(timetable, schedule, liveRuns) {
   return { ...schedule, routes: updatedRoutes.concat(addedRoutes), ...createRouteCaches() };
 }
 
+function applyClosures(timetable, schedule, closures) {
+  const routes = schedule.routes.flatMap((route) =>
+    splitRouteByClosures(timetable, closures, route, schedule.originMs),
+  );
+  return { ...schedule, routes, ...createRouteCaches() };
+}
+
 function groupRoutesByStop({ nodes, routes }) {
   const routesByStop = nodes.nodesByStop.map(() => []);
   for (const route of routes) route.stopIndexes.forEach((stopIndex) => routesByStop[stopIndex].push(route));
@@ -135,8 +143,7 @@ export function listStopRoutes(schedule, stopIndex) {
   return schedule.routesByStop[stopIndex];
 }
 
-/** Returns the schedule that covers `fromMs` to `toMs`, with `liveRuns` (see realtime/freshness.js) applied. */
-export function getSchedule({ timetable, schedules }, { fromMs, toMs, stepFree, liveRuns }) {
+function getLiveSchedule({ timetable, schedules }, { fromMs, toMs, stepFree, liveRuns }) {
   const { timeZone } = timetable;
   const firstDay = getLocalDay(timeZone, fromMs);
   const endDay = getLocalDay(timeZone, toMs);
@@ -154,4 +161,14 @@ export function getSchedule({ timetable, schedules }, { fromMs, toMs, stepFree, 
   );
   if (liveRuns.byKey.size === 0 && liveRuns.extras.length === 0) return schedule;
   return getOrCreate(liveSchedules, liveRuns, () => applyLiveRuns(timetable, schedule, liveRuns));
+}
+
+/**
+ * Returns the schedule that covers `fromMs` to `toMs`, with `liveRuns` (see realtime/freshness.js) and then `closures`
+ * (see alerts/closures.js) applied.
+ */
+export function getSchedule(planner, { fromMs, toMs, stepFree, liveRuns, closures }) {
+  const schedule = getLiveSchedule(planner, { fromMs, toMs, stepFree, liveRuns });
+  if (closures.size === 0) return schedule;
+  return getOrCreate(schedule.closedSchedules, closures, () => applyClosures(planner.timetable, schedule, closures));
 }

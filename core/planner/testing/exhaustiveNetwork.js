@@ -31,6 +31,21 @@ function listRuns({ timetable, realtime, nowMs }, { firstDay, lastDay }) {
   return runs.filter((run) => run.status === 'running');
 }
 
+/** Knows the selectors of the random networks only: a stop, with or without a route. */
+function isCallClosed({ timetable, realtime }, run, position) {
+  const column = position === run.stopIndexes.length - 1 ? 'arrivalSeconds' : 'departureSeconds';
+  const timeMs = getEpochSeconds(run, column, position) * 1000;
+  const selectsCall = ({ stopId, routeId }) =>
+    stopId === timetable.stops.ids[run.stopIndexes[position]] &&
+    [null, timetable.routes.ids[run.routeIndex]].includes(routeId);
+  return (realtime?.alerts ?? []).some(
+    ({ effect, impactPeriods, selectors }) =>
+      effect === 'noService' &&
+      impactPeriods.some(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs) &&
+      selectors.some(selectsCall),
+  );
+}
+
 function getRuleRank(timetable, rule) {
   const countGiven = (...indexes) => indexes.filter((index) => index >= 0).length;
   const stationCount = timetable.stops.isStation[rule.fromStopIndex] + timetable.stops.isStation[rule.toStopIndex];
@@ -51,7 +66,8 @@ export function buildExhaustiveNetwork(context, days, { pace = 'normal', stepFre
 
   function permitsCall(run, position, flag) {
     const isBarred = stepFree && stops.wheelchair[run.stopIndexes[position]] === 2;
-    return !isBarred && (run.flags[position] & (flag | IS_SKIPPED | IS_PASSED)) === flag;
+    const hasFlag = (run.flags[position] & (flag | IS_SKIPPED | IS_PASSED)) === flag;
+    return hasFlag && !isBarred && !isCallClosed(context, run, position);
   }
 
   function listPairRules(fromStopIndex, toStopIndex) {

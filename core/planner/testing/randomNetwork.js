@@ -1,7 +1,7 @@
 // fast-check arbitraries for small networks. Stops form clusters, so that walks, loops and ties are common.
 import fc from 'fast-check';
-import { getTestPoint, TEST_DATE } from '../../testing/feedBuilder.js';
-import { createDelay, createTripUpdate } from '../../testing/realtimeBuilder.js';
+import { getTestPoint, getTestTimeMs, TEST_DATE } from '../../testing/feedBuilder.js';
+import { createAlert, createDelay, createTripUpdate } from '../../testing/realtimeBuilder.js';
 import { formatGtfsTime } from '../../time/gtfsTime.js';
 
 const STOP_COUNT = 14;
@@ -64,6 +64,12 @@ const update = fc.record({
   at: callReference,
   delaySeconds: createInteger(-600, 1500),
 });
+const closure = fc.record({
+  at: callReference,
+  isForOneRoute: createFlag(30),
+  startMinutes: createInteger(-30, 120),
+  durationMinutes: createChoice(15, 60, 3000),
+});
 
 function buildTrips(lines, { baseMinutes, stepMinutes, spreadFactor }) {
   return lines.flatMap(({ firstStop, stopSpan, calls, trips }, lineIndex) => {
@@ -125,7 +131,20 @@ function buildUpdate(trips, baseMinutes, { kind, at, delaySeconds }, index) {
   return createTripUpdate(trip.id, [], { scheduleRelationship: 'DUPLICATED' }, { tripProperties });
 }
 
-function buildScenario({ timing, stepMetres, stops, lines, rules, updates, requests, ...rest }) {
+function buildClosure(
+  trips,
+  { baseMinutes, spreadFactor },
+  { at, isForOneRoute, startMinutes, durationMinutes },
+  index,
+) {
+  const { trip, stopId } = resolveCall(trips, at);
+  const start = getTestTimeMs('00:00') / 1000 + (baseMinutes + spreadFactor * startMinutes) * 60;
+  const selector = isForOneRoute ? { stopId, routeId: trip.route } : { stopId };
+  const impactPeriod = [{ start, end: start + durationMinutes * 60 }];
+  return createAlert(`closure${index}`, [selector], { effect: 'NO_SERVICE', impactPeriod });
+}
+
+function buildScenario({ timing, stepMetres, stops, lines, rules, updates, closures, requests, ...rest }) {
   const { baseMinutes, spreadFactor } = timing;
   const trips = buildTrips(lines, timing);
   const feed = {
@@ -142,7 +161,10 @@ function buildScenario({ timing, stepMetres, stops, lines, rules, updates, reque
   return {
     feed,
     baseMinutes,
-    updates: updates.map((item, index) => buildUpdate(trips, baseMinutes, item, index)),
+    updates: [
+      ...updates.map((item, index) => buildUpdate(trips, baseMinutes, item, index)),
+      ...closures.map((item, index) => buildClosure(trips, timing, item, index)),
+    ],
     requests: requests.map((request) => ({ ...request, minutes: spreadFactor * request.minutes })),
     ...rest,
   };
@@ -170,6 +192,7 @@ export const scenarioArbitrary = fc
     lines: createArray(line, 6, 18),
     rules: createArray(rule, 0, 16),
     updates: createArray(update, 0, 12),
+    closures: createArray(closure, 0, 3),
     preferences: fc.record({ pace: createChoice('normal', 'slow', 'fast'), stepFree: createFlag(20) }),
     to: point,
     requests: createArray(fc.record({ from: point, minutes: createInteger(0, 100), arriveBy: createFlag(50) }), 10, 10),

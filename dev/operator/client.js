@@ -15,8 +15,9 @@ export function createOperatorClient(operatorUrl) {
 
   return {
     /**
-     * `{ id, title, description?, severity?, routeIds?, stopIds?, startsAtMs?, endsAtMs? }`. A text is a string or
-     * `{ en, mt }`. With no route or stop ids, the alert concerns the whole agency.
+     * `{ id, title, description?, severity?, routeIds?, stopIds?, closesStops?, startsAtMs?, endsAtMs? }`. A text is a
+     * string or `{ en, mt }`. With no route or stop ids, the alert concerns the whole agency. `closesStops` closes
+     * `stopIds` from `startsAtMs`, by default now, until `endsAtMs`.
      */
     publishAlert: bindCommand('publishAlert'),
     /** `{ id }`: removes a published or a standing alert. */

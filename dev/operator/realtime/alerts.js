@@ -1,5 +1,6 @@
 // An alert is `{ id, severity, title, description, routeIds, stopIds, cause, effect, startsAtMs, endsAtMs }`.
 // `title` and `description` map language codes to text. `description` and the last four fields are optional.
+// With the effect NO_SERVICE, its stops are closed from `startsAtMs`, which it must have, until `endsAtMs`.
 import { AGENCY_ID } from '../gtfs/tables.js';
 import { listStandingAlerts } from './standingAlerts.js';
 
@@ -9,8 +10,12 @@ export function listPublishedAlerts(network, scenario, nowSeconds) {
   return [...alertById.values()].filter((alert) => alert !== null);
 }
 
-export function listClosedStopIds(alerts) {
-  return alerts.filter(({ effect }) => effect === 'NO_SERVICE').flatMap(({ stopIds }) => stopIds);
+/** Whether one of `alerts` closes the stop `stopId` at `timeMs`. */
+export function isStopClosed(alerts, stopId, timeMs) {
+  return alerts.some(
+    ({ effect, stopIds, startsAtMs, endsAtMs = Infinity }) =>
+      effect === 'NO_SERVICE' && stopIds.includes(stopId) && startsAtMs <= timeMs && timeMs < endsAtMs,
+  );
 }
 
 function createTranslatedString(textByLanguage) {
@@ -22,7 +27,7 @@ function createSelectors({ routeIds, stopIds }) {
   return selectors.length > 0 ? selectors : [{ agencyId: AGENCY_ID }];
 }
 
-function createActivePeriods({ startsAtMs, endsAtMs }) {
+function createPeriods({ startsAtMs, endsAtMs }) {
   if (startsAtMs === undefined && endsAtMs === undefined) return [];
   const convertToSeconds = (epochMs) => epochMs && Math.floor(epochMs / 1000);
   return [{ start: convertToSeconds(startsAtMs), end: convertToSeconds(endsAtMs) }];
@@ -32,7 +37,8 @@ export function listAlertEntities(network, scenario, nowSeconds) {
   return listPublishedAlerts(network, scenario, nowSeconds).map((alert) => ({
     id: alert.id,
     alert: {
-      activePeriod: createActivePeriods(alert),
+      activePeriod: createPeriods(alert),
+      impactPeriod: alert.effect === 'NO_SERVICE' ? createPeriods(alert) : [],
       informedEntity: createSelectors(alert),
       cause: alert.cause,
       effect: alert.effect,

@@ -117,3 +117,8 @@ test('every trip skips the stop that an alert closes', () => {
     .map((update) => update.scheduleRelationship);
   assert.deepEqual(new Set(relationships), new Set(['SKIPPED']));
 });
+
+test('the alert of the closed stop has an impact period that has begun and has no end', () => {
+  const [{ start, end }] = readAlerts(NOON_SECONDS).find(({ effect }) => effect === 'NO_SERVICE').impactPeriod;
+  assert.deepEqual([start < NOON_SECONDS, end], [true, undefined]);
+});

@@ -56,7 +56,7 @@ function createTripCommands(state, { tripId, stopId }) {
   };
 }
 
-function createAlertCommands(state, { routeId, stopId }) {
+function createAlertCommands({ state, clock }, { routeId, stopId }) {
   const alertShape = {
     id: z.string().min(1),
     title: translatedText,
@@ -64,11 +64,15 @@ function createAlertCommands(state, { routeId, stopId }) {
     severity: z.enum(['info', 'warning', 'severe']).default('warning'),
     routeIds: z.array(routeId).default([]),
     stopIds: z.array(stopId).default([]),
+    closesStops: z.boolean().default(false),
     startsAtMs: epochMs.optional(),
     endsAtMs: epochMs.optional(),
   };
   return {
-    publishAlert: defineCommand(alertShape, (alert) => state.scenario.alertOverrides.set(alert.id, alert)),
+    publishAlert: defineCommand(alertShape, ({ closesStops, ...alert }) => {
+      const closure = closesStops ? { effect: 'NO_SERVICE', startsAtMs: alert.startsAtMs ?? clock.getTimeMs() } : {};
+      state.scenario.alertOverrides.set(alert.id, { ...alert, ...closure });
+    }),
     endAlert: defineCommand({ id: alertShape.id }, ({ id }) => state.scenario.alertOverrides.set(id, null)),
   };
 }
@@ -106,7 +110,7 @@ export function createCommands(operator) {
   const idSchemas = createIdSchemas(state);
   return {
     ...createTripCommands(state, idSchemas),
-    ...createAlertCommands(state, idSchemas),
+    ...createAlertCommands(operator, idSchemas),
     ...createTimetableCommands(state, idSchemas),
     ...createFeedCommands(operator),
     setClock: defineCommand({ nowMs: epochMs, isHeld: z.boolean().default(false) }, ({ nowMs, isHeld }) =>

@@ -126,6 +126,19 @@ describe('alert commands', () => {
     assert.deepEqual(alert.informedEntity, [{ routeId: '1' }, { stopId }]);
   });
 
+  test('publishAlert with closesStops has an impact period from now', async () => {
+    await client.publishAlert({ id: 'closed', title: 'Closed', stopIds: [stopId], closesStops: true });
+    const [{ alert }] = await fetchAlerts();
+    assert.deepEqual([alert.effect, alert.impactPeriod], ['NO_SERVICE', [{ start: NOON_SECONDS }]]);
+  });
+
+  test('a trip does not skip a stop before its closure starts', async () => {
+    const startsAtMs = NOON_MS + 6 * 3_600_000;
+    await client.publishAlert({ id: 'closed', title: 'Closed', stopIds: [stopId], closesStops: true, startsAtMs });
+    const { stopTimeUpdate } = await fetchTripUpdate();
+    assert.notEqual(stopTimeUpdate.find((update) => update.stopId === stopId).scheduleRelationship, 'SKIPPED');
+  });
+
   test('endAlert removes a standing alert', async () => {
     await client.setDisruptions({ isEnabled: true });
     const [firstAlert, ...otherAlerts] = await fetchAlerts();

@@ -8,6 +8,7 @@ import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTextFormat } from '../../hooks/useTextFormat';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { describeSource } from '../../utils/describeSource';
 import { CardActions } from './CardActions';
 import { CardHistory } from './CardHistory';
@@ -16,6 +17,7 @@ import { useWallet } from './useWallet';
 
 function MissingCard({ walletQuery: { wallet, isGuest, error, isFetching, refetch }, onSignIn }) {
   const { t } = useTextFormat();
+  const openScreen = useOpenScreen();
   if (isGuest) {
     return (
       <EmptyState
@@ -28,7 +30,15 @@ function MissingCard({ walletQuery: { wallet, isGuest, error, isFetching, refetc
     );
   }
   if (isFetching || (!wallet && !error)) return <WalletSkeleton />;
-  return <ErrorState error={error ?? { code: 'source_not_found' }} onRetry={refetch} style={styles.fill} />;
+  const listAction = { actionLabel: t('cards.title'), onAction: () => openScreen('Cards') };
+  return (
+    <ErrorState
+      error={error ?? { code: 'source_not_found' }}
+      onRetry={refetch}
+      fallbackAction={listAction}
+      style={styles.fill}
+    />
+  );
 }
 
 function MethodNotice({ method }) {

@@ -38,6 +38,7 @@ function getPollIntervalMs(booking) {
 
 function MissingBooking({ query, isGuest, onSignIn }) {
   const { t } = useTextFormat();
+  const openScreen = useOpenScreen();
   if (isGuest) {
     return (
       <EmptyState
@@ -49,7 +50,10 @@ function MissingBooking({ query, isGuest, onSignIn }) {
       />
     );
   }
-  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} style={styles.fill} />;
+  if (query.error) {
+    const listAction = { actionLabel: t('bookings.list.title'), onAction: () => openScreen('Book') };
+    return <ErrorState error={query.error} onRetry={query.refetch} fallbackAction={listAction} style={styles.fill} />;
+  }
   return <TicketSkeleton />;
 }
 

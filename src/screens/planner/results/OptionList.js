@@ -9,7 +9,6 @@ import { spacing } from '../../../config/theme';
 import { useJourneyPreferences } from '../../../hooks/useJourneyPreferences';
 import { useLeadingItems } from '../../../hooks/useLeadingItems';
 import { useTextFormat } from '../../../hooks/useTextFormat';
-import { isRetryableError } from '../../../utils/errors';
 import { listOptionTags } from '../../../utils/journey/optionTags';
 
 const FIRST_RENDER_CARD_COUNT = 2;
@@ -36,8 +35,7 @@ function Options({ result, direction, nowMs, onOpen, onEdit }) {
   const { data, error, refetch } = result;
   const editAction = { actionLabel: t('planner.results.edit'), onAction: onEdit };
 
-  if (error)
-    return <ErrorState isCompact error={error} onRetry={refetch} {...(!isRetryableError(error) && editAction)} />;
+  if (error) return <ErrorState isCompact error={error} onRetry={refetch} fallbackAction={editAction} />;
   if (!data) return <OptionCardsSkeleton />;
   if (data.options.length === 0 && direction) {
     return <EmptyState isCompact icon="clock" title={t(`planner.results.emptyPage.${direction}`)} />;

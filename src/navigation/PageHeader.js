@@ -7,7 +7,7 @@ import { spacing, TOUCH_TARGET } from '../config/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles } from '../hooks/useTheme';
 
-export function PageHeader({ title, onBack }) {
+export function PageHeader({ title, titleRef, onBack }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -21,6 +21,7 @@ export function PageHeader({ title, onBack }) {
     <View style={[styles.header, insetStyle]}>
       <IconButton icon="chevronLeft" label={t('common.back')} tone="ink" onPress={onBack} />
       <Text
+        ref={titleRef}
         variant={isLargeText ? 'bodyStrong' : 'sheetTitle'}
         role="heading"
         isCentred={!isLargeText}

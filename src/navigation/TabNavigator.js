@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createMapStackNavigator } from './createMapStackNavigator';
+import { MapPage } from './MapPage';
 import { overlayRoutes, tabRoutes } from './routes';
 import { renderInsideBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
@@ -17,11 +18,26 @@ function shouldHideTabBar(mapTabRoute) {
   return overlayRoutes.some(({ name, hidesTabBar }) => name === overlayName && hidesTabBar);
 }
 
+function renderMapPage({ options, navigation, children }) {
+  return (
+    <MapPage title={options.title} onBack={navigation.goBack}>
+      {renderInsideBoundary({ children })}
+    </MapPage>
+  );
+}
+
 function MapNavigator() {
+  const { t } = useTranslation();
   return (
     <MapStack.Navigator initialRouteName="MapHome" screenLayout={renderInsideBoundary}>
-      {overlayRoutes.map(({ name, getComponent }) => (
-        <MapStack.Screen key={name} name={name} getComponent={getComponent} />
+      {overlayRoutes.map(({ name, getComponent, titleKey }) => (
+        <MapStack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          layout={titleKey && renderMapPage}
+          options={{ title: titleKey && t(titleKey) }}
+        />
       ))}
     </MapStack.Navigator>
   );

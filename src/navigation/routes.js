@@ -1,6 +1,6 @@
 // A route is `{ name, path, getComponent, presentation, titleKey, parse, hidesTabBar }`. `presentation` is 'map' for an
-// overlay on the map, 'page' for a pushed page, or 'tab', which also has an `icon`. With Metro's inline requires, a
-// screen's modules are evaluated when `getComponent` is first called.
+// overlay on the map, 'page' for a pushed page, or 'tab', which also has an `icon`. An overlay with a `titleKey` is
+// laid out as a MapPage. With Metro's inline requires, a screen's modules are evaluated when `getComponent` is first called.
 import { routes as accountRoutes } from '../screens/account/routes';
 import { routes as alertRoutes } from '../screens/alerts/routes';
 import { routes as bookingRoutes } from '../screens/bookings/routes';

@@ -8,9 +8,10 @@ export const SHEET_TIMING = { duration: motionMs.normal, easing: Easing.out(Easi
 const ENTRANCE_KEYFRAMES = {
   bottom: css.keyframes({ from: { transform: [{ translateY: 48 }] }, to: { transform: [{ translateY: 0 }] } }),
   left: css.keyframes({ from: { transform: [{ translateX: -24 }] }, to: { transform: [{ translateX: 0 }] } }),
+  right: css.keyframes({ from: { transform: [{ translateX: 24 }] }, to: { transform: [{ translateX: 0 }] } }),
 };
 
-/** A style that slides an Animated.View in from `edge` ('bottom' or 'left') on mount. Null under reduced motion. */
+/** A style that slides an Animated.View in from `edge`, a key of the above, on mount. Null under reduced motion. */
 export function useEntranceStyle(edge) {
   if (useReducedMotion()) return null;
   return {

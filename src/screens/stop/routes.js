@@ -7,7 +7,7 @@ export const routes = [
     name: 'Timetable',
     path: 'stops/:stopId/timetable',
     getComponent: () => TimetableScreen,
-    presentation: 'page',
+    presentation: 'map',
     titleKey: 'stop.timetable.title',
   },
 ];

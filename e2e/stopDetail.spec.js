@@ -5,6 +5,7 @@ import {
   advanceTime,
   fetchApproachingVehicles,
   fetchDepartures,
+  findStop,
   getDepartureRows,
   getLiveBadges,
   openStop,
@@ -85,4 +86,12 @@ test.describe('on a phone in another time zone with a wrong clock', () => {
     await expect(getDepartureRows(page).nth(3)).toContainText(/10:[0-2]\d.*\D[12]?\d min\s*live/);
     await expect(page.getByText(/Updated .+ · Malta time/)).toBeAttached();
   });
+});
+
+test("Other bays scrolls to the station's bays", async ({ page }) => {
+  const isBay = ({ siblings }) => siblings.length > 0 && siblings.every(({ relation }) => relation === 'bay');
+  await openStop(page, await findStop(isBay));
+  await page.getByRole('button', { name: 'Other bays' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Other bays' })).toBeInViewport();
 });

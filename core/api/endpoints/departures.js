@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { listAlerts } from '../../alerts/alerts.js';
 import { findNextDeparture, listDayDepartures, listDepartures } from '../../departures/board.js';
-import { formatIsoDate, getLocalDay } from '../../time/serviceDay.js';
+import { formatIsoDate, getLocalDay, getServiceDayStartMs } from '../../time/serviceDay.js';
 import { listSiblingStops } from '../../timetable/siblings.js';
 import { createCountSchema, createLimitSchema, DAY, ID } from '../parameters.js';
 import { buildStopRecord, getValidDates, listStopRouteBadges, resolveFilter } from '../records.js';
@@ -53,6 +53,15 @@ export const departuresEndpoint = {
   },
 };
 
+/** For today, the departures of yesterday's service day that are still to come. Any other day has none. */
+function listOvernightDepartures(context, stopIndex, { day, routeIndex }) {
+  const { timetable, nowMs } = context;
+  const previousDayEndMs = getServiceDayStartMs(timetable.timeZone, day - 1) + timetable.maxTimeSeconds * 1000;
+  if (day !== getLocalDay(timetable.timeZone, nowMs) || nowMs > previousDayEndMs) return [];
+  const departures = listDayDepartures(context, stopIndex, { day: day - 1, routeIndex });
+  return departures.filter(({ scheduledAt }) => Date.parse(scheduledAt) >= nowMs);
+}
+
 export const stopTimetableEndpoint = {
   pattern: '/v1/stops/:id/timetable',
   querySchema: z.object({ date: z.optional(DAY), routeId: z.optional(ID) }),
@@ -64,6 +73,7 @@ export const stopTimetableEndpoint = {
       stop: buildStopRecord(context, stopIndex),
       date: formatIsoDate(day),
       departures: listDayDepartures(context, stopIndex, { day, routeIndex }),
+      overnightDepartures: listOvernightDepartures(context, stopIndex, { day, routeIndex }),
       routes: listStopRouteBadges(context, stopIndex),
       ...getValidDates(timetable),
     };

@@ -76,6 +76,34 @@ describe('stop timetable', () => {
   });
 });
 
+describe("a stop timetable's overnight departures", () => {
+  const NIGHT_SPECIFICATION = {
+    dates: { daily: ['2026-03-09', TEST_DATE] },
+    trips: {
+      gone: { calls: 'A 24:10 > B 24:20' },
+      coming: { calls: 'A 24:40 > B 24:50' },
+      morning: { calls: 'A 06:00 > B 06:10' },
+    },
+  };
+
+  function listOvernightTripIds(time, options) {
+    const requestAtTime = createTestApi({ ...NIGHT_SPECIFICATION, nowMs: getTestTimeMs(time) });
+    return requestAtTime(getStopTimetablePath('A', options)).body.overnightDepartures.map(({ tripId }) => tripId);
+  }
+
+  test("are yesterday's that are still to come", () => {
+    assert.deepEqual(listOvernightTripIds('00:30'), ['coming']);
+  });
+
+  test("are empty once yesterday's service has ended", () => {
+    assert.deepEqual(listOvernightTripIds('05:00'), []);
+  });
+
+  test('are empty for another date', () => {
+    assert.deepEqual(listOvernightTripIds('00:30', { date: '2026-03-11' }), []);
+  });
+});
+
 describe('boards', () => {
   const listStopIds = (path) => requestPath(path).body.boards.map(({ stop }) => stop.id);
 

@@ -11,7 +11,6 @@ import { TimetableHour, TimetableService } from '../../components/stop/Timetable
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ErrorState } from '../../components/ui/ErrorState';
 import { Page } from '../../components/ui/Page';
 import { Pill } from '../../components/ui/Pill';
 import { SkeletonRows } from '../../components/ui/Skeleton';
@@ -25,6 +24,7 @@ import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { getRunParams } from '../route/runParams';
+import { LookupError } from './LookupError';
 import { listSelectableDays, listTimetableItems, omitPastHours } from './timetableItems';
 
 const TICK_MS = 30_000;
@@ -41,9 +41,11 @@ export function TimetableScreen({ route, navigation }) {
   // Rounded, so that a station's thousands of departures are grouped once a tick and not in every render.
   const nowMs = Math.floor(useNowMs(TICK_MS) / TICK_MS) * TICK_MS;
 
-  const result = useTransit(getStopTimetablePath(stopId, { date, routeId, lang: language }), {
-    showSavedFirst: true,
-  });
+  const today = getLocalDay(timeZone, nowMs);
+  const selectedDay = (date && parseIsoDate(date)) || today;
+
+  const path = getStopTimetablePath(stopId, { date: formatIsoDate(selectedDay), routeId, lang: language });
+  const result = useTransit(path, { showSavedFirst: true });
   const { data, error } = result;
   // The pickers stay on screen while another day or route loads.
   const previousAnswer = useLastServerAnswer(result, stopId);
@@ -54,8 +56,6 @@ export function TimetableScreen({ route, navigation }) {
     [data, timeZone, nowMs, maxServiceCount],
   );
 
-  const today = getLocalDay(timeZone, nowMs);
-  const selectedDay = (date && parseIsoDate(date)) || today;
   const validUntil = summary?.validUntil;
   const days = useMemo(
     () => (validUntil ? listSelectableDays(today, validUntil, selectedDay) : []),
@@ -81,7 +81,7 @@ export function TimetableScreen({ route, navigation }) {
   }
 
   function renderPlaceholder() {
-    if (error) return <ErrorState error={error} onRetry={result.refetch} />;
+    if (error) return <LookupError error={error} onRetry={result.refetch} />;
     if (!data) {
       return (
         <Card isPadded={false} style={styles.skeleton}>

@@ -1,6 +1,7 @@
 import { getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { getWallClock } from '@waslet/core/time/zone.js';
 import { millisecondsInHour } from 'date-fns/constants';
+import { compareDepartureTimes } from '../../utils/departureFreshness';
 import { groupByService } from './boardRows';
 
 const MAX_DAY_COUNT = 366;
@@ -33,15 +34,20 @@ function groupByHour(departures, timeZone, day) {
 
 /**
  * Flattens a timetable answer into list items: for each route and destination a 'service' heading, then an 'hour' item
- * for each hour with departures. `nextDeparture` is the service's first one after `nowMs`, and only today has one.
- * `maxServiceCount` is optional.
+ * for each hour with departures. The rest of last night's departures join today's. `nextDeparture` is the service's
+ * first one after `nowMs`, and a future day has none. `maxServiceCount` is optional.
  */
-export function listTimetableItems({ date, departures, routes }, { timeZone, nowMs, maxServiceCount }) {
+export function listTimetableItems(
+  { date, departures, overnightDepartures = [], routes },
+  { timeZone, nowMs, maxServiceCount },
+) {
   const day = parseIsoDate(date);
-  const isToday = day === getLocalDay(timeZone, nowMs);
-  const services = groupByService(departures, routes).slice(0, maxServiceCount);
+  const hasBegun = day <= getLocalDay(timeZone, nowMs);
+  const allDepartures =
+    overnightDepartures.length > 0 ? [...overnightDepartures, ...departures].sort(compareDepartureTimes) : departures;
+  const services = groupByService(allDepartures, routes).slice(0, maxServiceCount);
   return services.flatMap((service) => {
-    const nextDeparture = isToday
+    const nextDeparture = hasBegun
       ? service.departures.find(({ scheduledAt }) => Date.parse(scheduledAt) >= nowMs)
       : null;
     const hourItems = groupByHour(service.departures, timeZone, day).map((hourGroup, index, hourGroups) => ({

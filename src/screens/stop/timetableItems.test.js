@@ -54,7 +54,18 @@ test.each([
   expect(omitPastHours(listHourItems('2026-03-10', times), NOW_MS).map(({ hour }) => hour)).toEqual(expectedHours);
 });
 
-test('another day has no next departure', () => {
+test("last night's remaining departures precede today's", () => {
+  const answer = {
+    date: '2026-03-10',
+    departures: [createDeparture({ scheduledAt: '2026-03-10T04:30Z' })],
+    overnightDepartures: [createDeparture({ scheduledAt: '2026-03-09T23:11Z' })],
+    routes: [createRoute('13')],
+  };
+  const [, firstHour] = listTimetableItems(answer, { timeZone: TIME_ZONE, nowMs: Date.parse('2026-03-09T23:05Z') });
+  expect(firstHour).toMatchObject({ hour: 0, isNextDay: false, nextDeparture: answer.overnightDepartures[0] });
+});
+
+test('a future day has no next departure', () => {
   expect(listHourItems('2026-03-11', ['2026-03-11T09:10Z'])[0].nextDeparture).toBeNull();
 });
 

@@ -103,3 +103,24 @@ test('the map credit is absent while the suggestions cover the map', async ({ pa
   await getButton(page, 'Cancel').click();
   await expect(credit).toBeVisible();
 });
+
+test('results from My location follow a rider who moves on', async ({ page, context }) => {
+  const searches = recordSearches(page);
+  const { from: sliema, to, toName } = await findEnds('Sliema', 'Mosta');
+  await openResults(page, { to, toName });
+
+  const [latitude, longitude] = sliema.split(',').map(Number);
+  await context.setGeolocation({ latitude, longitude });
+  await expect.poll(() => searches.at(-1).from).toBe(sliema);
+});
+
+test('a search from My location gives up when no position arrives', async ({ page, context }) => {
+  await context.setGeolocation(null);
+  await page.clock.install();
+  await page.goto('/plan');
+  await chooseEnd(page, 'To', 'Mosta');
+  await getButton(page, 'Search').click();
+
+  await page.clock.fastForward(10_000);
+  await expect(page.getByRole('alert')).toContainText('We can’t find your location');
+});

@@ -7,11 +7,13 @@ import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useClock } from '../../hooks/useNowMs';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
+import { useWatchedEffect } from '../../hooks/useWatchedEffect';
 import { PlannerForm } from './form/PlannerForm';
 import { createPlannerLink, getPlannerLinkKey, listLinkedStopIds, parsePlannerLink } from './form/plannerLink';
 import { resolvePlannerForm } from './form/resolvePlannerForm';
 import { useRiderEnd } from './form/useRiderEnd';
 import { JourneyResults } from './results/JourneyResults';
+import { relocateSearch } from './results/relocateSearch';
 
 /** The search for the form's `values`, or null when they are invalid. */
 function resolveSearch(values, context) {
@@ -25,6 +27,11 @@ function Planner({ initialValues, onSubmit, onClose }) {
   const [values, setValues] = useState(initialValues);
   const [search, setSearch] = useState(() => resolveSearch(initialValues, context));
   const [isEditing, setIsEditing] = useState(false);
+
+  const relocatedSearch = search && relocateSearch(search, context.position);
+  useWatchedEffect(() => {
+    if (relocatedSearch) setSearch(relocatedSearch);
+  }, Boolean(relocatedSearch));
 
   function submitValues(nextValues) {
     const nextSearch = resolveSearch(nextValues, context);

@@ -27,6 +27,12 @@ test('the location of the rider resolves to the position at submission', () => {
   expect(resolveValues({ from: RIDER_LOCATION }, position).values.from).toMatchObject(position);
 });
 
+test('the location of the rider with a pending position has its own message', () => {
+  const values = { from: RIDER_LOCATION, to: createPoint(5000), timeMode: 'now' };
+  const { errors } = resolvePlannerForm(values, { position: null, isPositionPending: true });
+  expect(errors.from.message).toBe('planner.validation.position_unknown');
+});
+
 test('the location of the rider without a position is a missing end', () => {
   expect(resolveValues({ from: RIDER_LOCATION }).errors.from.type).toBe('required');
 });

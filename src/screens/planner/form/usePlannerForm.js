@@ -5,18 +5,21 @@ import { useClock } from '../../../hooks/useNowMs';
 import { resolvePlannerForm } from './resolvePlannerForm';
 import { useRiderEnd } from './useRiderEnd';
 
+const POSITION_TIMEOUT_MS = 10_000;
 const TIME_STEP_MS = 5 * 60_000;
 // How far ahead the time field starts in each mode.
 const DEFAULT_LEAD_MS = { departAt: TIME_STEP_MS, arriveBy: 60 * 60_000 };
 
 /**
  * The state of the planner's form. `onSubmit` receives its values once they are valid. With `submitsOnMount`,
- * `initialValues` are submitted at once. A submission waits for the rider's position if an end needs it.
+ * `initialValues` are submitted at once. If an end needs the rider's position, a submission waits for it until
+ * POSITION_TIMEOUT_MS.
  */
 export function usePlannerForm({ initialValues, submitsOnMount, onSubmit }) {
   const clock = useClock();
   const { position, problem: locationProblem } = useRiderEnd();
-  const form = useForm({ defaultValues: initialValues, resolver: resolvePlannerForm, context: { position, clock } });
+  const context = { position, isPositionPending: !position && !locationProblem, clock };
+  const form = useForm({ defaultValues: initialValues, resolver: resolvePlannerForm, context });
   const storedValues = useWatch({ control: form.control });
   const [isSubmitPending, setIsSubmitPending] = useState(submitsOnMount);
 
@@ -33,6 +36,11 @@ export function usePlannerForm({ initialValues, submitsOnMount, onSubmit }) {
   useEffect(() => {
     if (isSubmitPending && !isLocating) submitPendingValues();
   }, [isSubmitPending, isLocating]);
+  useEffect(() => {
+    if (!isSubmitPending) return undefined;
+    const timerId = setTimeout(() => submitPendingValues(), POSITION_TIMEOUT_MS);
+    return () => clearTimeout(timerId);
+  }, [isSubmitPending]);
 
   function changeValues(changes) {
     form.reset({ ...values, ...changes });

@@ -3,6 +3,7 @@ import 'expo';
 import { region } from './assets/region';
 import { operator } from './src/config/operator';
 import { preloadHome } from './src/startUp/preloadHome';
+import { showLoadFailure } from './src/startUp/showLoadFailure';
 
-import('./index.js');
+import('./index.js').catch(showLoadFailure);
 preloadHome({ region, operator });

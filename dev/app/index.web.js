@@ -2,8 +2,9 @@
 import 'expo';
 import { operator } from '../../src/config/operator';
 import { preloadHome } from '../../src/startUp/preloadHome';
+import { showLoadFailure } from '../../src/startUp/showLoadFailure';
 import { region } from './region';
 import operatorOverrides from './region/settings.json';
 
-import('./index.js');
+import('./index.js').catch(showLoadFailure);
 preloadHome({ region, operator: { ...operator, ...operatorOverrides } });

@@ -51,6 +51,8 @@ async function preloadMap({ region, operator }) {
 
 /** Starts the position and the map if the page opens on the home screen. The app repeats a step that fails here. */
 export function preloadHome({ region, operator }) {
+  // Without this, the empty page is white in the dark theme too.
+  document.documentElement.style.colorScheme = 'light dark';
   if (location.pathname !== '/') return;
   homePreload = Promise.allSettled([preloadCoordinates(), preloadMap({ region, operator })]);
 }

@@ -1,0 +1,2 @@
+/** Only a browser has a document; see setDocumentLanguage.web.js. */
+export function setDocumentLanguage() {}

@@ -95,6 +95,14 @@ test('reports the time of the message as an open start', () => {
   assert.deepEqual([formatTestTime(startsAt), hasOpenStart], ['08:49', true]);
 });
 
+test('prefers the communication period to the active period', () => {
+  const { endsAt } = findAlert({
+    activePeriod: [createPeriod('08:00', '09:00')],
+    communicationPeriod: [createPeriod('08:00', '09:30')],
+  });
+  assert.equal(formatTestTime(endsAt), '09:30');
+});
+
 test('reports an open end as null', () => {
   assert.equal(findAlert({ activePeriod: [createPeriod('08:00')] }).endsAt, null);
 });

@@ -31,9 +31,9 @@ function convertTimeRange({ start, end }) {
   };
 }
 
-/** The periods in which the alert is shown. */
+/** The periods in which the alert is shown. `communication_period` supersedes `active_period`. */
 function listPeriods({ activePeriod, communicationPeriod }) {
-  const ranges = [activePeriod, communicationPeriod].find((periods) => periods.length > 0) ?? [{}];
+  const ranges = [communicationPeriod, activePeriod].find((periods) => periods.length > 0) ?? [{}];
   return ranges.map(convertTimeRange);
 }
 

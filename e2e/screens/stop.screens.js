@@ -1,8 +1,10 @@
+import { getAlertPath } from '@waslet/core/api/paths.js';
 import { expect } from '../support/fixtures.js';
 import { waitForMap } from '../support/map.js';
 import { waitForSavedTimetable } from '../support/savedTimetable.js';
 import { defineScreen } from '../support/screens.js';
 import {
+  fetchAnswer,
   fetchApproachingVehicles,
   fetchDepartures,
   findBusyStop,
@@ -89,6 +91,13 @@ defineScreen('stop-bays', async ({ page, t }) => {
   await page.getByRole('heading', { name: t('stop.siblings.bays') }).evaluate((heading) => heading.scrollIntoView());
 });
 
+defineScreen('stop-closed', async ({ page }) => {
+  const { alert } = await fetchAnswer(getAlertPath('closed-stop'));
+  await page.goto(getStopUrl({ id: alert.stopIds[0] }));
+  await getDepartureRows(page).first().waitFor();
+  await waitForMap(page);
+});
+
 defineScreen('stop-station', async ({ page, t }) => {
   const { stationId } = await findStop(({ stop }) => stop.stationId !== null);
   await openAndWaitForText(page, getStopUrl({ id: stationId }), t('stop.siblings.stationBays'));
@@ -170,6 +179,17 @@ defineScreen(
     await expect(page.getByText(/^06:\d\d$/).first()).toBeVisible();
   },
   { changesOperator: true },
+);
+
+defineScreen(
+  'timetable-overnight',
+  async ({ page, operator }) => {
+    const stop = await findBusyStop();
+    await setClockToTomorrow(operator, { hour: 1 });
+    await page.goto(`${getStopUrl(stop)}/timetable`);
+    await expect(page.getByTestId('timetable-time').first()).toHaveText(/^01:/);
+  },
+  CHANGES_OPERATOR,
 );
 
 defineScreen('timetable-empty', async ({ page, t }) => {

@@ -1,6 +1,15 @@
 import { getRoutePath } from '@waslet/core/api/paths.js';
+import { getAdminClients } from '../dev/adminClients.js';
 import { runScheduledFunction } from '../dev/stack/scheduledFunctions.js';
-import { createRider, getButton, openSignedIn, openTab, pushAlert, submitSignUp } from './support/accounts.js';
+import {
+  createRider,
+  getButton,
+  openSignedIn,
+  openTab,
+  pushAlert,
+  submitSignIn,
+  submitSignUp,
+} from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
 import { getDrawnMarks, tapMark, waitForMap } from './support/map.js';
 import { waitForSavedTimetable } from './support/savedTimetable.js';
@@ -132,4 +141,30 @@ test('a 51st favourite is refused with a message', async ({ page, t }) => {
   await getButton(page, 'Save to favourites').click();
   await expect(page.getByText(t('errors.too_many_favourites'))).toBeVisible();
   await expect(getButton(page, 'Save to favourites')).toBeVisible();
+});
+
+test("a guest's heart leaves the account's existing favourite as it is", async ({ page, t }) => {
+  const stop = await findServedStop();
+  const login = await createRider([{ kind: 'stop', subject: stop, notify: true }]);
+  await openStop(page, stop);
+  await getButton(page, 'Save to favourites').click();
+  await submitSignIn({ page, t }, login);
+  await expect(page.getByText('Saved to Favourites')).toBeVisible();
+
+  const { entries } = (await getAdminClients().database.doc(`favourites/${login.userId}`).get()).data();
+  expect(Object.values(entries)).toMatchObject([{ notify: true }]);
+});
+
+test("a double tap on a favourite's bin removes only that favourite", async ({ page, t }) => {
+  const createPlace = (name, lat) => ({ kind: 'place', subject: { name, lat, lon: 14.5 } });
+  await openSignedIn(
+    { page, t },
+    await createRider([createPlace('Home', 35.9), createPlace('Work', 35.91)]),
+    'favourites',
+  );
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Remove Home').last().dblclick({ delay: 50 });
+
+  await expect(page.getByText('Removed from Favourites')).toBeVisible();
+  await expect(getRow(page, 'Work')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { getRoutesPath, getStopBoardsPath } from '@waslet/core/api/paths.js';
 import { findLocality } from '@waslet/core/places/locality.js';
 import { useSelector } from 'react-redux';
+import { useThrottledCallback } from 'use-debounce';
 import { PushNotice } from '../../components/account/PushNotice';
 import {
   FavouritePlaceRow,
@@ -24,6 +25,7 @@ import { findById } from '../../utils/findById';
 import { usePushPermission } from '../account/usePushPermission';
 import { useFavouriteActions } from './useFavouriteActions';
 
+const DOUBLE_TAP_MS = 400;
 const KINDS = ['stop', 'route', 'place'];
 const BOARDS_POLL_INTERVAL_MS = 30_000;
 const COUNTDOWN_TICK_MS = 5000;
@@ -40,6 +42,8 @@ export function FavouriteList({ items, isEditing }) {
   const profile = useSelector(selectProfile);
   const { blocker, isGranted } = usePushPermission();
   const { removeFavourite, setNotify, enablePushes } = useFavouriteActions();
+  // The next row moves under the finger, where the second half of a double tap would remove it too.
+  const removeOnce = useThrottledCallback(removeFavourite, DOUBLE_TAP_MS, { trailing: false });
 
   const listItems = (kind) => items.filter(({ favourite }) => favourite.kind === kind);
   const stopIds = listItems('stop').flatMap(({ currentId }) => currentId ?? []);
@@ -59,7 +63,7 @@ export function FavouriteList({ items, isEditing }) {
       isEditing,
       isNotifyDisabled: blocker !== null || isOffline,
       onNotifyChange: (isOn) => setNotify(favourite, isOn),
-      onRemove: () => (isOffline ? showError({ code: 'offline' }) : removeFavourite(favourite)),
+      onRemove: () => (isOffline ? showError({ code: 'offline' }) : removeOnce(favourite)),
     };
     const openPosition = () => openScreen('Place', { lat, lon, name: label });
 

@@ -1,11 +1,11 @@
 import { getFavouriteKey, MAX_FAVOURITE_COUNT } from '@waslet/core/favourites/favourite.js';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useToast } from '../../components/ui/Toast';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useClock } from '../../hooks/useNowMs';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { createUuid } from '../../services/createUuid';
-import { selectFavourites, writeFavourite } from '../../store/favouritesSlice';
+import { refreshFavourites, selectFavourites, writeFavourite } from '../../store/favouritesSlice';
 import { updateProfile } from '../../store/profileThunks';
 import { selectProfile, selectUser } from '../../store/sessionSlice';
 import { usePushPermission } from '../account/usePushPermission';
@@ -14,12 +14,12 @@ import { usePushPermission } from '../account/usePushPermission';
 export function useFavouriteActions() {
   const { t } = useTextFormat();
   const dispatch = useDispatch();
+  const store = useStore();
   const clock = useClock();
   const showToast = useToast();
   const showError = useErrorToast();
   const uid = useSelector(selectUser)?.uid;
   const isPushEnabled = useSelector(selectProfile)?.pushEnabled;
-  const favouriteCount = useSelector(selectFavourites).length;
   const { blocker, requestPermission } = usePushPermission();
 
   const writeEntry = (key, favourite) => dispatch(writeFavourite({ uid, key, favourite })).unwrap();
@@ -39,7 +39,15 @@ export function useFavouriteActions() {
 
   /** `subjectFields` come from `describeSubject`. */
   async function addFavourite(subjectFields) {
-    if (favouriteCount >= MAX_FAVOURITE_COUNT) return showError({ code: 'too_many_favourites' });
+    // Just after a sign-in the list is not loaded, and a write would replace an entry that the account already has.
+    if (store.getState().favourites.entries === null) {
+      const { error } = await dispatch(refreshFavourites({ uid }));
+      if (error) return showError(error);
+    }
+    const keys = selectFavourites(store.getState()).map(getFavouriteKey);
+    if (keys.includes(getFavouriteKey(subjectFields))) return showToast({ message: t('favourites.saved') });
+    if (keys.length >= MAX_FAVOURITE_COUNT) return showError({ code: 'too_many_favourites' });
+
     const createdAt = new Date(clock.getTimeMs()).toISOString();
     const favourite = { ...subjectFields, id: createUuid(), notify: false, createdAt };
     const notifyAction = { actionLabel: t('favourites.notifyMe'), onAction: () => setNotify(favourite, true) };

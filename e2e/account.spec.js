@@ -100,3 +100,31 @@ test('deleting the account removes it from the server and the phone', async ({ p
   await expect(getAdminClients().auth.getUser(login.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   await expect.poll(() => readDeviceStorage(page)).not.toMatch(new RegExp(`Private Marker|${login.userId}`));
 });
+
+test("signing out closes the user's saved place on the map", async ({ page, t }) => {
+  await openSignedIn({ page, t }, await createRider([PRIVATE_PLACE]), 'favourites');
+  await page.getByRole('button', { name: 'Private Marker' }).first().click();
+  await expect(page.getByRole('heading', { name: 'Private Marker' })).toBeVisible();
+
+  await signOut({ page, t });
+  await openTab({ page, t }, 'map');
+  await expect(page.getByRole('heading', { name: 'Nearby stops' })).toBeVisible();
+});
+
+test('a phone signs out when its account was deleted elsewhere', async ({ page, t }) => {
+  const login = await createRider();
+  await openSignedIn({ page, t }, login, 'favourites');
+  await getAdminClients().auth.deleteUser(login.userId);
+
+  await openTab({ page, t }, 'book');
+  await expect(page.getByText(t('bookings.list.guest'))).toBeVisible();
+});
+
+test('a wrong password for deleting the account is named as such', async ({ page, t }) => {
+  await openSignedIn({ page, t }, await createRider(), 'account');
+  await getButton(page, 'Delete account').click();
+  await getField(page, 'Password').fill('not-the-password');
+  await getButton(page, 'Delete my account').click();
+
+  await expect(page.getByText('That password isn’t right')).toBeVisible();
+});

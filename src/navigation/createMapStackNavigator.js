@@ -3,10 +3,12 @@ import { startTransition, useCallback, useDeferredValue, useEffect, useLayoutEff
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { createMapScope, createViewport, MapScopeContext } from '../components/map/mapScope';
 import { ScopedMap } from '../components/map/ScopedMap';
 import { useMapInset } from '../components/map/useMapInset';
 import { useServices } from '../hooks/useServices';
+import { selectUser } from '../store/sessionSlice';
 
 function StatusBarInset() {
   useMapInset('statusBar', useSafeAreaInsets().top);
@@ -56,6 +58,11 @@ function useDrawnScope(emptyScope) {
   return [drawnScope, activateScope];
 }
 
+function closeOverlays(navigation) {
+  const { index, key } = navigation.getState();
+  if (index > 0) navigation.dispatch({ ...StackActions.popToTop(), target: key });
+}
+
 function MapStackNavigator(props) {
   const { t } = useTranslation();
   const { operator } = useServices();
@@ -66,11 +73,18 @@ function MapStackNavigator(props) {
   useEffect(
     () =>
       navigation.addListener?.('tabPress', () => {
-        const { index, key } = navigation.getState();
-        if (index > 0 && navigation.isFocused()) navigation.dispatch({ ...StackActions.popToTop(), target: key });
+        if (navigation.isFocused()) closeOverlays(navigation);
       }),
     [navigation],
   );
+
+  // An overlay may show one of the user's saved places.
+  const isSignedIn = useSelector(selectUser) !== null;
+  const wasSignedInRef = useRef(isSignedIn);
+  useEffect(() => {
+    if (wasSignedInRef.current && !isSignedIn) closeOverlays(navigation);
+    wasSignedInRef.current = isSignedIn;
+  }, [navigation, isSignedIn]);
 
   return (
     <NavigationContent>

@@ -10,11 +10,21 @@ async function readAuthorizationHeaders(auth) {
   return { Authorization: `Bearer ${await callFirebase(auth.currentUser.getIdToken())}` };
 }
 
+/** A reload makes Firebase Auth sign out a user who was deleted, disabled or revoked on another phone. It then rejects. */
+function recheckSession(auth) {
+  auth.currentUser?.reload().catch((error) => console.info(`The session was not confirmed: ${error.code}`));
+}
+
 /** `request` is `{ path, method, body, timeout }`. A guest's request carries no token. */
 async function requestAccount({ path, ...request }, api) {
   try {
     const headers = await readAuthorizationHeaders(api.extra.auth);
-    return await requestFunction({ path: `/account${path}`, headers, timeout: REQUEST_TIMEOUT_MS, ...request }, api);
+    const result = await requestFunction(
+      { path: `/account${path}`, headers, timeout: REQUEST_TIMEOUT_MS, ...request },
+      api,
+    );
+    if (result.error?.code === 'unauthenticated') recheckSession(api.extra.auth);
+    return result;
   } catch ({ code }) {
     return { error: { code } };
   }

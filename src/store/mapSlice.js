@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { changeUser } from './sessionSlice';
 
 const MAX_RECENT_SEARCHES = 10;
 const MAX_DISMISSED_ALERTS = 50;
@@ -20,6 +21,12 @@ export const mapSlice = createSlice({
       const earlierIds = state.dismissedAlertIds.slice(0, MAX_DISMISSED_ALERTS);
       state.dismissedAlertIds = [...new Set([...alertIds, ...earlierIds])];
     },
+  },
+  extraReducers(builder) {
+    // A guest keeps their searches on signing in. A user's leave the phone with them.
+    builder.addCase(changeUser, (state, { payload: user }) => {
+      if (!user) state.recentSearches = [];
+    });
   },
 });
 

@@ -1,4 +1,5 @@
 import { addRecentSearch, mapSlice } from './mapSlice';
+import { changeUser } from './sessionSlice';
 
 function listRecentKeys(results) {
   const state = results.map(addRecentSearch).reduce(mapSlice.reducer, undefined);
@@ -19,4 +20,12 @@ test('the eleventh search evicts the oldest', () => {
   const keys = listRecentKeys([...'abcdefghijk'].map(createStopResult));
   expect(keys).toHaveLength(10);
   expect(keys).not.toContain('stop:a');
+});
+
+test.each([
+  ['signing in keeps', { uid: 'rider' }, 1],
+  ['signing out clears', null, 0],
+])('%s the recent searches', (_name, user, expectedCount) => {
+  const state = [addRecentSearch(createStopResult('a')), changeUser(user)].reduce(mapSlice.reducer, undefined);
+  expect(state.recentSearches).toHaveLength(expectedCount);
 });

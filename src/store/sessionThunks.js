@@ -65,7 +65,10 @@ export const deleteAccount =
   async (dispatch, getState, { auth }) => {
     const credential = EmailAuthProvider.credential(selectUser(getState()).email, password);
     await callFirebase(auth.authStateReady());
-    await callFirebase(reauthenticateWithCredential(auth.currentUser, credential));
+    await callFirebase(reauthenticateWithCredential(auth.currentUser, credential)).catch((error) => {
+      // The rider typed no e-mail address, so only the password can be wrong.
+      throw error.code === 'credentials_wrong' ? Object.assign(error, { code: 'password_wrong' }) : error;
+    });
     await dispatch(accountApi.endpoints.deleteAccount.initiate()).unwrap();
     await dispatch(endSession());
   };

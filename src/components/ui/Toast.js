@@ -15,7 +15,7 @@ const BOTTOM_OFFSET = 144;
 
 const ToastContext = createContext(null);
 
-/** Returns `showToast({ message, actionLabel, onAction })`. A new toast replaces the one on screen. */
+/** Returns `showToast({ message, actionLabel, onAction })`. A new toast replaces the one on screen, and null removes it. */
 export function useToast() {
   return useContext(ToastContext);
 }

@@ -54,6 +54,14 @@ function SessionSection({ onDeleteAccount }) {
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, startSignOut] = useTransition();
+  const showToast = useToast();
+
+  function handleSignOut() {
+    // A toast's action, such as Undo, belongs to this user.
+    showToast(null);
+    startSignOut(() => dispatch(signOut()));
+  }
+
   return (
     <>
       <Section>
@@ -66,7 +74,7 @@ function SessionSection({ onDeleteAccount }) {
         message={t('account.signOutMessage')}
         confirmLabel={t('account.signOut')}
         isBusy={isSigningOut}
-        onConfirm={() => startSignOut(() => dispatch(signOut()))}
+        onConfirm={handleSignOut}
         onClose={() => setIsConfirming(false)}
       />
     </>

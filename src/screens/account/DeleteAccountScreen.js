@@ -38,7 +38,7 @@ export function DeleteAccountScreen() {
   const form = useSchemaForm({
     schema: REAUTHENTICATION_SCHEMA,
     defaultValues: { password: '' },
-    fieldsByErrorCode: { credentials_wrong: 'password' },
+    fieldsByErrorCode: { password_wrong: 'password' },
     onSubmit: confirmDeletion,
   });
   useLeaveWhenSignedOut();

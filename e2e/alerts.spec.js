@@ -61,3 +61,13 @@ test('offline, an alert opens from the saved list', async ({ page, firebasePorts
   await expect(page.getByText('Offline – alerts may be out of date').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Stops affected' })).toBeVisible();
 });
+
+test("without the operator's alert feed, the list does not claim that all is well", async ({ page }) => {
+  await page.route('**/v1/alerts?*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), realtime: 'none', alerts: [], routes: [] } });
+  });
+  await page.goto('/alerts');
+
+  await expect(page.getByText('The operator’s service alerts aren’t available')).toBeVisible();
+});

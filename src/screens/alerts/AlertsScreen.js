@@ -15,7 +15,8 @@ import { useAlerts } from './useAlerts';
 
 function AlertsPlaceholder({ isLoading, error, onRetry, onOpenMap }) {
   const { t } = useTextFormat();
-  if (error) return <ErrorState error={error} onRetry={onRetry} style={styles.state} />;
+  const mapAction = { actionLabel: t('common.backToMap'), onAction: onOpenMap };
+  if (error) return <ErrorState error={error} onRetry={onRetry} fallbackAction={mapAction} style={styles.state} />;
   if (isLoading) {
     return (
       <Card isPadded={false}>
@@ -29,8 +30,7 @@ function AlertsPlaceholder({ isLoading, error, onRetry, onOpenMap }) {
       tone="green"
       title={t('alerts.emptyTitle')}
       message={t('alerts.emptyMessage')}
-      actionLabel={t('common.backToMap')}
-      onAction={onOpenMap}
+      {...mapAction}
       style={styles.state}
     />
   );

@@ -10,7 +10,7 @@ import { useSavedAlert, useSavedAlerts } from './useSavedAlerts';
 const ALERT_POLL_INTERVAL_MS = 60_000;
 const EXPIRY_TICK_MS = 10_000;
 const OFFLINE_ERROR = { code: 'offline' };
-const UNAVAILABLE_ERROR = { code: 'unavailable' };
+const UNAVAILABLE_ERROR = { code: 'alerts_unavailable' };
 
 /**
  * The saved timetable holds no alerts, so its answer would wrongly say that there are none. Offline, this keeps the
@@ -42,7 +42,7 @@ export function useAlerts() {
     [answeredAlerts, lastEndMs],
   );
 
-  // An empty list proves nothing while the operator's alert feed is not answering.
+  // An empty list proves nothing while the operator's alert feed is absent or not answering.
   const isUnknown = Boolean(answer) && alerts.length === 0 && (isOffline || answer.realtime !== 'fresh');
   const unknownError = isOffline ? OFFLINE_ERROR : UNAVAILABLE_ERROR;
   return {

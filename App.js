@@ -12,6 +12,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { PushHost } from './src/screens/account/PushHost';
 import { JourneyHost } from './src/screens/planner/JourneyHost';
 import { useAccountSync } from './src/screens/account/useAccountSync';
+import { SettlementToast } from './src/screens/bookings/SettlementToast';
 import { useTicketSync } from './src/screens/bookings/useBookingList';
 import { createSavedNetwork } from './src/services/savedNetwork';
 import { createStore } from './src/store/createStore';
@@ -60,6 +61,7 @@ export function createApp(entryServices) {
             <RootNavigator onReady={SplashScreen.hide}>
               <PushHost />
               <JourneyHost />
+              <SettlementToast />
             </RootNavigator>
           )}
           {services.overlays?.map((Overlay, index) => (

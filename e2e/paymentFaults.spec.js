@@ -4,6 +4,7 @@ import { createRider, getButton, readDeviceStorage } from './support/accounts.js
 import { expect, test } from './support/fixtures.js';
 import { advanceTime } from './support/stops.js';
 import {
+  CONFIRM_URL,
   DECLINED_CARD_NUMBER,
   dropConfirmResponse,
   expectTicketStatus,
@@ -63,4 +64,19 @@ test('after a lost reply and a restart, the form is blocked and the retry books 
   await getButton(page, 'Finish this payment').click();
   await expectTicketStatus({ page, t }, 'confirmed');
   expect(await readBookings(login)).toMatchObject([{ id: booking.id, status: 'confirmed' }]);
+});
+
+test('a payment that is declined after the rider has left the form is reported', async ({ page, t }) => {
+  const login = await createRider();
+  await addPaymentMethod(login, { cardNumber: DECLINED_CARD_NUMBER });
+  await openFilledForm({ page, t }, login, 'shuttle');
+  const heldRoute = new Promise((resolve) => page.route(CONFIRM_URL, resolve, { times: 1 }));
+  await getPayButton({ page, t }).click();
+  const confirmRoute = await heldRoute;
+  await getButton(page, 'Back').click();
+  await confirmRoute.continue();
+
+  await expect(page.getByRole('alert')).toContainText('your card was declined');
+  await getButton(page, 'Open it').click();
+  await expectTicketStatus({ page, t }, 'failed');
 });

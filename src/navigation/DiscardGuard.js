@@ -1,20 +1,23 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../components/ui/Dialog';
 
-// The header's button, Android's back button and iOS's swipe. Any other action is the form's own way forward.
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
-/** While `hasChanges`, asks before going back from the enclosing screen. */
+/** While `hasChanges`, asks before the enclosing screen closes, except when its form replaces it with the result. */
 export function DiscardGuard({ hasChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const routeName = useRoute().name;
   const [blockedAction, setBlockedAction] = useState(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
+    if (action.type === 'REPLACE') {
+      navigation.dispatch(action);
+      return;
+    }
+    // A covered screen cannot present a dialog on iOS.
+    if (!navigation.isFocused()) navigation.popTo(routeName, undefined, { merge: true });
+    setBlockedAction(action);
   });
 
   function discardChanges() {

@@ -10,6 +10,7 @@ import {
   submitSignUp,
 } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
+import { advanceTime } from './support/stops.js';
 import {
   cancelOpenBooking,
   CONFIRM_URL,
@@ -134,4 +135,24 @@ test.describe('in Los Angeles', () => {
     await expect(page.getByRole('radio', { name: 'To the airport' })).toBeChecked();
     await expect(getRow(page, `Pickup, ${hotel.name}`)).toBeVisible();
   });
+});
+
+test("an open list calls tomorrow's ride today's after midnight", async ({ page, t, operator }) => {
+  const login = await createRider();
+  await createBooking(login, { travelAtMs: Date.parse('2026-03-11T09:00Z') });
+  await page.clock.install();
+  await openSignedIn({ page, t }, login, 'book');
+  await expect(getConfirmedRows(page)).toContainText('Tomorrow, 10:00');
+
+  await advanceTime({ page, operator }, 15 * 60 * MINUTE_MS);
+  await expect(getConfirmedRows(page)).toContainText('Today, 10:00');
+});
+
+test('a filled form asks before the planner closes it', async ({ page, t }) => {
+  await openFilledForm({ page, t }, await createRider(), 'shuttle');
+  await setTravelTime(page, await getServerTimeMs(60));
+  await getButton(page, t('bookings.shuttle.publicBus')).click();
+
+  await getButton(page.getByRole('dialog'), 'Leave').click();
+  await expect(page).toHaveURL(/\/plan\?/);
 });

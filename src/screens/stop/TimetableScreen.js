@@ -1,5 +1,5 @@
 import { getStopTimetablePath } from '@waslet/core/api/paths.js';
-import { formatIsoDate, getLocalDay, parseIsoDate } from '@waslet/core/time/serviceDay.js';
+import { formatIsoDate, parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,14 +34,13 @@ const FIRST_RENDER_SERVICE_COUNT = 8;
 /** A stop's timetable for one service day. `date` (YYYY-MM-DD) and `routeId` are link parameters. */
 export function TimetableScreen({ route, navigation }) {
   const { stopId, routeId = null, date } = route.params;
-  const { t, language, timeZone, zoneNote } = useTextFormat();
+  const { t, language, timeZone, zoneNote, today } = useTextFormat();
   const insets = useSafeAreaInsets();
   const canPinHeader = useCanPinHeader();
   const openScreen = useOpenScreen();
   // Rounded, so that a station's thousands of departures are grouped once a tick and not in every render.
   const nowMs = Math.floor(useNowMs(TICK_MS) / TICK_MS) * TICK_MS;
 
-  const today = getLocalDay(timeZone, nowMs);
   const selectedDay = (date && parseIsoDate(date)) || today;
 
   const path = getStopTimetablePath(stopId, { date: formatIsoDate(selectedDay), routeId, lang: language });

@@ -1,3 +1,4 @@
+import { COMPLETION_DELAY_MS } from '@waslet/core/bookings/rules.js';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TicketSkeleton } from '../../../components/bookings/BookingSkeletons';
@@ -26,13 +27,15 @@ import { BookingActions } from './BookingActions';
 import { BookingNotice } from './BookingNotice';
 import { usePaymentRetry } from './usePaymentRetry';
 
+const TICK_MS = 60_000;
 const PAYMENT_POLL_INTERVAL_MS = 3000;
 const REFUND_POLL_INTERVAL_MS = 15_000;
 // The window height from which the header, a ticket down to its QR, and the footer all fit.
 const PINNED_ACTIONS_MIN_HEIGHT = 800;
 
-function getPollIntervalMs(booking) {
+function getPollIntervalMs(booking, nowMs) {
   if (isUnsettled(booking)) return PAYMENT_POLL_INTERVAL_MS;
+  if (booking.status === 'confirmed') return nowMs > Date.parse(booking.travelAt) + COMPLETION_DELAY_MS ? TICK_MS : 0;
   return booking.refund?.status === 'pending' ? REFUND_POLL_INTERVAL_MS : 0;
 }
 
@@ -57,10 +60,10 @@ function MissingBooking({ query, isGuest, onSignIn }) {
   return <TicketSkeleton />;
 }
 
-function DirectionsSection({ booking: { service, status, pickup, travelAt } }) {
+function DirectionsSection({ booking: { service, status, pickup, travelAt }, nowMs }) {
   const { t } = useTextFormat();
   const openScreen = useOpenScreen();
-  const isPickupAhead = useNowMs(60_000) < Date.parse(travelAt);
+  const isPickupAhead = nowMs < Date.parse(travelAt);
   if (service !== 'on_demand' || status !== 'confirmed' || !isPickupAhead) return null;
   const openPlanner = () => openScreen('Planner', { ...getPlannerEndParams(undefined, pickup), arriveBy: travelAt });
   return (
@@ -76,10 +79,11 @@ export function BookingDetailScreen({ navigation, route }) {
   const isOffline = useIsOffline();
   const isWatched = useIsWatched();
   const isLargeText = useIsLargeText();
+  const nowMs = useNowMs(TICK_MS);
   const { height: windowHeight } = useWindowDimensions();
   const isGuest = useSelector(selectUser) === null;
   const savedBooking = useSelector((state) => findById(selectBookings(state), bookingId));
-  const pollingInterval = savedBooking && isWatched ? getPollIntervalMs(savedBooking) : 0;
+  const pollingInterval = savedBooking && isWatched ? getPollIntervalMs(savedBooking, nowMs) : 0;
   const query = useFreshQuery(useGetBookingQuery(bookingId, { skip: isGuest, pollingInterval }));
   // A refresh of the past list drops the saved bookings that lie beyond its loaded pages.
   const booking = savedBooking ?? query.currentData?.booking;
@@ -101,7 +105,7 @@ export function BookingDetailScreen({ navigation, route }) {
       <BookingNotice booking={booking} />
       <Ticket booking={booking} />
       {wouldCoverQr && actions}
-      <DirectionsSection booking={booking} />
+      <DirectionsSection booking={booking} nowMs={nowMs} />
       <FareSection fare={booking} sourceName={booking.paymentLabel && formatPaymentLabel(booking.paymentLabel, t)} />
     </Page>
   );

@@ -35,3 +35,14 @@ export function getEpochMs(timeZone, { year, month, day, hour = 0, minute = 0, s
   const offsetSeconds = [offsetBefore, offsetAfter].find(isOffsetValid) ?? offsetBefore;
   return wallClockMs - offsetSeconds * 1000;
 }
+
+/** When the clocks go back, a wall-clock time occurs twice. Returns which one `epochMs` is: 'first', 'second' or null. */
+export function findRepeatedTimeOccurrence({ transitionsMs, offsetsSeconds }, epochMs) {
+  for (const [index, transitionMs] of transitionsMs.entries()) {
+    const repeatedMs = (offsetsSeconds[index] - offsetsSeconds[index + 1]) * 1000;
+    if (epochMs >= transitionMs - repeatedMs && epochMs < transitionMs + repeatedMs) {
+      return epochMs < transitionMs ? 'first' : 'second';
+    }
+  }
+  return null;
+}

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { buildTimeZone, isKnownTimeZone } from './buildTimeZone.js';
 import { formatGtfsTime, parseGtfsTime } from './gtfsTime.js';
 import { formatIsoDate, getLocalDay, getServiceDayStartMs, parseIsoDate } from './serviceDay.js';
-import { getEpochMs, getOffsetSeconds, getWallClock } from './zone.js';
+import { findRepeatedTimeOccurrence, getEpochMs, getOffsetSeconds, getWallClock } from './zone.js';
 
 const buildZoneFor2026 = (name) => buildTimeZone(name, Date.UTC(2026, 0), Date.UTC(2027, 0));
 const malta = buildZoneFor2026('Europe/Malta');
@@ -66,4 +66,14 @@ test('refuses malformed GTFS times', () => {
 
 test('formats a GTFS time past midnight', () => {
   assert.equal(formatGtfsTime(90_061), '25:01:01');
+});
+
+test('tells the two occurrences of the repeated hour apart', () => {
+  const times = ['2026-10-24T23:59Z', '2026-10-25T00:00Z', '2026-10-25T01:00Z', '2026-10-25T02:00Z'];
+  const occurrences = times.map((time) => findRepeatedTimeOccurrence(malta, Date.parse(time)));
+  assert.deepEqual(occurrences, [null, 'first', 'second', null]);
+});
+
+test('finds no repeated time when the clocks go forward', () => {
+  assert.equal(findRepeatedTimeOccurrence(malta, Date.parse('2026-03-29T01:00Z')), null);
 });

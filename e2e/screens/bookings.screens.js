@@ -184,6 +184,19 @@ defineScreen('ticket-cancel-closed', async ({ page, t }) => {
   await page.getByText(t('bookings.status.confirmed')).first().click();
 });
 
+defineScreen(
+  'ticket-clock-change',
+  async ({ page, t, operator }) => {
+    await operator.setClock({ nowMs: Date.parse('2026-10-24T18:00Z') });
+    const login = await createRider();
+    const { id } = await createBooking(login, { travelAtMs: Date.parse('2026-10-25T01:15Z') });
+    await openSignedIn({ page, t }, login, 'book');
+    await page.goto(`/bookings/${id}`);
+    await page.getByText(t('bookings.clockChange.second', { time: '02:15' })).waitFor();
+  },
+  { changesOperator: true },
+);
+
 defineScreen('ticket-cancelled', async (fixtures) => {
   await openShuttleTicket(fixtures);
   await cancelOpenBooking(fixtures);

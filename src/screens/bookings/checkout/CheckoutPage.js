@@ -1,6 +1,7 @@
 import { getCancelDeadlineMs } from '@waslet/core/bookings/rules.js';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ClockChangeNotice } from '../../../components/bookings/ClockChangeNotice';
 import { FareSection } from '../../../components/bookings/FareSection';
 import { PriceBar } from '../../../components/bookings/PriceBar';
 import { Banner } from '../../../components/ui/Banner';
@@ -111,6 +112,7 @@ export function CheckoutPage({
     <Page ref={scrollViewRef} footer={footer}>
       <View style={[styles.sections, isPaying && styles.locked]}>
         {children}
+        {isComplete && <ClockChangeNotice travelAt={travelAt} />}
         {isComplete && !payment.isGuest && (
           <PaymentSection payment={payment} priceCents={priceCents} isOffline={isOffline} />
         )}

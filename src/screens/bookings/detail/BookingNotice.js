@@ -1,9 +1,10 @@
+import { ClockChangeNotice } from '../../../components/bookings/ClockChangeNotice';
 import { Banner } from '../../../components/ui/Banner';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { isUnsettled } from '../../../store/bookingsSlice';
 import { describeRefund } from '../../../utils/describeBooking';
 
-/** What happened to the payment of `booking`. A confirmed or completed booking needs no notice. */
+/** What happened to the payment of `booking`. A confirmed booking has a notice only for an ambiguous time. */
 export function BookingNotice({ booking }) {
   const { t } = useTextFormat();
   const { status } = booking;
@@ -17,5 +18,5 @@ export function BookingNotice({ booking }) {
   if (status === 'cancelled') {
     return <Banner tone="green" icon="check" title={t('bookings.cancel.done')} message={describeRefund(booking, t)} />;
   }
-  return null;
+  return status === 'confirmed' ? <ClockChangeNotice travelAt={booking.travelAt} /> : null;
 }

@@ -18,7 +18,8 @@ export function showLoadFailure(error) {
   const notice = document.createElement('main');
   // The z-index lifts it above the preloaded map, which is invisible but would take the click.
   notice.style.cssText =
-    'z-index: 1; margin: auto; padding: 24px; text-align: center; font: 600 17px/1.5 system-ui, sans-serif';
+    'z-index: 1; background: Canvas; margin: auto; padding: 24px; text-align: center; font: 600 17px/1.5 system-ui, sans-serif';
+  link.style.color = 'inherit';
   notice.append(paragraph, link);
   document.getElementById('root').replaceChildren(notice);
 }

@@ -1,6 +1,8 @@
 import { hex as getContrastRatio } from 'wcag-contrast';
 
 const MIN_CONTRAST_RATIO = 4.5;
+// High enough to deepen cream and white, and low enough to leave amber and lime equal to their badges.
+const MIN_LIGHT_LINE_CONTRAST_RATIO = 1.6;
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
@@ -10,19 +12,25 @@ export function getRouteTextColour({ colour, textColour }) {
   return getContrastRatio(colour, WHITE) >= MIN_CONTRAST_RATIO ? WHITE : BLACK;
 }
 
-/** One step brighter, with the same hue. The constant term lifts black too. */
-function brightenColour(colour) {
-  return colour.replace(/[0-9a-f]{2}/gi, (channel) => {
-    const value = Math.min(255, Math.round(parseInt(channel, 16) * 1.06) + 3);
-    return value.toString(16).padStart(2, '0');
-  });
+function mapChannels(colour, getValue) {
+  return colour.replace(/[0-9a-f]{2}/gi, (channel) => getValue(parseInt(channel, 16)).toString(16).padStart(2, '0'));
 }
 
-/** The colour of a route's lines and dots. The dark theme brightens `colour` until it reaches 4.5:1 on a surface. */
+/** One step brighter, with the same hue. The constant term lifts black too. */
+function brightenColour(colour) {
+  return mapChannels(colour, (value) => Math.min(255, Math.round(value * 1.06) + 3));
+}
+
+/** One step further from white, which adds saturation instead of grey. The constant term darkens white too. */
+function deepenColour(colour) {
+  return mapChannels(colour, (value) => Math.max(0, value - Math.round((255 - value) * 0.1) - 1));
+}
+
+/** The colour of a route's lines and dots: `colour`, adjusted until it has the theme's minimum contrast on a surface. */
 export function getRouteLineColour(colour, { isDark, colours }) {
+  const minContrastRatio = isDark ? MIN_CONTRAST_RATIO : MIN_LIGHT_LINE_CONTRAST_RATIO;
+  const adjustColour = isDark ? brightenColour : deepenColour;
   let lineColour = colour;
-  while (isDark && getContrastRatio(lineColour, colours.surface) < MIN_CONTRAST_RATIO) {
-    lineColour = brightenColour(lineColour);
-  }
+  while (getContrastRatio(lineColour, colours.surface) < minContrastRatio) lineColour = adjustColour(lineColour);
   return lineColour;
 }

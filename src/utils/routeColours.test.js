@@ -11,6 +11,11 @@ test('a bright colour is unchanged in the dark theme', () => {
   expect(getRouteLineColour('#FFB74D', darkTheme)).toBe('#FFB74D');
 });
 
-test("the light theme keeps the feed's colour", () => {
-  expect(getRouteLineColour('#45508F', lightTheme)).toBe('#45508F');
+test.each(['#45508F', '#FFC107', '#C1CD23'])('%s is unchanged in the light theme', (colour) => {
+  expect(getRouteLineColour(colour, lightTheme)).toBe(colour);
+});
+
+test.each(['#FCEDC7', '#FFFFFF', '#FFFF00'])('a line in %s reaches 1.6:1 in the light theme', (colour) => {
+  const lineColour = getRouteLineColour(colour, lightTheme);
+  expect(getContrastRatio(lineColour, lightTheme.colours.surface)).toBeGreaterThanOrEqual(1.6);
 });

@@ -13,6 +13,7 @@ import { createPlannerLink, getPlannerLinkKey, listLinkedStopIds, parsePlannerLi
 import { resolvePlannerForm } from './form/resolvePlannerForm';
 import { useRiderEnd } from './form/useRiderEnd';
 import { JourneyResults } from './results/JourneyResults';
+import { getEffectiveTime } from './results/pages';
 import { relocateSearch } from './results/relocateSearch';
 
 /** The search for the form's `values`, or null when they are invalid. */
@@ -41,6 +42,13 @@ function Planner({ initialValues, onSubmit, onClose }) {
     if (nextSearch) onSubmit(nextSearch);
   }
 
+  const getEffectiveValues = () => ({ ...values, ...getEffectiveTime(values, context.clock.getTimeMs()) });
+
+  function handleEdit() {
+    setValues(getEffectiveValues());
+    setIsEditing(true);
+  }
+
   if (isEditing || !search) {
     // Both ends without a search lack the rider's position or are invalid. The form waits for it or shows the error.
     const submitsOnMount = !search && Boolean(values.from && values.to);
@@ -52,8 +60,8 @@ function Planner({ initialValues, onSubmit, onClose }) {
     <JourneyResults
       key={getPlannerLinkKey(createPlannerLink(search))}
       search={search}
-      onEdit={() => setIsEditing(true)}
-      onSwap={() => submitValues({ ...values, from: values.to, to: values.from })}
+      onEdit={handleEdit}
+      onSwap={() => submitValues({ ...getEffectiveValues(), from: values.to, to: values.from })}
       onClose={onClose}
     />
   );

@@ -33,6 +33,12 @@ async function flushRequests() {
   for (let requestCount = 0; requestCount < 3; requestCount++) await advanceTimers(50);
 }
 
+async function advanceToTime(time) {
+  jest.setSystemTime(getTestTimeMs(time));
+  await advanceTimers(5000);
+  await flushRequests();
+}
+
 async function pressElement(element) {
   fireEvent.press(element);
   await flushRequests();
@@ -74,6 +80,12 @@ async function renderItinerary() {
   return rendered;
 }
 
+/** Searches for a departure at 09:06, and leaves the results open until 09:08. */
+async function renderPassedDeparture() {
+  await renderPlanner({ from: 'stop:A', to: 'stop:D', departAt: new Date(getTestTimeMs('09:06')).toISOString() });
+  await advanceToTime('09:08');
+}
+
 afterEach(() => AsyncStorage.clear());
 
 test('swapping the ends of the results searches the return journey', async () => {
@@ -88,6 +100,30 @@ test('the form reopens on the ends of the results', async () => {
   await pressElement(screen.getByLabelText(/Change search$/));
   await pressElement(screen.getByText('Search'));
   expect(screen.getByLabelText(/^From Stop D to Stop A/)).toBeOnTheScreen();
+});
+
+test('results whose departure time has passed are headed Leaving now', async () => {
+  await renderPassedDeparture();
+  expect(screen.getByText(/^Leaving now/)).toBeOnTheScreen();
+});
+
+test('swapping results whose departure time has passed searches from now', async () => {
+  await renderPassedDeparture();
+  await pressElement(screen.getByLabelText('Swap From and To'));
+  expect(screen.getByTestId('journey-option')).toHaveAccessibleName(/^Leave at 09:30/);
+});
+
+test('the form of results whose departure time has passed opens on Now', async () => {
+  await renderPassedDeparture();
+  await pressElement(screen.getByLabelText(/Change search$/));
+  expect(screen.getByRole('radio', { name: 'Now' })).toBeChecked();
+});
+
+test('results whose arrival time has passed report it', async () => {
+  await renderPlanner({ from: 'stop:A', to: 'stop:D', arriveBy: new Date(getTestTimeMs('09:35')).toISOString() });
+  await advanceToTime('09:40');
+  await advanceTimers(30_000);
+  expect(screen.getByText('That time has already passed')).toBeOnTheScreen();
 });
 
 test('a link with equal ends opens the form on its error', async () => {

@@ -13,23 +13,23 @@ function describeResults({ page, optionCount, isLoading }, t) {
   return optionCount > 0 ? t('planner.results.count', { count: optionCount }) : t('planner.results.label');
 }
 
-function describeSearchTime({ timeMode, timeMs }, { t, formatClock, formatDay }) {
+function describeTime({ timeMode, timeMs }, page, { t, formatClock, formatDay }) {
   if (timeMode === 'now') return t('planner.time.summary.now');
+  if (page) return formatDay(timeMs);
   return t(`planner.time.summary.${timeMode}`, { time: formatClock(timeMs), day: formatDay(timeMs) });
 }
 
-/** The title of the results and the time of `search`, or the day of a turned `page`, beside `children`. */
-export function ResultsHeader({ search, children, ...results }) {
+/** The title of the results and their effective `time`, or only its day on a turned `page`, beside `children`. */
+export function ResultsHeader({ time, children, ...results }) {
   const format = useTextFormat();
   const title = describeResults(results, format.t);
   useVoiceOverAnnouncement(title);
-  const time = results.page ? format.formatDay(results.page.timeMs) : describeSearchTime(search, format);
   return (
     <View style={styles.header}>
       <View aria-live="polite" collapsable={false} style={styles.titles}>
         <SheetTitle>{title}</SheetTitle>
         <Text variant="detail" tone="secondary">
-          {joinDetails([time, format.zoneNote])}
+          {joinDetails([describeTime(time, results.page, format), format.zoneNote])}
         </Text>
       </View>
       {children}

@@ -20,7 +20,7 @@ import { PreferencesChip } from '../PreferencesChip';
 import { COUNTDOWN_TICK_MS, DEPARTURE_POLL_INTERVAL_MS } from '../../../config/refreshIntervals';
 import { OptionList } from './OptionList';
 import { OptionOnMap } from './OptionOnMap';
-import { getTimeParameter, turnPage } from './pages';
+import { getEffectiveTime, getTimeParameter, turnPage } from './pages';
 import { useOpenItinerary } from './useOpenItinerary';
 
 const SNAP_POINTS = [0.27, 0.48, 0.86];
@@ -37,8 +37,8 @@ export function JourneyResults({ search, onEdit, onSwap, onClose }) {
 
   const page = pages[pages.length - 1];
   const request = { from: search.from, fromName: names.from, to: search.to, toName: names.to, ...preferences };
-  const time = getTimeParameter(page ?? search, nowMs);
-  const path = getJourneysPath({ ...request, ...time, lang: language });
+  const time = getEffectiveTime(page ?? search, nowMs);
+  const path = getJourneysPath({ ...request, ...getTimeParameter(time), lang: language });
   const result = useTransit(path, { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS });
   const options = result.data?.options ?? [];
 
@@ -51,7 +51,7 @@ export function JourneyResults({ search, onEdit, onSwap, onClose }) {
   }
 
   const header = (
-    <ResultsHeader search={search} page={page} optionCount={options.length} isLoading={result.isLoading}>
+    <ResultsHeader time={time} page={page} optionCount={options.length} isLoading={result.isLoading}>
       <PreferencesChip />
     </ResultsHeader>
   );
@@ -77,7 +77,7 @@ export function JourneyResults({ search, onEdit, onSwap, onClose }) {
             onEdit={onEdit}
           />
           <PageButtons
-            hasEarlier={page?.direction === 'later' || (options.length > 0 && Boolean(time.departAt ?? time.arriveBy))}
+            hasEarlier={page?.direction === 'later' || (options.length > 0 && time.timeMode !== 'now')}
             hasLater={page?.direction === 'earlier' || options.length > 0}
             onTurn={(direction) => setPages(turnPage(pages, direction, options))}
           />

@@ -33,8 +33,12 @@ export function turnPage(pages, direction, options) {
   return [...pages, direction === 'later' ? createLaterPage(options) : createEarlierPage(options)];
 }
 
-/** The time parameter of the request for a page or a search. A departure time that has passed means now. */
-export function getTimeParameter({ timeMode, timeMs }, nowMs) {
-  const isNow = timeMode === 'now' || (timeMode === 'departAt' && timeMs <= nowMs);
-  return isNow ? {} : { [timeMode]: timeMs };
+/** The `{ timeMode, timeMs }` that applies to a page or a search at `nowMs`. A departure time that has passed means now. */
+export function getEffectiveTime({ timeMode, timeMs }, nowMs) {
+  return timeMode === 'departAt' && timeMs <= nowMs ? { timeMode: 'now', timeMs: null } : { timeMode, timeMs };
+}
+
+/** The time parameter of the request for an effective time. */
+export function getTimeParameter({ timeMode, timeMs }) {
+  return timeMode === 'now' ? {} : { [timeMode]: timeMs };
 }

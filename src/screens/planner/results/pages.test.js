@@ -1,6 +1,6 @@
 import { createOption, createRide, getTimeMs } from '@waslet/core/guidance/testing/journeyFixture.js';
 
-import { getTimeParameter, turnPage } from './pages';
+import { getEffectiveTime, getTimeParameter, turnPage } from './pages';
 
 /** Options of 20 minutes that leave every 10 minutes, with the given numbers of changes. */
 function createOptions(changeCounts) {
@@ -35,7 +35,8 @@ test.each([
   ['now', null, {}],
   ['departAt', getTimeMs(-1), {}],
   ['departAt', getTimeMs(1), { departAt: getTimeMs(1) }],
+  ['arriveBy', getTimeMs(-1), { arriveBy: getTimeMs(-1) }],
   ['arriveBy', getTimeMs(1), { arriveBy: getTimeMs(1) }],
 ])('the time parameter for %s at %s is %j', (timeMode, timeMs, expected) => {
-  expect(getTimeParameter({ timeMode, timeMs }, getTimeMs(0))).toEqual(expected);
+  expect(getTimeParameter(getEffectiveTime({ timeMode, timeMs }, getTimeMs(0)))).toEqual(expected);
 });

@@ -1,3 +1,4 @@
+import { openTab } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
 import { findEnds, findOption, getButton, listRides, moveRider, openItinerary } from './support/journeys.js';
 
@@ -92,5 +93,43 @@ test('Go guides a whole journey, across a restart and a loss of position', async
     await getButton(page, 'Done').click();
     await expect(page.getByRole('tablist')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Resume/ })).toBeHidden();
+  });
+});
+
+test.describe('a reminder while another tab is open', () => {
+  /** Sets a reminder for a direct, punctual journey and opens the Book tab. Resolves to the journey's option. */
+  async function setReminder({ page, t, operator }) {
+    await operator.setDisruptions({ isEnabled: false });
+    const ends = await findEnds('Mosta Rotunda', 'Valletta');
+    const option = await findOption(ends, { leadMinutes: 9, isSuitable: ({ changes }) => changes === 0 });
+    await page.clock.install();
+    await openItinerary(page, ends, option);
+    await getButton(page, 'Remind me').click();
+    await openTab({ page, t }, 'book');
+    return option;
+  }
+
+  test('follows a delay', async ({ page, t, operator }) => {
+    const option = await setReminder({ page, t, operator });
+    const banner = page.getByRole('button', { name: /^Leave at/ });
+    await operator.delayTrip({ tripId: listRides(option)[0].tripId, delaySeconds: 1200 });
+    await triggerRefresh(page);
+
+    await operator.setClock({ nowMs: Date.parse(option.departAt) - 60_000 });
+    await triggerRefresh(page);
+    await page.clock.runFor(2000);
+    await expect(banner).toBeHidden();
+
+    await operator.setClock({ nowMs: Date.parse(option.departAt) + 16 * 60_000 });
+    await triggerRefresh(page);
+    await expect(banner).toBeVisible();
+  });
+
+  test('reports a cancellation at once, and leads to the alternative', async ({ page, t, operator }) => {
+    const option = await setReminder({ page, t, operator });
+    await operator.cancelTrip({ tripId: listRides(option)[0].tripId });
+    await triggerRefresh(page);
+    await page.getByRole('button', { name: /^Your journey to Valletta no longer works/ }).click();
+    await expect(getButton(page, 'Switch to this journey')).toBeVisible();
   });
 });

@@ -168,6 +168,18 @@ definePlannerScreen(
   { changesOperator: true },
 );
 
+definePlannerScreen(
+  'itinerary-reminder-broken',
+  async (fixtures) => {
+    const { page, t } = fixtures;
+    const [ride] = listRides(await openJourney(fixtures, DIRECT));
+    await getButton(page, t('planner.reminder.set')).click();
+    await expect(getButton(page, t('planner.reminder.set'))).toBeHidden();
+    await cancelRide(fixtures, ride);
+  },
+  { changesOperator: true },
+);
+
 definePlannerScreen('itinerary-loading', async ({ page }) => {
   await page.route(/\/v1\/journeys/, () => {});
   await page.goto(getItineraryUrl(await findEnds(...DIRECT), { id: 'pending' }));

@@ -7,8 +7,8 @@ const CHANNEL_ID = 'journey-reminders';
 const getNotificationId = (reminderId) => `reminder:${reminderId}`;
 
 /**
- * Schedules the local notification of `reminder`, replacing an earlier one with its id, and asks for permission if
- * the system still may. Resolves to 'scheduled' or 'denied'.
+ * Schedules the local notification of `reminder`, replacing a pending or delivered one with its id, and asks for
+ * permission if the system still may. Resolves to 'scheduled' or 'denied'.
  *
  * The trigger is an interval on `clock`, the server's time, because a date trigger would follow a wrong phone clock.
  */
@@ -16,6 +16,7 @@ export async function scheduleReminderNotification(reminder, { clock, channelNam
   const permission = await requestNotificationPermission({ id: CHANNEL_ID, name: channelName });
   if (permission !== 'granted') return 'denied';
 
+  await Notifications.dismissNotificationAsync(getNotificationId(reminder.id));
   await Notifications.scheduleNotificationAsync({
     identifier: getNotificationId(reminder.id),
     content: { title: reminder.title, body: reminder.body, sound: true, data: { itineraryLink: reminder.link } },

@@ -17,7 +17,8 @@ export function ReminderBanner({ reminder, onOpen, onDismiss }) {
     <View style={[styles.layer, { top }]}>
       <Card isFloating isPadded={false} role="alert" aria-live="assertive" collapsable={false} style={styles.card}>
         <ListRow
-          icon="bell"
+          icon={reminder.isBroken ? 'alert' : 'bell'}
+          tone={reminder.isBroken ? 'red' : undefined}
           title={reminder.title}
           subtitle={reminder.body}
           trailing={null}

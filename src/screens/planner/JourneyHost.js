@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { Fragment, useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -7,6 +7,7 @@ import { removeReminder } from '../../store/remindersSlice';
 import { ActiveJourneyTracker } from './go/ActiveJourneyTracker';
 import { getItineraryKey } from './itineraryLink';
 import { DueReminder } from './reminders/DueReminder';
+import { ReminderTracker } from './reminders/ReminderTracker';
 import { useHasActiveJourney } from './useActiveJourney';
 
 /** The planner's work that outlives its screens: reminders and the journey under Go. Mount it once, above all screens. */
@@ -29,7 +30,10 @@ export function JourneyHost() {
     <>
       {hasActiveJourney && <ActiveJourneyTracker />}
       {reminders.map((reminder) => (
-        <DueReminder key={reminder.id} reminder={reminder} onOpen={openReminder} />
+        <Fragment key={reminder.id}>
+          <ReminderTracker reminder={reminder} />
+          <DueReminder reminder={reminder} onOpen={openReminder} />
+        </Fragment>
       ))}
     </>
   );

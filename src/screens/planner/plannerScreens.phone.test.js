@@ -9,11 +9,16 @@ import { buildRealtime, createCancellation } from '@waslet/core/testing/realtime
 import { Dimensions, Share } from 'react-native';
 
 import { createMapScope, createViewport, MapScopeContext } from '../../components/map/mapScope';
+import { cancelReminderNotification } from '../../services/reminders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { JourneyHost } from './JourneyHost';
 import { routes } from './routes';
 
-jest.mock('../../services/reminders', () => ({ subscribeToReminderOpens: jest.fn() }));
+jest.mock('../../services/reminders', () => ({
+  subscribeToReminderOpens: jest.fn(),
+  scheduleReminderNotification: async () => 'scheduled',
+  cancelReminderNotification: jest.fn(),
+}));
 
 const Stack = createNativeStackNavigator();
 const timetable = buildTimetable({
@@ -86,6 +91,7 @@ async function renderPassedDeparture() {
   await advanceToTime('09:08');
 }
 
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => AsyncStorage.clear());
 
 test('swapping the ends of the results searches the return journey', async () => {
@@ -165,4 +171,49 @@ test('replacing a cancelled connection under Go keeps the current ride', async (
   await pressElement(screen.getByText('Switch to this journey'));
   expect(screen.getByTestId('stage-ride')).toHaveTextContent(/Stop C/);
   expect(screen.getByText('09:40')).toBeOnTheScreen();
+});
+
+test('the reminder of a broken itinerary can be turned off', async () => {
+  const { entities } = await renderItinerary();
+  await pressElement(screen.getByLabelText('Remind me'));
+  entities.push(createCancellation('feeder'));
+  await advanceTimers(30_000);
+  await flushRequests();
+  await pressElement(screen.getByText('Turn reminder off'));
+  expect(cancelReminderNotification).toHaveBeenCalledTimes(1);
+});
+
+test('Go near the departure cancels the reminder', async () => {
+  await renderItinerary();
+  await pressElement(screen.getByLabelText('Remind me'));
+  await pressElement(screen.getByText('Go'));
+  expect(cancelReminderNotification).toHaveBeenCalledTimes(1);
+});
+
+/** Presses Remind me and Go, 25 minutes before the departure at 09:30. */
+async function startGoEarly() {
+  const rendered = await renderPlanner({ from: 'stop:D', to: 'stop:A' });
+  await pressElement(screen.getByTestId('journey-option'));
+  await pressElement(screen.getByLabelText('Remind me'));
+  await pressElement(screen.getByText('Go'));
+  return rendered;
+}
+
+test('Go long before the departure keeps the reminder', async () => {
+  await startGoEarly();
+  expect(cancelReminderNotification).not.toHaveBeenCalled();
+});
+
+test('Go left open cancels the reminder before it is due', async () => {
+  await startGoEarly();
+  await advanceToTime('09:21');
+  expect(cancelReminderNotification).toHaveBeenCalledTimes(1);
+});
+
+test('Go cancels the reminder of a journey that breaks', async () => {
+  const { entities } = await startGoEarly();
+  entities.push(createCancellation('inbound'));
+  await advanceTimers(15_000);
+  await flushRequests();
+  expect(cancelReminderNotification).toHaveBeenCalled();
 });

@@ -42,6 +42,23 @@ export function ItineraryFooter({ reminder, canRemind, isActive, hasEnded, onTog
   );
 }
 
+/** The only action left on a broken journey that has a reminder. */
+export function BrokenItineraryFooter({ onCancelReminder }) {
+  const { t } = useTextFormat();
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <Button
+        icon="bell"
+        variant="tinted"
+        label={t('planner.reminder.cancel')}
+        onPress={onCancelReminder}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
 const useStyles = createStyles((theme) => ({
   footer: {
     flexDirection: 'row',

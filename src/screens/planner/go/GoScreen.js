@@ -19,6 +19,7 @@ import { BrokenPlan } from '../BrokenPlan';
 import { useHasActiveJourney } from '../useActiveJourney';
 import { useActiveGuidance } from './useActiveGuidance';
 import { useGuidanceMap } from './useGuidanceMap';
+import { useReminderCancellation } from './useReminderCancellation';
 
 function Guidance({ navigation }) {
   const { t } = useTextFormat();
@@ -31,6 +32,7 @@ function Guidance({ navigation }) {
     vehicles: result.vehicles,
     nowMs,
   });
+  useReminderCancellation({ link, option, nowMs });
   // Releasing a lock that the system refused or has already dropped is not an error.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { OptionTag } from '../../../components/planner/options/OptionTag';
-import { ItineraryFooter } from '../../../components/planner/timeline/ItineraryFooter';
+import { BrokenItineraryFooter, ItineraryFooter } from '../../../components/planner/timeline/ItineraryFooter';
 import { ItineraryHeader } from '../../../components/planner/timeline/ItineraryHeader';
 import { DataAge } from '../../../components/stop/DataAge';
 import { LiveDataNotice } from '../../../components/stop/LiveDataNotice';
@@ -93,6 +93,7 @@ export function ItineraryContent({ link, result, onRevealMap, onPlanAgain }) {
           <DataAge answeredAt={data.now} isFromTimetable={isFromTimetable} isOffline={isOffline} />
         </View>
       </SheetScrollView>
+      {isBroken && !isActive && reminder && <BrokenItineraryFooter onCancelReminder={toggleReminder} />}
       {(!isBroken || isActive) && (
         <ItineraryFooter
           reminder={reminder}

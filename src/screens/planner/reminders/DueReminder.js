@@ -21,7 +21,7 @@ export function DueReminder({ reminder, onOpen }) {
 
   useEffect(() => {
     if (isVisible) playAlertHaptic();
-  }, [isVisible]);
+  }, [isVisible, reminder.notifyAtMs]);
 
   if (!isVisible) return null;
   return (

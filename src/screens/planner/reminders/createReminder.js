@@ -1,7 +1,7 @@
 import { isRide } from '@waslet/core/guidance/track.js';
 
 import { describeService } from '../../../utils/describeDeparture';
-import { MS_PER_MINUTE } from '../../../utils/journey/describeJourney';
+import { describeProblem, MS_PER_MINUTE } from '../../../utils/journey/describeJourney';
 import { getItineraryKey } from '../itineraryLink';
 
 // A reminder takes the longest of these lead times that is still at least MIN_DELAY_MS away.
@@ -31,5 +31,18 @@ export function createReminder({ link, option, notifyAtMs }, { t, formatClock })
     body,
     notifyAtMs,
     departAtMs: Date.parse(option.departAt),
+  };
+}
+
+/** `reminder` as a notice of the problem of `option`, due at `nowMs`. */
+export function createBrokenReminder({ reminder, option, nowMs }, format) {
+  return {
+    ...reminder,
+    title: format.t('planner.reminder.brokenTitle', { destination: reminder.link.toName }),
+    body: describeProblem(option.problem, option.legs, format),
+    notifyAtMs: nowMs,
+    // A cancelled trip reverts to its timetabled departure, by which the notice could already have expired.
+    departAtMs: Math.max(reminder.departAtMs, nowMs),
+    isBroken: true,
   };
 }

@@ -1,5 +1,4 @@
 import * as Linking from 'expo-linking';
-import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '../../../components/ui/Toast';
@@ -7,13 +6,9 @@ import { useClock } from '../../../hooks/useNowMs';
 import { useTextFormat } from '../../../hooks/useTextFormat';
 import { playLightHaptic } from '../../../services/haptics';
 import { cancelReminderNotification, scheduleReminderNotification } from '../../../services/reminders';
-import { removeReminder, saveReminder } from '../../../store/remindersSlice';
-import { findById } from '../../../utils/findById';
+import { removeReminder, saveReminder, selectReminder } from '../../../store/remindersSlice';
 import { getItineraryKey } from '../itineraryLink';
 import { createReminder, getReminderTimeMs } from './createReminder';
-
-// A reminder is scheduled again when live times move the departure by this much.
-const MIN_RESCHEDULE_SHIFT_MS = 60_000;
 
 /** The reminder of an itinerary: `{ reminder, toggleReminder, cancelReminder }`. */
 export function useReminder(link, option) {
@@ -22,7 +17,7 @@ export function useReminder(link, option) {
   const dispatch = useDispatch();
   const clock = useClock();
   const showToast = useToast();
-  const reminder = useSelector((state) => findById(state.reminders.items, getItineraryKey(link)));
+  const reminder = useSelector((state) => selectReminder(state, getItineraryKey(link)));
   const departAtMs = Date.parse(option.departAt);
 
   /** Resolves to 'scheduled', 'denied', 'unsupported' or 'failed'. The middle two leave an in-app reminder. */
@@ -60,16 +55,6 @@ export function useReminder(link, option) {
       ...(status === 'denied' && { actionLabel: t('planner.reminder.settings'), onAction: Linking.openSettings }),
     });
   }
-
-  const isOutdated =
-    option.live && Math.abs(departAtMs - (reminder?.departAtMs ?? departAtMs)) >= MIN_RESCHEDULE_SHIFT_MS;
-  const rescheduleReminder = useEffectEvent(() => {
-    const nowMs = clock.getTimeMs();
-    scheduleReminder(getReminderTimeMs(departAtMs, nowMs) ?? nowMs);
-  });
-  useEffect(() => {
-    if (isOutdated) rescheduleReminder();
-  }, [isOutdated]);
 
   return { reminder, toggleReminder, cancelReminder };
 }

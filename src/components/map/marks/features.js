@@ -26,10 +26,11 @@ function getStopKind({ id, isChoice, isStation, stationId }, { labelledStopId, g
  * One feature for each stop. A stop given more than once takes its most prominent kind. With `groupsBays`, stations
  * and their bays get kinds of their own, which are drawn on either side of BAYS_MIN_ZOOM.
  */
-export function buildStopCollection({ stops = [], passedStops = [], labelledStopId, selectedStop, groupsBays }) {
+export function buildStopCollection({ stops = [], passedStops = [], labelledStopId, selectedStop, groupsBays }, theme) {
   const featuresById = new Map();
   function addStop(stop, kind) {
-    featuresById.set(stop.id, createPointFeature(stop, { id: stop.id, name: stop.name, colour: stop.colour, kind }));
+    const colour = stop.colour && getRouteLineColour(stop.colour, theme);
+    featuresById.set(stop.id, createPointFeature(stop, { id: stop.id, name: stop.name, colour, kind }));
   }
   stops.forEach((stop) => addStop(stop, getStopKind(stop, { labelledStopId, groupsBays })));
   passedStops.forEach((stop) => addStop(stop, 'passed'));

@@ -43,8 +43,9 @@ export function useMarkSources({ scene, timetable, riderPosition }) {
   const groupsBays = Boolean(showsNetworkStops);
 
   useEffect(
-    () => sources.stop.set(buildStopCollection({ stops, passedStops, labelledStopId, selectedStop, groupsBays })),
-    [sources, stops, passedStops, labelledStopId, selectedStop, groupsBays],
+    () =>
+      sources.stop.set(buildStopCollection({ stops, passedStops, labelledStopId, selectedStop, groupsBays }, theme)),
+    [sources, stops, passedStops, labelledStopId, selectedStop, groupsBays, theme],
   );
   useEffect(() => sources.networkStop.set(networkStops), [sources, networkStops]);
   useEffect(() => sources.line.set(buildLineCollection(lines, theme)), [sources, lines, theme]);

@@ -61,6 +61,11 @@ export function isWithinPeriod(periods, fromMs, toMs = fromMs) {
   return false;
 }
 
+/** Whether the call `callIndex` of the timetable is closed at the context's `nowMs`. */
+export function isCallClosedNow({ timetable, realtime, nowMs }, callIndex) {
+  return isWithinPeriod(listCallClosedPeriods(timetable, getClosures(realtime), callIndex), nowMs);
+}
+
 function isCallClosed(timetable, closures, run, position) {
   const isLast = position === run.stopIndexes.length - 1;
   const timeMs = run.dayStartMs + (isLast ? run.arrivalSeconds : run.departureSeconds)[position] * 1000;

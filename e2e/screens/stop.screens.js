@@ -88,7 +88,7 @@ defineScreen('stop-bays', async ({ page, t }) => {
     await findStop(({ siblings }) => siblings.length > 0 && siblings.every(({ relation }) => relation === 'bay')),
   );
   await waitForMap(page);
-  await page.getByRole('heading', { name: t('stop.siblings.bays') }).evaluate((heading) => heading.scrollIntoView());
+  await page.getByRole('button', { name: t('stop.siblings.allBays') }).scrollIntoViewIfNeeded();
 });
 
 defineScreen('stop-closed', async ({ page }) => {
@@ -96,6 +96,19 @@ defineScreen('stop-closed', async ({ page }) => {
   await page.goto(getStopUrl({ id: alert.stopIds[0] }));
   await getDepartureRows(page).first().waitFor();
   await waitForMap(page);
+});
+
+defineScreen('home-closed-stop', async ({ page, context, t }) => {
+  const { stops } = await fetchAnswer(getAlertPath('closed-stop'));
+  await context.setGeolocation({ latitude: stops[0].lat, longitude: stops[0].lon });
+  await openAndWaitForText(page, '/', t('stop.closed'));
+  await waitForMap(page);
+});
+
+defineScreen('timetable-closed-stop', async ({ page }) => {
+  const { alert } = await fetchAnswer(getAlertPath('closed-stop'));
+  await page.goto(`${getStopUrl({ id: alert.stopIds[0] })}/timetable`);
+  await page.getByTestId('timetable-time').first().waitFor();
 });
 
 defineScreen('stop-station', async ({ page, t }) => {

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
+import { isCallClosedNow } from '../../alerts/closures.js';
 import { findNextDeparture, listDepartures } from '../../departures/board.js';
+import { listBoardingCalls } from '../../departures/events.js';
 import { getWalkMetresToStops } from '../../planner/planner.js';
 import { getBayIndexes } from '../../timetable/stops.js';
 import { findNearbyStops } from '../nearbyStops.js';
@@ -14,10 +16,16 @@ const WALK_RADII_METRES = [900, 1500, 2500];
 // The bays of a larger station would fill the nearby list, and still leave most of its routes out.
 const MAX_LISTED_BAY_COUNT = 6;
 
+function isStopClosed(context, stopIndex) {
+  const callIndexes = listBoardingCalls(context.timetable, stopIndex);
+  return callIndexes.length > 0 && callIndexes.every((callIndex) => isCallClosedNow(context, callIndex));
+}
+
 function buildBoard(context, stopIndex, walk) {
   const departures = listDepartures(context, stopIndex, { limit: DEPARTURES_PER_BOARD, runningOnly: true });
   const nextDeparture = departures.length === 0 ? findNextDeparture(context, stopIndex, {}) : null;
-  return { stop: buildStopRecord(context, stopIndex), walk, departures, nextDeparture };
+  const isClosed = departures.length === 0 && isStopClosed(context, stopIndex);
+  return { stop: buildStopRecord(context, stopIndex), walk, departures, nextDeparture, isClosed };
 }
 
 /** Yields `{ stopIndex, metres }` for the nearby stops, shortest walk first; then, with null metres, those with no walk. */
@@ -52,7 +60,7 @@ function listNearbyBoards(context, { near, limit, pace, stepFree }) {
   const boards = [];
   for (const { stopIndex, metres } of mergeBayWalks(context, generateStopWalks(context, near, stepFree))) {
     const board = buildBoard(context, stopIndex, metres === null ? null : buildWalkRecord(metres, pace));
-    if (board.departures.length > 0 || board.nextDeparture) boards.push(board);
+    if (board.departures.length > 0 || board.nextDeparture || board.isClosed) boards.push(board);
     if (boards.length === limit) break;
   }
   return boards;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { createClosure } from '../../testing/contextBuilder.js';
 import { getTestPoint, getTestTimeMs, TEST_DATE } from '../../testing/feedBuilder.js';
 import { createAlert, createCancellation } from '../../testing/realtimeBuilder.js';
 import { getDeparturesPath, getNearbyBoardsPath, getStopBoardsPath, getStopTimetablePath } from '../paths.js';
@@ -109,6 +110,15 @@ describe('boards', () => {
 
   test('nearby boards are ordered by walk and omit a stop with no departures', () => {
     assert.deepEqual(listStopIds(getNearbyBoardsPath(getTestPoint(0, 100))), ['opposite', 'A']);
+  });
+
+  test('a closed stop stays among the nearby boards, marked as closed', () => {
+    const requestWithClosure = createTestApi({ ...SPECIFICATION, entities: [createClosure({ stopId: 'A' }, '08:00')] });
+    const { boards } = requestWithClosure(getNearbyBoardsPath(getTestPoint(0, 100))).body;
+    assert.deepEqual(
+      boards.map(({ stop, isClosed }) => `${stop.id} ${isClosed}`),
+      ['opposite false', 'A true'],
+    );
   });
 
   test('a stop with no departures does not count towards the limit', () => {

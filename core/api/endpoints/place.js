@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isCallClosedNow } from '../../alerts/closures.js';
 import { getBoundsAround } from '../../geo/bounds.js';
 import { getDistanceMetres } from '../../geo/distance.js';
 import { findLocality } from '../../places/locality.js';
@@ -31,18 +32,19 @@ function describePoint(context, point) {
   return { name, locality: translateLocality(context, findLocality(places, point), point), ...point };
 }
 
-function listAlightingRouteIndexes(timetable, stopIndex) {
+function listAlightingRouteIndexes(context, stopIndex) {
+  const { timetable } = context;
   const { calls, patterns } = timetable;
   return Array.from(getStopCallIndexes(timetable, stopIndex))
-    .filter((callIndex) => calls.flags[callIndex] & CAN_ALIGHT)
+    .filter((callIndex) => calls.flags[callIndex] & CAN_ALIGHT && !isCallClosedNow(context, callIndex))
     .map((callIndex) => patterns.routeIndexes[calls.patternIndexes[callIndex]]);
 }
 
 /** Returns `[{ routeIndex, stopIndex, metres }]`: each route with its nearest drop-off stop, shortest walk first. */
-function findNearestDropOffs(timetable, metresByStopIndex) {
+function findNearestDropOffs(context, metresByStopIndex) {
   const dropOffByRouteIndex = new Map();
   for (const [stopIndex, metres] of metresByStopIndex) {
-    for (const routeIndex of listAlightingRouteIndexes(timetable, stopIndex)) {
+    for (const routeIndex of listAlightingRouteIndexes(context, stopIndex)) {
       const nearestMetres = dropOffByRouteIndex.get(routeIndex)?.metres ?? Infinity;
       if (metres < nearestMetres) dropOffByRouteIndex.set(routeIndex, { routeIndex, stopIndex, metres });
     }
@@ -52,9 +54,10 @@ function findNearestDropOffs(timetable, metresByStopIndex) {
   );
 }
 
-function findReachingDropOffs({ timetable, planner }, point, stepFree) {
+function findReachingDropOffs(context, point, stepFree) {
+  const { planner } = context.network;
   for (const maxMetres of WALK_LIMITS_METRES) {
-    const dropOffs = findNearestDropOffs(timetable, getWalkMetresToStops(planner, point, maxMetres, { stepFree }));
+    const dropOffs = findNearestDropOffs(context, getWalkMetresToStops(planner, point, maxMetres, { stepFree }));
     if (dropOffs.length > 0) return dropOffs;
   }
   return [];
@@ -62,10 +65,11 @@ function findReachingDropOffs({ timetable, planner }, point, stepFree) {
 
 export const placeEndpoint = {
   pattern: '/v1/place',
+  realtimeKind: 'alerts',
   querySchema: z.object({ at: POINT, ...WALKING_PREFERENCES }),
   answer: (context, { at: point, pace, stepFree }) => ({
     place: describePoint(context, point),
-    reachingRoutes: findReachingDropOffs(context.network, point, stepFree).map(({ routeIndex, stopIndex, metres }) => ({
+    reachingRoutes: findReachingDropOffs(context, point, stepFree).map(({ routeIndex, stopIndex, metres }) => ({
       route: summariseRoute(context.timetable, routeIndex, context.language),
       stop: buildStopRecord(context, stopIndex),
       walk: buildWalkRecord(metres, pace),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { createClosure } from '../../testing/contextBuilder.js';
 import { getTestPoint, TEST_DATE } from '../../testing/feedBuilder.js';
 import { createAlert, createVehicle } from '../../testing/realtimeBuilder.js';
 import { getAlertPath, getPlacePath, getRoutePath, getRoutesPath, getRunPath, getVehiclesPath } from '../paths.js';
@@ -71,6 +72,15 @@ describe('place', () => {
 
   test('lists each route at its nearest drop-off stop, and no route that only starts there', () => {
     assert.deepEqual(listDropOffs(requestPlace(2010)), ['r1 B', 'r10 nearB']);
+  });
+
+  test('passes over a closed stop', () => {
+    const requestWithClosure = createTestApi({
+      stops: { nearB: 2200 },
+      trips: { t1: 'A 09:00 > B 09:10 > nearB 09:12' },
+      entities: [createClosure({ stopId: 'B' }, '08:00')],
+    });
+    assert.deepEqual(listDropOffs(requestWithClosure(getPlacePath(getTestPoint(2010))).body), ['r1 nearB']);
   });
 
   test('widens the walk when no route is near', () => {

@@ -11,7 +11,13 @@ import { FavouriteRow } from './FavouriteRow';
 /** `board` is the stop's entry in `answer`, the API's boards; both are absent until they load. */
 export function FavouriteStopRow({ label, board, answer, nowMs, isLoading, ...rowProps }) {
   const { t } = useTextFormat();
-  const nextBuses = { departures: board?.departures ?? [], routes: answer?.routes, answeredAt: answer?.now, nowMs };
+  const nextBuses = {
+    departures: board?.departures ?? [],
+    isClosed: board?.isClosed,
+    routes: answer?.routes,
+    answeredAt: answer?.now,
+    nowMs,
+  };
   const spokenBuses = useNextBusesSpoken(nextBuses);
 
   if (!board) {

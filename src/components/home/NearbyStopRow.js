@@ -36,6 +36,7 @@ export const NearbyStopRow = memo(function NearbyStopRow({
   stop,
   walk,
   departures,
+  isClosed,
   routes,
   answeredAt,
   nowMs,
@@ -43,7 +44,7 @@ export const NearbyStopRow = memo(function NearbyStopRow({
 }) {
   const { t } = useTextFormat();
   const styles = useStyles();
-  const busProps = { departures, routes, answeredAt, nowMs, count: BUS_COUNT };
+  const busProps = { departures, isClosed, routes, answeredAt, nowMs, count: BUS_COUNT };
   const spokenBuses = useNextBusesSpoken(busProps);
   const spokenStop = [stop.name, describeStop(stop, t), walk && t('map.walkSpoken', { count: walk.minutes })];
 

@@ -20,11 +20,13 @@ function useNextBuses({ departures, routes, answeredAt, nowMs, count = 2 }) {
     });
 }
 
+const getEmptyKey = ({ isClosed }) => (isClosed ? 'stop.closed' : 'stop.noBusesSoon');
+
 /** The spoken form of `NextBuses` with the same props, for the label of the row that contains it. */
 export function useNextBusesSpoken(props) {
   const { t } = useTextFormat();
   const buses = useNextBuses(props);
-  return buses.length > 0 ? buses.map(({ spoken }) => spoken).join('. ') : t('stop.noBusesSoon');
+  return buses.length > 0 ? buses.map(({ spoken }) => spoken).join('. ') : t(getEmptyKey(props));
 }
 
 /** The next `count` running departures on one wrapping line. `answeredAt` is the `now` field of their answer. */
@@ -33,8 +35,8 @@ export function NextBuses(props) {
   const buses = useNextBuses(props);
   if (buses.length === 0) {
     return (
-      <Text variant="detail" tone="secondary">
-        {t('stop.noBusesSoon')}
+      <Text variant="detail" tone={props.isClosed ? 'red' : 'secondary'}>
+        {t(getEmptyKey(props))}
       </Text>
     );
   }

@@ -18,12 +18,13 @@ function NearbyRows({ data, showsWalkTimes }) {
   const openStop = useCallback((stopId) => openScreen('StopDetail', { stopId }), [openScreen]);
   const nowMs = useNowMs(COUNTDOWN_TICK_MS);
   const shownBoards = useLeadingItems(data.boards, FIRST_RENDER_ROW_COUNT);
-  return shownBoards.map(({ stop, walk, departures }) => (
+  return shownBoards.map(({ stop, walk, departures, isClosed }) => (
     <NearbyStopRow
       key={stop.id}
       stop={stop}
       walk={showsWalkTimes ? walk : null}
       departures={departures}
+      isClosed={isClosed}
       routes={data.routes}
       answeredAt={data.now}
       nowMs={nowMs}

@@ -1,8 +1,9 @@
-import { getStopTimetablePath } from '@waslet/core/api/paths.js';
+import { getAlertsPath, getStopTimetablePath } from '@waslet/core/api/paths.js';
 import { formatIsoDate, parseIsoDate } from '@waslet/core/time/serviceDay.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertLine } from '../../components/alerts/AlertLine';
 import { DayStrip } from '../../components/stop/DayStrip';
 import { LiveDataNotice } from '../../components/stop/LiveDataNotice';
 import { RouteChips } from '../../components/stop/RouteChips';
@@ -49,6 +50,9 @@ export function TimetableScreen({ route, navigation }) {
   // The pickers stay on screen while another day or route loads.
   const previousAnswer = useLastServerAnswer(result, stopId);
   const summary = data ?? previousAnswer;
+  // The times ignore closures, so the alerts that announce one stand above them.
+  const alerts = useTransit(getAlertsPath({ stopId, lang: language })).data?.alerts ?? [];
+  const closureAlerts = alerts.filter(({ effect }) => effect === 'noService');
   const maxServiceCount = useDeferredValue(Infinity, FIRST_RENDER_SERVICE_COUNT);
   const items = useMemo(
     () => (data ? listTimetableItems(data, { timeZone, nowMs, maxServiceCount }) : []),
@@ -112,6 +116,11 @@ export function TimetableScreen({ route, navigation }) {
         isOffline={result.isOffline && Boolean(data)}
         isRetrying={result.isFetching}
         onRetry={result.refetch}
+        style={styles.inset}
+      />
+      <AlertLine
+        alerts={closureAlerts}
+        onPressAlert={(alertId) => openScreen('AlertDetail', { alertId })}
         style={styles.inset}
       />
       <DayStrip days={days} selectedDay={selectedDay} onSelect={selectDay} />

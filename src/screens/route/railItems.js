@@ -7,11 +7,13 @@ function findNextStopIndex(direction, vehicle) {
   return direction.stopIds.indexOf(vehicle.nextStopId);
 }
 
-/** The stops of `direction` with the `vehicles` that travel in it. */
-export function listDirectionItems({ direction, stops, vehicles }) {
+/** The stops of `direction` with the `vehicles` that travel in it. `riderStopId` is optional. */
+export function listDirectionItems({ direction, stops, vehicles, riderStopId }) {
+  const riderIndex = direction.stopIds.indexOf(riderStopId);
   return stops.map((stop, index) => ({
     stop,
     vehicles: vehicles.filter((vehicle) => findNextStopIndex(direction, vehicle) === index),
+    isRiderStop: index === riderIndex,
   }));
 }
 

@@ -12,6 +12,12 @@ import { listDirectionItems, listRunItems } from './railItems';
 
 const QUERY_OPTIONS = { pollIntervalMs: DEPARTURE_POLL_INTERVAL_MS, showSavedFirst: true };
 
+/** The first direction of `route` that calls at `stopId`, or else its first direction. */
+function findStopDirectionIndex(route, stopId) {
+  const index = route?.directions.findIndex(({ stopIds }) => stopIds.includes(stopId)) ?? -1;
+  return Math.max(0, index);
+}
+
 /**
  * What Route Detail shows for its link parameters: the run that they name, until the rider picks a direction, and
  * otherwise one direction of the route with all its buses.
@@ -29,7 +35,7 @@ export function useRouteView({ routeId, tripId, serviceDate, startTime, stopId, 
 
   const route = routeResult.data?.route;
   const run = runResult.data?.run;
-  const directionIndex = selectedDirectionIndex ?? run?.directionIndex ?? 0;
+  const directionIndex = selectedDirectionIndex ?? run?.directionIndex ?? findStopDirectionIndex(route, stopId);
   const direction = route?.directions[directionIndex];
   const runVehicle = run && live.vehicles.find((vehicle) => getRunKey(vehicle) === getRunKey(run));
 
@@ -45,7 +51,7 @@ export function useRouteView({ routeId, tripId, serviceDate, startTime, stopId, 
     if (stops.length === 0) return [];
     if (!run) {
       const vehicles = live.vehicles.filter((vehicle) => vehicle.directionIndex === directionIndex);
-      return listDirectionItems({ direction, stops, vehicles });
+      return listDirectionItems({ direction, stops, vehicles, riderStopId: stopId });
     }
     const calls = isAnswerStale(runResult.data.now, nowMs) ? run.calls.map(removeLiveData) : run.calls;
     return listRunItems({ calls, stops, vehicle: runVehicle, riderCall: { stopId, stopSequence } });

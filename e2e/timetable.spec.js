@@ -1,5 +1,6 @@
+import { getAlertPath } from '@waslet/core/api/paths.js';
 import { expect, test } from './support/fixtures.js';
-import { advanceTime, fetchDepartures, findBusyStop, getStopUrl, openStop } from './support/stops.js';
+import { advanceTime, fetchAnswer, fetchDepartures, findBusyStop, getStopUrl, openStop } from './support/stops.js';
 
 const BEFORE_MIDNIGHT_MS = Date.parse('2026-03-10T22:55Z');
 const AFTER_MIDNIGHT_MS = Date.parse('2026-03-10T23:05Z');
@@ -43,3 +44,18 @@ for (const [control, goBack] of [
     await expect(getSelectedDay(page)).toContainText(/12\sMar/);
   });
 }
+
+test("a closed stop's timetable shows the closure", async ({ page }) => {
+  const { alert } = await fetchAnswer(getAlertPath('closed-stop'));
+  await page.goto(`${getStopUrl({ id: alert.stopIds[0] })}/timetable`);
+
+  await expect(page.getByRole('button', { name: alert.title })).toBeVisible();
+});
+
+test('the map beneath the timetable cannot take the focus', async ({ page }) => {
+  await openStop(page, await findBusyStop());
+  await expect(page.locator('canvas')).toBeVisible();
+  await page.getByRole('button', { name: 'Full timetable' }).click();
+
+  await expect(page.locator('canvas')).toBeHidden();
+});

@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../components/ui/Dialog';
 
-/** While `hasChanges`, asks before the enclosing screen closes, except when its form replaces it with the result. */
+// A form replaces itself with its result. A covered guard pops to its own form, after those above it have been confirmed.
+const ALLOWED_ACTION_TYPES = ['REPLACE', 'POP_TO'];
+
+/** While `hasChanges`, asks before the enclosing screen closes. */
 export function DiscardGuard({ hasChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -11,7 +14,7 @@ export function DiscardGuard({ hasChanges }) {
   const [blockedAction, setBlockedAction] = useState(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') {
+    if (ALLOWED_ACTION_TYPES.includes(action.type)) {
       navigation.dispatch(action);
       return;
     }

@@ -36,7 +36,7 @@ function MapNavigator() {
           name={name}
           getComponent={getComponent}
           layout={titleKey && renderMapPage}
-          options={{ title: titleKey && t(titleKey) }}
+          options={{ title: titleKey && t(titleKey), coversMap: Boolean(titleKey) }}
         />
       ))}
     </MapStack.Navigator>

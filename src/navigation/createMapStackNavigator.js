@@ -69,6 +69,7 @@ function MapStackNavigator(props) {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
   const [emptyScope] = useState(() => createMapScope(createViewport(operator.capital)));
   const [drawnScope, activateScope] = useDrawnScope(emptyScope);
+  const isMapCovered = Boolean(descriptors[state.routes[state.index].key].options.coversMap);
 
   useEffect(
     () =>
@@ -89,7 +90,9 @@ function MapStackNavigator(props) {
   return (
     <NavigationContent>
       <View style={styles.navigator}>
-        <ScopedMap scope={drawnScope} label={t('map.label')} style={StyleSheet.absoluteFill} />
+        <View aria-hidden={isMapCovered} style={[StyleSheet.absoluteFill, isMapCovered && styles.unfocusable]}>
+          <ScopedMap scope={drawnScope} label={t('map.label')} style={StyleSheet.absoluteFill} />
+        </View>
         {state.routes.map((route, index) => (
           <MapOverlay
             key={route.key}

@@ -1,8 +1,10 @@
+import { getRoutePath } from '@waslet/core/api/paths.js';
 import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import { expect, test } from './support/fixtures.js';
-import { dragMap, getDrawnMarks, getMapView, tapMark } from './support/map.js';
+import { dragMap, getDrawnMarks, getMapView, tapMark, waitForMap } from './support/map.js';
 import {
   advanceTime,
+  fetchAnswer,
   fetchApproachingVehicles,
   fetchDepartures,
   findStop,
@@ -91,7 +93,31 @@ test.describe('on a phone in another time zone with a wrong clock', () => {
 test("Other bays scrolls to the station's bays", async ({ page }) => {
   const isBay = ({ siblings }) => siblings.length > 0 && siblings.every(({ relation }) => relation === 'bay');
   await openStop(page, await findStop(isBay));
+  await waitForMap(page);
   await page.getByRole('button', { name: 'Other bays' }).click();
 
   await expect(page.getByRole('heading', { name: 'Other bays' })).toBeInViewport();
+});
+
+test('when positions stop during Follow, the board returns and says why', async ({ page, operator }) => {
+  await page.clock.install();
+  await openStop(page, stop);
+  await waitForMap(page);
+  await page.getByRole('switch', { name: 'Show buses live' }).click();
+  await page.getByRole('button', { name: 'Next bus' }).click();
+  await page.getByRole('button', { name: 'Follow' }).click();
+
+  await operator.freezeFeeds();
+  await advanceTime({ page, operator }, 180_000);
+  await expect(page.getByText('Bus positions are unavailable')).toBeVisible();
+  await expect(getDepartureRows(page).first()).toBeInViewport({ ratio: 1 });
+});
+
+test("a route link with a stop opens in that stop's direction and marks it", async ({ page }) => {
+  const { route } = await fetchAnswer(getRoutePath(stop.routeIds[0]));
+  const [outbound, inbound] = route.directions;
+  const stopId = inbound.stopIds.findLast((id) => !outbound.stopIds.includes(id));
+  await page.goto(`/routes/${route.id}?stopId=${stopId}`);
+
+  await expect(page.getByText('Your stop')).toBeInViewport();
 });

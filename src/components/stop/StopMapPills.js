@@ -11,7 +11,7 @@ export function MapPillRow({ children }) {
 }
 
 /** Selects the next bus, which also serves riders who cannot tap a marker. Without one, it says why. */
-export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehicle }) {
+export function LiveBusesPill({ nextVehicle, isLoading, isOffline, realtime, onSelectVehicle }) {
   const { t } = useTextFormat();
   if (nextVehicle) {
     const { id, route, headsign } = nextVehicle;
@@ -27,7 +27,8 @@ export function LiveBusesPill({ nextVehicle, isLoading, isOffline, onSelectVehic
     );
   }
   if (isOffline) return <MapPill icon="offline" label={t('stop.buses.offline')} />;
-  return <MapPill icon="bus" label={t(isLoading ? 'stop.buses.searching' : 'stop.buses.noneComing')} />;
+  if (isLoading) return <MapPill icon="bus" label={t('stop.buses.searching')} />;
+  return <MapPill icon="bus" label={t(realtime === 'fresh' ? 'stop.buses.noneComing' : 'stop.buses.unavailable')} />;
 }
 
 /** Opens the stop across the road, or reveals the list of a terminus's other bays. */

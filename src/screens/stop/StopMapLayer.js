@@ -73,6 +73,7 @@ export function StopMapLayer({ answer, routeId, walk, showsBuses, onSnapSheet, o
           nextVehicle={listApproachingVehicles(vehicles)[0]}
           isLoading={live.isLoading}
           isOffline={live.isOffline}
+          realtime={live.realtime}
           onSelectVehicle={selection.selectVehicle}
         />
       )}

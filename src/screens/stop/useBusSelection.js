@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapScene } from '../../components/map/useMapScene';
 import { playLightHaptic } from '../../services/haptics';
@@ -17,7 +17,20 @@ export function useBusSelection({ vehicles, riderStop, riderVehicle, onSnapSheet
   const [selection, setSelection] = useState(NO_SELECTION);
   const selectedVehicle = findById(vehicles, selection.vehicleId);
   const isFollowing = Boolean(selectedVehicle) && selection.isFollowing;
-  if (!selectedVehicle && selection !== NO_SELECTION) setSelection(NO_SELECTION);
+
+  // A bus can finish its run or stop reporting while it is selected.
+  const [lostSelection, setLostSelection] = useState(null);
+  if (!selectedVehicle && selection !== NO_SELECTION) {
+    setLostSelection(selection);
+    setSelection(NO_SELECTION);
+  }
+  const restoreView = useEffectEvent(() => {
+    onSnapSheet(SNAP_INDEXES.middle);
+    if (lostSelection.isFollowing && riderStop) camera.centreOn(riderStop);
+  });
+  useEffect(() => {
+    if (lostSelection) restoreView();
+  }, [lostSelection]);
 
   function selectVehicle(vehicleId) {
     setSelection({ vehicleId, isFollowing: false });

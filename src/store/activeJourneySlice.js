@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { getLegStart } from '@waslet/core/guidance/progress.js';
+import { changeUser } from './sessionSlice';
 
 // `link` holds the params of the Itinerary screen. `option` is the server's latest version of the journey, so that
 // guidance restarts with no connection. `confirmed` is the progress that the rider's position or input established.
@@ -26,6 +27,10 @@ export const activeJourneySlice = createSlice({
       state.alertedLegIndex = legIndex;
     },
     endJourney: () => initialState,
+  },
+  extraReducers(builder) {
+    // The journey can name one of the user's saved places.
+    builder.addCase(changeUser, (state, { payload: user }) => (user ? state : initialState));
   },
 });
 

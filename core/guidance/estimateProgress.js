@@ -22,7 +22,7 @@ function getVehicleOffsetMetres({ leg, line, calls }, vehicle) {
   return projectOntoLine(line, vehicle, startMetres, calls[callIndex].offsetMetres).offsetMetres;
 }
 
-function getClockOffsetMetres({ leg, calls }, nowMs) {
+export function getClockOffsetMetres({ leg, calls }, nowMs) {
   const departure = { timeMs: Date.parse(leg.departAt), offsetMetres: 0 };
   if (nowMs < departure.timeMs) return -Infinity;
   const callIndex = calls.findIndex((call) => call.timeMs > nowMs);

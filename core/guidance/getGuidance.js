@@ -1,21 +1,12 @@
-import { DEPARTURE_EXPIRY_MS } from '../departures/rules.js';
 import { getDistanceMetres } from '../geo/distance.js';
 import { sliceLine } from '../geo/line.js';
-import { estimateProgress, findRideVehicle } from './estimateProgress.js';
-import { locateRider } from './locateRider.js';
+import { findProblem } from './findProblem.js';
 import { getLegStart } from './progress.js';
+import { resolveProgress } from './resolveProgress.js';
 import { isRide } from './track.js';
 
-// A bus with no live data can be late, so it counts as missed only this long after its timetabled departure.
-const UNTRACKED_EXPIRY_MS = 10 * 60_000;
 // On a longer last hop, such as a ferry crossing, the alight stage starts this far from the stop.
 const ALIGHT_STAGE_METRES = 1500;
-
-function hasRideLeft(ride, vehicles, nowMs) {
-  const vehicle = findRideVehicle(vehicles, ride, nowMs);
-  if (vehicle && vehicle.nextStopSequence <= ride.fromStopSequence) return false;
-  return nowMs - Date.parse(ride.departAt) > (vehicle || ride.live ? DEPARTURE_EXPIRY_MS : UNTRACKED_EXPIRY_MS);
-}
 
 function getWalkStage({ leg, line }, { offsetMetres }, { ride, riderPosition, nowMs }) {
   const directMetres = riderPosition ? getDistanceMetres(riderPosition, leg.to) : 0;
@@ -38,7 +29,7 @@ function findAlightingLegIndex(legs, legIndex) {
   return index;
 }
 
-function getRideStage(rideTracks, { offsetMetres }) {
+function getRideStage(rideTracks, { offsetMetres }, { delayMs, canAlight }) {
   const [{ calls }, ...laterTracks] = rideTracks;
   const lastIndex = calls.length - 1;
   const remainingCalls = [
@@ -48,64 +39,57 @@ function getRideStage(rideTracks, { offsetMetres }) {
   const alightingCall = remainingCalls[remainingCalls.length - 1];
   const isAlighting = remainingCalls.length === 1 && alightingCall.offsetMetres - offsetMetres <= ALIGHT_STAGE_METRES;
   return {
-    stage: isAlighting ? 'alight' : 'ride',
+    stage: isAlighting && canAlight ? 'alight' : 'ride',
     target: alightingCall.place,
-    alightTimeMs: alightingCall.timeMs,
+    alightTimeMs: alightingCall.timeMs + delayMs,
     nextStop: remainingCalls[0].place,
-    nextStopTimeMs: remainingCalls[0].timeMs,
+    nextStopTimeMs: remainingCalls[0].timeMs + delayMs,
     remainingStopCount: remainingCalls.length,
     stopCount: rideTracks.reduce((count, track) => count + track.calls.length, 0),
   };
 }
 
-/** Whether the `problem` of a journey option (`{ kind, legIndex }`) still affects a rider at `progress`. */
-function isProblemAhead(problem, { legIndex, isAboard }) {
-  if (problem.legIndex !== legIndex) return problem.legIndex > legIndex;
-  return !isAboard || problem.kind !== 'missed_connection';
-}
-
-/**
- * The current stage of a journey, from the rider's `position`, else from `vehicles`, else from `nowMs`.
- * `tracks` comes from `buildTracks`. `confirmed` is the last progress that the rider's position or input established.
- * `problem` is that of the journey option, or null.
- *
- * Returns `{ stage, source, progress }`; `source` is 'rider', 'vehicle' or 'clock'. Every stage but 'arrived' adds
- * `target` (the place to reach or wait at), `ride` (the current or next one, or null), `remainingPoints` (of the
- * current leg), `nextProgress` (the start of the next stage) and `problem`: the option's while it lies ahead,
- * `{ kind: 'missed_ride', legIndex }` when the next ride has left without the rider, or null.
- * - 'walk' adds `remainingMetres`, `remainingSeconds` and `spareSeconds` (null with no ride ahead).
- * - 'wait' adds nothing.
- * - 'ride' and 'alight' add `nextStop`, `nextStopTimeMs`, `remainingStopCount`, `stopCount` and `alightTimeMs`.
- */
-export function getGuidance({ tracks, problem, confirmed, position, vehicles, nowMs }) {
-  const located = locateRider({ tracks, confirmed, position, nowMs });
-  const { progress, source } = located
-    ? { progress: located, source: 'rider' }
-    : estimateProgress({ tracks, problem, confirmed, vehicles, nowMs });
+function getStage({ progress, position, isOffRoute, delayMs }, { tracks, problem, nowMs }) {
   const { legIndex, isAboard, offsetMetres } = progress;
-  if (legIndex >= tracks.length) return { stage: 'arrived', source, progress };
-
   const legs = tracks.map(({ leg }) => leg);
   const track = tracks[legIndex];
   const ride = legs.slice(legIndex).find(isRide) ?? null;
-  const hasMissedRide = source === 'rider' && !isAboard && ride !== null && hasRideLeft(ride, vehicles, nowMs);
-  const missedRide = hasMissedRide ? { kind: 'missed_ride', legIndex: legs.indexOf(ride) } : null;
-  const common = {
-    source,
-    progress,
-    ride,
-    remainingPoints: sliceLine(track.line, offsetMetres, track.line.lengthMetres),
-    problem: problem && isProblemAhead(problem, progress) ? problem : missedRide,
-  };
+  const common = { ride, remainingPoints: sliceLine(track.line, offsetMetres, track.line.lengthMetres) };
 
   if (isAboard) {
     const nextLegIndex = findAlightingLegIndex(legs, legIndex) + 1;
-    const rideStage = getRideStage(tracks.slice(legIndex, nextLegIndex), progress);
-    return { ...common, ...rideStage, nextProgress: getLegStart(legs, nextLegIndex) };
+    const isTargetSkipped = problem?.kind === 'skipped' && problem.legIndex === nextLegIndex - 1;
+    const canAlight = !isTargetSkipped && !isOffRoute;
+    const rideStage = getRideStage(tracks.slice(legIndex, nextLegIndex), progress, { delayMs, canAlight });
+    return { ...common, ...rideStage, isTargetSkipped, nextProgress: getLegStart(legs, nextLegIndex) };
   }
   if (isRide(track.leg)) {
     return { ...common, stage: 'wait', target: ride.from, nextProgress: { ...progress, isAboard: true } };
   }
-  const walkStage = getWalkStage(track, progress, { ride, riderPosition: located ? position : null, nowMs });
+  const walkStage = getWalkStage(track, progress, { ride, riderPosition: position, nowMs });
   return { ...common, ...walkStage, nextProgress: getLegStart(legs, legIndex + 1) };
+}
+
+/**
+ * The current stage of a journey. `situation` is `{ tracks, problem, confirmed, position, problemPosition, vehicles,
+ * nowMs }`. `tracks` comes from `buildTracks`, and `problem` is that of the journey option, or null. `confirmed` is the
+ * last progress that the rider's position or input established. `position` is `{ lat, lon, accuracyMetres, timeMs }`
+ * or null. `problemPosition` is that of an earlier result, and replaces a `position` that is not usable.
+ *
+ * Returns `{ stage, progress, source, position, isOffRoute, delayMs }`. `source` is 'rider', 'lastKnown', 'vehicle' or
+ * 'clock', and `position` is the one used, or null. `delayMs` is how far a rider on board is behind the ride's times.
+ * Every stage but 'arrived' adds `target` (the place to reach or wait at), `ride` (the current or next one, or null),
+ * `remainingPoints` (of the current leg), `nextProgress` (the start of the next stage), `problem` and `problemPosition`.
+ * `problem` is null, the option's while it lies ahead, or one that the position shows: 'missed_ride',
+ * 'missed_connection' or 'off_route'. `problemPosition` is the position while it shows a problem, otherwise null.
+ * - 'walk' adds `remainingMetres`, `remainingSeconds` and `spareSeconds` (null with no ride ahead).
+ * - 'wait' adds nothing.
+ * - 'ride' and 'alight' add `nextStop`, `remainingStopCount`, `stopCount`, `isTargetSkipped`, and `nextStopTimeMs` and
+ *   `alightTimeMs`, which include `delayMs`.
+ */
+export function getGuidance(situation) {
+  const resolved = resolveProgress(situation);
+  if (resolved.progress.legIndex >= situation.tracks.length) return { ...resolved, stage: 'arrived' };
+  const guidance = { ...resolved, ...getStage(resolved, situation) };
+  return { ...guidance, ...findProblem(guidance, situation) };
 }

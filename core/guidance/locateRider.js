@@ -1,5 +1,6 @@
 import { getDistanceMetres } from '../geo/distance.js';
 import { getLegStart } from './progress.js';
+import { isBoardingPlausible } from './runRules.js';
 import { isRide, projectOntoFirstPass } from './track.js';
 
 const MAX_POSITION_AGE_MS = 60_000;
@@ -11,7 +12,7 @@ const DETOUR_METRES = 400;
 const BOARDING_METRES = 80;
 const EARLY_DEPARTURE_MS = 120_000;
 
-function isPositionUsable(position, nowMs) {
+export function isPositionUsable(position, nowMs) {
   if (!position) return false;
   return nowMs - position.timeMs <= MAX_POSITION_AGE_MS && (position.accuracyMetres ?? 0) <= MAX_POSITION_ERROR_METRES;
 }
@@ -20,8 +21,9 @@ function isDepartureDue(leg, nowMs) {
   return nowMs >= Date.parse(leg.departAt) - EARLY_DEPARTURE_MS;
 }
 
-/** The progress within one leg, from `start` onwards, or null when `position` is not on that leg. */
-function locateOnLeg(tracks, start, position, nowMs) {
+/** The progress within one leg, from `start` onwards, or null when the rider is not on that leg. */
+function locateOnLeg(start, situation) {
+  const { tracks, position, nowMs } = situation;
   const { leg, line } = tracks[start.legIndex];
   const toleranceMetres = CORRIDOR_METRES + (position.accuracyMetres ?? 0);
   const projection = projectOntoFirstPass(line, position, start.offsetMetres, toleranceMetres);
@@ -31,6 +33,7 @@ function locateOnLeg(tracks, start, position, nowMs) {
   if (isRide(leg) && !start.isAboard) {
     const minOffsetMetres = isDepartureDue(leg, nowMs) ? Math.min(BOARDING_METRES, line.lengthMetres) : DETOUR_METRES;
     if (offsetMetres < minOffsetMetres) return offsetMetres <= ARRIVAL_RADIUS_METRES ? start : null;
+    if (!isBoardingPlausible(tracks[start.legIndex], offsetMetres, situation)) return null;
   }
   if (line.lengthMetres - offsetMetres <= ARRIVAL_RADIUS_METRES) {
     const legs = tracks.map((track) => track.leg);
@@ -40,30 +43,31 @@ function locateOnLeg(tracks, start, position, nowMs) {
 }
 
 /** Searches the legs after `legIndex`. Beyond a ride, a leg must be due, because legs can share a street. */
-function locateOnLaterLeg(tracks, { legIndex }, position, nowMs) {
+function locateOnLaterLeg({ legIndex }, situation) {
+  const { tracks, nowMs } = situation;
   const legs = tracks.map((track) => track.leg);
   for (let index = legIndex + 1; index < legs.length; index++) {
     if (legs.slice(legIndex, index).some(isRide) && !isDepartureDue(legs[index], nowMs)) return null;
-    const progress = locateOnLeg(tracks, getLegStart(legs, index), position, nowMs);
+    const progress = locateOnLeg(getLegStart(legs, index), situation);
     if (progress) return progress;
   }
   return null;
 }
 
-function isOnDetour({ leg, line }, progress, position) {
+/** Whether a rider on foot at `position` is near enough to the leg of `progress` to be following it. */
+export function isOnDetour({ leg, line }, progress, position) {
   if (progress.isAboard) return false;
   if (isRide(leg)) return getDistanceMetres(position, leg.from) <= DETOUR_METRES;
   return projectOntoFirstPass(line, position, 0, DETOUR_METRES) !== null;
 }
 
 /**
- * The progress that the rider's `position` (`{ lat, lon, accuracyMetres, timeMs }`) shows, never behind `confirmed`.
- * Returns null when the position is absent, stale, inaccurate or away from the journey.
+ * The progress that the usable `position` of `situation` (the argument of `getGuidance`) shows, never behind
+ * `confirmed`. Returns null when the position is away from the journey.
  */
-export function locateRider({ tracks, confirmed, position, nowMs }) {
-  if (confirmed.legIndex >= tracks.length || !isPositionUsable(position, nowMs)) return null;
-  const progress =
-    locateOnLeg(tracks, confirmed, position, nowMs) ?? locateOnLaterLeg(tracks, confirmed, position, nowMs);
+export function locateRider(situation) {
+  const { tracks, confirmed, position } = situation;
+  const progress = locateOnLeg(confirmed, situation) ?? locateOnLaterLeg(confirmed, situation);
   if (progress) return progress;
   return isOnDetour(tracks[confirmed.legIndex], confirmed, position) ? confirmed : null;
 }

@@ -4,7 +4,8 @@ import { changeUser } from './sessionSlice';
 
 // `link` holds the params of the Itinerary screen. `option` is the server's latest version of the journey, so that
 // guidance restarts with no connection. `confirmed` is the progress that the rider's position or input established.
-const initialState = { link: null, option: null, confirmed: null, alertedLegIndex: null };
+// `problemPosition` is the last position that showed a problem, so that the problem outlasts a loss of position.
+const initialState = { link: null, option: null, confirmed: null, problemPosition: null, alertedLegIndex: null };
 
 export const activeJourneySlice = createSlice({
   name: 'activeJourney',
@@ -15,13 +16,17 @@ export const activeJourneySlice = createSlice({
     },
     /** Replaces the journey with one that has the same legs up to the current ride, so the progress is kept. */
     rerouteJourney(state, { payload: { link, option } }) {
-      return { ...state, link, option };
+      return { ...state, link, option, problemPosition: null };
     },
     updateJourneyOption(state, { payload: option }) {
       if (state.option?.id === option.id) state.option = option;
     },
     confirmProgress(state, { payload: progress }) {
       state.confirmed = progress;
+      state.problemPosition = null;
+    },
+    setProblemPosition(state, { payload: position }) {
+      state.problemPosition = position;
     },
     markLegAlerted(state, { payload: legIndex }) {
       state.alertedLegIndex = legIndex;
@@ -34,5 +39,12 @@ export const activeJourneySlice = createSlice({
   },
 });
 
-export const { startJourney, rerouteJourney, updateJourneyOption, confirmProgress, markLegAlerted, endJourney } =
-  activeJourneySlice.actions;
+export const {
+  startJourney,
+  rerouteJourney,
+  updateJourneyOption,
+  confirmProgress,
+  setProblemPosition,
+  markLegAlerted,
+  endJourney,
+} = activeJourneySlice.actions;

@@ -5,12 +5,7 @@ import { useTextFormat } from '../../hooks/useTextFormat';
 import { createStyles } from '../../hooks/useTheme';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
-import {
-  describeOptionAloud,
-  describeProblem,
-  formatTimeRange,
-  joinDetails,
-} from '../../utils/journey/describeJourney';
+import { describeOptionAloud, formatTimeRange, joinDetails } from '../../utils/journey/describeJourney';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
@@ -51,11 +46,10 @@ function Replacement({ replacement: { option, fromName, isLoading, error }, nowM
   );
 }
 
-/** Explains `problem` and offers `replacement`, which is `{ option, fromName, isLoading, error }`. */
-export function BrokenPlanCard({ problem, legs, ...replacementProps }) {
+/** Shows the `explanation` of a problem and offers `replacement`, which is `{ option, fromName, isLoading, error }`. */
+export function BrokenPlanCard({ explanation, ...replacementProps }) {
   const format = useTextFormat();
   const styles = useStyles();
-  const explanation = describeProblem(problem, legs, format);
   useVoiceOverAnnouncement(explanation);
   return (
     <View style={styles.card}>

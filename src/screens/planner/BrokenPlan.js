@@ -1,17 +1,21 @@
 import { getJourneyPath, getJourneysPath } from '@waslet/core/api/paths.js';
+import { getDistanceMetres } from '@waslet/core/geo/distance.js';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { BrokenPlanCard } from '../../components/planner/BrokenPlanCard';
-import { useRiderLocation } from '../../hooks/useRiderLocation';
 import { useTextFormat } from '../../hooks/useTextFormat';
 import { useTransit } from '../../hooks/useTransit';
 import { playLightHaptic } from '../../services/haptics';
 import { rerouteJourney, startJourney } from '../../store/activeJourneySlice';
+import { describeGuidanceProblem } from '../../utils/journey/describeGuidance';
 import { createItineraryLink } from './itineraryLink';
 import { DEPARTURE_POLL_INTERVAL_MS } from '../../config/refreshIntervals';
 import { getJoinedJourneyId, getReplacementOrigin } from './replacement';
 import { useIsActiveJourney } from './useActiveJourney';
+
+// The replacement is planned again when the rider has moved this far, so that each position does not cause a request.
+const REPLAN_METRES = 200;
 
 /**
  * The `option` that now arrives first from `origin`, and the `journey` (`{ link, option }`) to switch to. With kept
@@ -38,10 +42,18 @@ function useReplacement(link, { from, fromName, departAtMs, keptRides }, nowMs) 
   };
 }
 
-function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
+/**
+ * Explains `guidance.problem` and offers the journey that now arrives first. Accepting it replaces the journey under
+ * Go, if this is that journey, and calls `onSwitch({ link, option })`.
+ */
+export function BrokenPlan({ link, option, guidance, nowMs, onSwitch }) {
+  const format = useTextFormat();
   const dispatch = useDispatch();
   const isActive = useIsActiveJourney(link);
-  const [position] = useState(useRiderLocation().position);
+  const [position, setPosition] = useState(guidance.position);
+  if (guidance.position && (!position || getDistanceMetres(position, guidance.position) > REPLAN_METRES)) {
+    setPosition(guidance.position);
+  }
   const origin = getReplacementOrigin({ link, option, guidance, position });
   const { journey, ...replacement } = useReplacement(link, origin, nowMs);
 
@@ -53,21 +65,10 @@ function ReplacementOffer({ link, option, guidance, nowMs, onSwitch }) {
 
   return (
     <BrokenPlanCard
-      problem={guidance.problem}
-      legs={option.legs}
+      explanation={describeGuidanceProblem(guidance, option.legs, format)}
       replacement={replacement}
       nowMs={nowMs}
       onSwitch={handleSwitch}
     />
   );
-}
-
-/**
- * Explains `guidance.problem` and offers the journey that now arrives first. Accepting it replaces the journey under
- * Go, if this is that journey, and calls `onSwitch({ link, option })`.
- */
-export function BrokenPlan(props) {
-  const { progress, source } = props.guidance;
-  // The rider's position is read once for each key, so that every new position does not cause a request.
-  return <ReplacementOffer key={`${progress.legIndex} ${source}`} {...props} />;
 }

@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { answerRequest } from '@waslet/core/api/answerRequest.js';
 import { createNetwork } from '@waslet/core/api/network.js';
 import { buildTimetable, getTestPoint, getTestTimeMs } from '@waslet/core/testing/feedBuilder.js';
-import { buildRealtime, createCancellation } from '@waslet/core/testing/realtimeBuilder.js';
+import { buildRealtime, createCancellation, createTripUpdate } from '@waslet/core/testing/realtimeBuilder.js';
 import { Dimensions, Share } from 'react-native';
 
 import { createMapScope, createViewport, MapScopeContext } from '../../components/map/mapScope';
@@ -171,6 +171,26 @@ test('replacing a cancelled connection under Go keeps the current ride', async (
   await pressElement(screen.getByText('Switch to this journey'));
   expect(screen.getByTestId('stage-ride')).toHaveTextContent(/Stop C/);
   expect(screen.getByText('09:40')).toBeOnTheScreen();
+});
+
+/** Boards the first ride under Go, which then skips its alighting stop. */
+async function renderSkippedAlighting() {
+  const { entities } = await renderItinerary();
+  await pressElement(screen.getByText('Go'));
+  await pressElement(screen.getByText('I’m on board'));
+  entities.push(createTripUpdate('feeder', [{ stopSequence: 3, scheduleRelationship: 'SKIPPED' }]));
+  await advanceTimers(15_000);
+  await flushRequests();
+}
+
+test('Go names a skipped alighting stop', async () => {
+  await renderSkippedAlighting();
+  expect(screen.getByText('Route 1 is not calling at Stop C.')).toBeOnTheScreen();
+});
+
+test('Go does not count down to a skipped alighting stop', async () => {
+  await renderSkippedAlighting();
+  expect(screen.queryByText(/stops left|Get off at|Ride to/)).toBeNull();
 });
 
 test('the reminder of a broken itinerary can be turned off', async () => {

@@ -25,18 +25,19 @@ function getOnboardOrigin({ legs }, guidance) {
 }
 
 /**
- * Where and when the replacement of a broken `option` starts: `{ from, fromName, departAtMs, keptRides }`. On foot,
- * that is the rider's `position` (`fromName` is then null), or without one the start of the current leg. On board it
- * is a stop ahead, and `keptRides` lists the rides that lead there. `departAtMs` may be past, which means now.
+ * Where and when the replacement of a broken `option` starts: `{ from, fromName, departAtMs, keptRides }`. On foot
+ * or off the route, that is the rider's `position` (`fromName` is then null), or without one the start of the current
+ * leg. On board it is a stop ahead, and `keptRides` lists the rides that lead there. A past `departAtMs` means now.
  */
 export function getReplacementOrigin({ link, option, guidance, position }) {
-  const { progress, source } = guidance;
+  const { problem, progress } = guidance;
+  if (problem?.kind === 'off_route') return { from: position, fromName: null, departAtMs: 0, keptRides: null };
   if (progress.isAboard) return getOnboardOrigin(option, guidance);
 
   const origin = { departAtMs: getPlannedDepartureMs(option), keptRides: null };
-  if (progress.legIndex === 0 && progress.offsetMetres === 0)
+  if (progress.legIndex === 0 && progress.offsetMetres === 0 && !guidance.problemPosition)
     return { ...origin, from: link.from, fromName: link.fromName };
-  if (source === 'rider') return { ...origin, from: position, fromName: null };
+  if (position) return { ...origin, from: position, fromName: null };
   const { from } = option.legs[progress.legIndex];
   return { ...origin, from, fromName: from.name ?? link.fromName };
 }

@@ -8,10 +8,12 @@ import { getJoinedJourneyId, getReplacementOrigin } from './replacement';
 
 const LINK = { from: '0,0', fromName: 'Home' };
 
-function getOriginAt(minute, { option = createDirectOption(), problem, riderEastMetres } = {}) {
+function getOriginAt(
+  minute,
+  { option = createDirectOption(), confirmed = getLegStart(option.legs, 0), problem, riderEastMetres } = {},
+) {
   const nowMs = getTimeMs(minute);
   const position = riderEastMetres ? { ...createPoint(riderEastMetres), timeMs: nowMs } : null;
-  const confirmed = getLegStart(option.legs, 0);
   const guidance = getGuidance({ tracks: buildTracks(option.legs), problem, confirmed, position, vehicles: [], nowMs });
   return getReplacementOrigin({ link: LINK, option, guidance, position });
 }
@@ -28,6 +30,18 @@ test('the departure time excludes the delay of the first ride', () => {
 
 test('on foot, the origin is the position of the rider', () => {
   expect(getOriginAt(8, { riderEastMetres: 150 }).from).toMatchObject(createPoint(150));
+});
+
+test('after a missed ride, the origin is the position of a rider far from the start', () => {
+  expect(getOriginAt(14, { riderEastMetres: -2000 }).from).toMatchObject(createPoint(-2000));
+});
+
+test('on board and off the route, the origin is the position of the rider', () => {
+  const confirmed = { legIndex: 1, isAboard: true, offsetMetres: 2000 };
+  expect(getOriginAt(24, { confirmed, riderEastMetres: 5000 })).toMatchObject({
+    from: createPoint(5000),
+    keptRides: null,
+  });
 });
 
 test('on board, a later problem gives the alighting stop a minute after arrival', () => {

@@ -1,6 +1,7 @@
+import { describeService } from '../describeDeparture';
 import { describeStop } from '../describeStop';
 import { formatDistance } from '../formatDistance';
-import { formatDuration, joinDetails, MS_PER_MINUTE } from './describeJourney';
+import { describeProblem, formatDuration, joinDetails, MS_PER_MINUTE } from './describeJourney';
 
 // The error of a position, in seconds of walking. A smaller deficit does not tell the rider to hurry.
 const SPARE_TIME_TOLERANCE_SECONDS = 20;
@@ -59,4 +60,12 @@ const DESCRIBERS = {
 /** The `{ headline, detail, tone }` of a `getGuidance` result. */
 export function describeGuidance(guidance, nowMs, format) {
   return { tone: 'ink', ...DESCRIBERS[guidance.stage](guidance, nowMs, format) };
+}
+
+/** The sentence that explains the `problem` of a `getGuidance` result. */
+export function describeGuidanceProblem({ problem, isTargetSkipped, ride, target }, legs, format) {
+  const { t } = format;
+  if (problem.kind === 'off_route') return t('planner.problem.off_route');
+  if (!isTargetSkipped) return describeProblem(problem, legs, format);
+  return t('planner.problem.skippedTarget', { service: describeService(ride.route, null, t), stop: target.name });
 }

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { IconButton } from '../../ui/IconButton';
 
-const SOURCE_ICONS = { rider: 'locate', vehicle: 'bus', clock: 'clock' };
+const SOURCE_ICONS = { rider: 'locate', lastKnown: 'locate', vehicle: 'bus', clock: 'clock' };
 
 /** Go's card: `children` over the source of the guidance and the actions of its stage. */
 export function GuidanceCard({ guidance, isOffline, children, onConfirmStage, onShowSteps, onEnd, onDone }) {

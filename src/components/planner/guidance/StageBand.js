@@ -12,15 +12,15 @@ import { useTitleFocus } from '../../ui/useTitleFocus';
 import { getStageAppearance } from './stageAppearance';
 
 /** The coloured band of Go: the stage, its place, and the journey's arrival time. */
-export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
+export function StageBand({ guidance, targetName, arriveAtMs, onMinimise }) {
   const { t, formatClock } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const titleRef = useTitleFocus();
-  const { background, foreground } = getStageAppearance(guidance);
+  const { background, foreground, labelKey } = getStageAppearance(guidance);
   const textStyle = { color: foreground };
   const showsArrival = guidance.stage !== 'arrived' && !guidance.problem && !isLargeText;
-  const stageLabel = t(`planner.go.stage.${guidance.stage}`);
+  const stageLabel = t(labelKey);
   useVoiceOverAnnouncement(`${stageLabel} ${targetName}`);
 
   return (
@@ -42,7 +42,7 @@ export function StageBand({ guidance, targetName, arriveAt, onMinimise }) {
             {t('planner.go.arrive')}
           </Text>
           <Text variant="sheetTitle" isTabular style={textStyle}>
-            {formatClock(arriveAt)}
+            {formatClock(arriveAtMs)}
           </Text>
         </View>
       )}

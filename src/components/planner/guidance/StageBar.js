@@ -14,8 +14,8 @@ export function StageBar({ guidance, headline, targetName, onPress }) {
   const { t } = useTextFormat();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { background, foreground, icon } = getStageAppearance(guidance);
-  const instruction = `${t(`planner.go.stage.${guidance.stage}`)} ${targetName}`;
+  const { background, foreground, icon, labelKey } = getStageAppearance(guidance);
+  const instruction = `${t(labelKey)} ${targetName}`;
 
   return (
     <Touchable

@@ -88,7 +88,7 @@ export function StageDetails({ guidance, legs, isFresh, nowMs }) {
         />
       )}
       {nextRide && <NextRide ride={nextRide} guidance={guidance} isFresh={isFresh} nowMs={nowMs} />}
-      {nextRide && progress.isAboard && (
+      {nextRide && progress.isAboard && guidance.delayMs === 0 && (
         <ChangeWarning ride={nextRide} waitMinutes={getWaitMinutes(legs, legs.indexOf(nextRide))} />
       )}
     </>

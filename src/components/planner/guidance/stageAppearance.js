@@ -9,9 +9,12 @@ const STAGE_APPEARANCES = {
   alight: { background: tones.red.text, foreground: colours.white, icon: 'bell' },
   arrived: { background: colours.navy, foreground: colours.white, icon: 'flag' },
 };
+const WARNING_APPEARANCE = { background: colours.navy, foreground: colours.white, icon: 'alert' };
 
-/** `{ background, foreground, icon }` for the stage of `guidance`. */
-export function getStageAppearance({ stage, ride }) {
+/** `{ background, foreground, icon, labelKey }` for the stage of `guidance`. The label precedes the target's name. */
+export function getStageAppearance({ stage, ride, problem, isTargetSkipped }) {
+  if (problem?.kind === 'off_route') return { ...WARNING_APPEARANCE, labelKey: 'planner.go.offRoute' };
+  if (isTargetSkipped) return { ...WARNING_APPEARANCE, labelKey: 'planner.go.notStopping' };
   const isOnFerry = stage === 'ride' && ride.route.vehicleKind === 'ferry';
-  return { ...STAGE_APPEARANCES[stage], ...(isOnFerry && { icon: 'ferry' }) };
+  return { ...STAGE_APPEARANCES[stage], ...(isOnFerry && { icon: 'ferry' }), labelKey: `planner.go.stage.${stage}` };
 }

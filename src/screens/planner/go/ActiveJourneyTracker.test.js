@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { createDirectOption, createPoint, getTimeMs } from '@waslet/core/guidance/testing/journeyFixture.js';
+import { persistStore } from 'redux-persist';
 
 import { useRiderLocation } from '../../../hooks/useRiderLocation';
 import { playAlertHaptic } from '../../../services/haptics';
@@ -39,6 +41,7 @@ function startTracking(minute, { riderEastMetres, data } = {}) {
 const advanceMinutes = (minutes) => act(() => jest.advanceTimersByTime(minutes * 60_000));
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => AsyncStorage.clear());
 
 test('no haptic plays while two stops remain', () => {
   startTracking(15);
@@ -65,6 +68,34 @@ test('progress over an hour before the departure is not stored', () => {
 test('estimated progress is not stored', () => {
   const getJourney = startTracking(14);
   expect(getJourney().confirmed.legIndex).toBe(0);
+});
+
+test('the position that shows a missed ride is kept once it is stale', () => {
+  const getJourney = startTracking(12, { riderEastMetres: 300 });
+  advanceMinutes(3);
+  expect(getJourney().problemPosition).toMatchObject(createPoint(300));
+});
+
+test('a position that shows no problem is not stored', () => {
+  const getJourney = startTracking(14, { riderEastMetres: 1500 });
+  expect(getJourney().problemPosition).toBeNull();
+});
+
+test('a journey stored without problemPosition resumes at its progress', async () => {
+  const confirmed = { legIndex: 1, isAboard: true, offsetMetres: 500 };
+  const stored = { link: { id: OPTION.id }, option: OPTION, confirmed, alertedLegIndex: null };
+  const fields = Object.entries({ ...stored, _persist: { version: 1, rehydrated: true } });
+  const encodedFields = fields.map(([key, value]) => [key, JSON.stringify(value)]);
+  await AsyncStorage.setItem('waslet:activeJourney', JSON.stringify(Object.fromEntries(encodedFields)));
+  jest.useFakeTimers({ now: getTimeMs(12) });
+  useRiderLocation.mockReturnValue({ position: null });
+  useJourneyAnswer.mockReturnValue({ vehicles: [] });
+  const { store } = renderWithProviders(<Host />);
+  await act(async () => {
+    persistStore(store);
+    await jest.advanceTimersByTimeAsync(100);
+  });
+  expect(store.getState().activeJourney).toMatchObject({ ...stored, problemPosition: null });
 });
 
 test('a live answer replaces the stored option', () => {

@@ -1,3 +1,4 @@
+import { isRide } from '@waslet/core/guidance/track.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,6 +21,17 @@ import { useHasActiveJourney } from '../useActiveJourney';
 import { useActiveGuidance } from './useActiveGuidance';
 import { useGuidanceMap } from './useGuidanceMap';
 import { useReminderCancellation } from './useReminderCancellation';
+
+/** The rider's delay moves the arrival only on the last ride. A later ride keeps its own times. */
+function getArrivalTimeMs({ arriveAt, legs }, { delayMs, nextProgress }) {
+  const isDelayed = delayMs > 0 && !legs.slice(nextProgress.legIndex).some(isRide);
+  return Date.parse(arriveAt) + (isDelayed ? delayMs : 0);
+}
+
+/** With a problem, the details apply only to a rider on board who can still reach the alighting stop. */
+function canFinishStage({ problem, progress, isOffRoute, isTargetSkipped }) {
+  return !problem || (progress.isAboard && !isOffRoute && !isTargetSkipped);
+}
 
 function Guidance({ navigation }) {
   const { t } = useTextFormat();
@@ -52,7 +64,7 @@ function Guidance({ navigation }) {
         <StageBand
           guidance={guidance}
           targetName={targetName}
-          arriveAt={option.arriveAt}
+          arriveAtMs={getArrivalTimeMs(option, guidance)}
           onMinimise={() => navigation.popToTop()}
         />
       </MapTopBar>
@@ -76,7 +88,7 @@ function Guidance({ navigation }) {
           onDone={handleEnd}
         >
           {guidance.problem && <BrokenPlan link={link} option={option} guidance={guidance} nowMs={nowMs} />}
-          {(!guidance.problem || guidance.progress.isAboard) && (
+          {canFinishStage(guidance) && (
             <StageDetails
               guidance={guidance}
               legs={option.legs}

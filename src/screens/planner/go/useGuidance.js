@@ -12,16 +12,14 @@ export function useGuidance({ link, option, vehicles, nowMs }) {
   const { position } = useRiderLocation();
   const isActive = useIsActiveJourney(link);
   const storedProgress = useSelector((state) => state.activeJourney.confirmed);
-  const confirmed = isActive ? storedProgress : getLegStart(option.legs, 0);
+  const problemPosition = useSelector((state) => state.activeJourney.problemPosition);
   const tracks = useMemo(() => buildTracks(option.legs), [option.legs]);
-  // Being on the route of a journey that has not begun is not progress.
-  const hasBegun = isActive || nowMs >= Date.parse(option.departAt);
-  return getGuidance({
-    tracks,
-    problem: option.problem,
-    confirmed,
-    position: hasBegun ? position : null,
-    vehicles,
-    nowMs,
-  });
+  const plan = { tracks, problem: option.problem, vehicles, nowMs };
+  if (isActive) return getGuidance({ ...plan, confirmed: storedProgress, position, problemPosition });
+
+  // Without Go, the rider counts as travelling only on the route of a journey that has begun.
+  const confirmed = getLegStart(option.legs, 0);
+  const hasBegun = nowMs >= Date.parse(option.departAt);
+  const located = hasBegun ? getGuidance({ ...plan, confirmed, position }) : null;
+  return located && !located.isOffRoute ? located : getGuidance({ ...plan, confirmed, position: null });
 }

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useMapCamera } from '../../../components/map/useMapCamera';
 import { useMapScene } from '../../../components/map/useMapScene';
-import { useRiderLocation } from '../../../hooks/useRiderLocation';
 import { buildJourneyScene } from '../../../utils/journey/journeyScene';
 
 // The camera is framed again each time the rider advances this far.
@@ -21,9 +20,8 @@ function buildGuidanceScene(legs, legIndex) {
  */
 export function useGuidanceMap({ legs, guidance, vehicles, nowMs }) {
   const camera = useMapCamera();
-  const { position } = useRiderLocation();
   const [isFollowing, setIsFollowing] = useState(true);
-  const { stage, source, ride, target, progress } = guidance;
+  const { stage, position, problemPosition, ride, target, progress } = guidance;
   const { legIndex } = progress;
   const vehicle = ride ? findRideVehicle(vehicles, ride, nowMs) : null;
 
@@ -39,13 +37,15 @@ export function useGuidanceMap({ legs, guidance, vehicles, nowMs }) {
 
   const frameStage = useEffectEvent(() => {
     if (stage === 'arrived') camera.centreOn(legs[legs.length - 1].to);
+    else if (stage === 'wait' && problemPosition) camera.fitPoints([ride.from, problemPosition]);
     else if (stage === 'wait') camera.fitPoints(vehicle ? [ride.from, vehicle] : [ride.from]);
-    else camera.fitPoints(source === 'rider' ? [position, ...guidance.remainingPoints] : guidance.remainingPoints);
+    else camera.fitPoints(position ? [position, ...guidance.remainingPoints] : guidance.remainingPoints);
   });
   const stepIndex = Math.floor(progress.offsetMetres / REFRAME_STEP_METRES);
+  const problemKind = guidance.problem?.kind;
   useEffect(() => {
     if (isFollowing) frameStage();
-  }, [isFollowing, legs, stage, legIndex, stepIndex, vehicle]);
+  }, [isFollowing, legs, stage, legIndex, stepIndex, vehicle, problemKind]);
 
   return { isFollowing, resumeFollowing: () => setIsFollowing(true) };
 }

@@ -219,6 +219,44 @@ definePlannerScreen(
   },
 );
 
+definePlannerScreen(
+  'go-skipped',
+  async (fixtures) => {
+    const { page, t, operator } = fixtures;
+    const [ride] = listRides(await openRideStage(fixtures));
+    await operator.skipStop({ tripId: ride.tripId, stopId: ride.toStopId });
+    await page.reload();
+    await waitForText(page, t('planner.problem.switch'));
+  },
+  { changesOperator: true },
+);
+
+definePlannerScreen(
+  'go-missed',
+  async (fixtures) => {
+    const { page, context, t, operator } = fixtures;
+    const [ride] = listRides(await openStage(fixtures, 'wait', DIRECT, ({ legs }) => [legs[0], -1]));
+    await operator.setClock({ nowMs: Date.parse(ride.departAt) + 12 * 60_000 });
+    await page.reload();
+    // A position that arrives before the app has the server's new time is stale, so it is sent again.
+    await expect(async () => {
+      await moveRider(context, ride, 5);
+      await expect(getButton(page, t('planner.problem.switch'))).toBeVisible({ timeout: 2000 });
+    }).toPass();
+    await context.setGeolocation({ latitude: ride.from.lat, longitude: ride.from.lon, accuracy: 120 });
+    await waitForText(page, t('planner.go.source.lastKnown'));
+  },
+  { changesOperator: true },
+);
+
+definePlannerScreen('go-off-route', async (fixtures) => {
+  const { page, context, t } = fixtures;
+  const { legs } = await openStage(fixtures, 'alight', DIRECT, ({ legs }) => [legs[1], -100]);
+  await context.setGeolocation({ latitude: legs[1].to.lat - 0.02, longitude: legs[1].to.lon });
+  await waitForText(page, t('planner.problem.off_route'));
+  await waitForText(page, t('planner.problem.switch'));
+});
+
 definePlannerScreen('go-minimised', async (fixtures) => {
   await openRideStage(fixtures);
   await getButton(fixtures.page, fixtures.t('planner.go.minimise')).click();

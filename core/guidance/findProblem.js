@@ -39,15 +39,16 @@ function findPositionProblem(guidance, situation) {
 }
 
 /** Whether the `problem` of a journey option (`{ kind, legIndex }`) still affects a rider at `progress`. */
-function isProblemAhead(problem, { legIndex, isAboard }) {
+function isProblemAhead(problem, { legIndex, isAboard }, tracks) {
   if (problem.legIndex !== legIndex) return problem.legIndex > legIndex;
-  return !isAboard || problem.kind !== 'missed_connection';
+  if (!isAboard) return true;
+  return problem.kind === 'skipped' ? tracks[legIndex].leg.skipsAlighting : problem.kind !== 'missed_connection';
 }
 
 /** The `{ problem, problemPosition }` of `getGuidance`. */
 export function findProblem(guidance, situation) {
   const positionProblem = findPositionProblem(guidance, situation);
-  const hasOptionProblem = situation.problem && isProblemAhead(situation.problem, guidance.progress);
+  const hasOptionProblem = situation.problem && isProblemAhead(situation.problem, guidance.progress, situation.tracks);
   return {
     problem: hasOptionProblem && positionProblem?.kind !== 'off_route' ? situation.problem : positionProblem,
     problemPosition: positionProblem ? guidance.position : null,

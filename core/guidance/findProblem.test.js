@@ -8,6 +8,7 @@ import { createPoint, createRide, createVehicle, getTimeMs } from './testing/jou
 const UNTRACKED_LEGS = [LEGS[0], { ...RIDE, live: false }, LEGS[2]];
 // prettier-ignore
 const CHANGE_LEGS = [LEGS[0], RIDE, createRide('41', [[3300, 25], [6000, 35]])];
+const SKIPPING_LEGS = [LEGS[0], { ...RIDE, skipsAlighting: true }, LEGS[2]];
 const LAST_WALK = getLegStart(LEGS, 2);
 const MISSED_RIDE = { kind: 'missed_ride', legIndex: 1 };
 
@@ -128,7 +129,10 @@ describe('being off the route', () => {
 
   test('outranks the problem of the option', () => {
     const problem = { kind: 'skipped', legIndex: 1 };
-    assert.equal(getGuidanceAt(22, { problem, confirmed: ABOARD, rider: [4200] }).problem.kind, 'off_route');
+    assert.equal(
+      getGuidanceAt(22, { legs: SKIPPING_LEGS, problem, confirmed: ABOARD, rider: [4200] }).problem.kind,
+      'off_route',
+    );
   });
 
   test('outlasts a loss of position', () => {
@@ -180,7 +184,7 @@ describe('being off the route', () => {
 });
 
 describe('a skipped alighting stop', () => {
-  const skipped = { problem: { kind: 'skipped', legIndex: 1 }, confirmed: ABOARD, rider: [3000] };
+  const skipped = { legs: SKIPPING_LEGS, problem: { kind: 'skipped', legIndex: 1 }, confirmed: ABOARD, rider: [3000] };
 
   test('is marked as the target', () => {
     assert.equal(getGuidanceAt(18, skipped).isTargetSkipped, true);
@@ -191,7 +195,16 @@ describe('a skipped alighting stop', () => {
   });
 
   test('of a later ride leaves the current target unmarked', () => {
-    const guidance = getGuidanceAt(18, { ...skipped, legs: CHANGE_LEGS, problem: { kind: 'skipped', legIndex: 2 } });
+    const guidance = getGuidanceAt(18, {
+      ...skipped,
+      legs: CHANGE_LEGS.with(2, { ...CHANGE_LEGS[2], skipsAlighting: true }),
+      problem: { kind: 'skipped', legIndex: 2 },
+    });
     assert.equal(guidance.isTargetSkipped, false);
   });
+});
+
+test('a skipped boarding stop is no problem for a rider on board', () => {
+  const guidance = getGuidanceAt(18, { problem: { kind: 'skipped', legIndex: 1 }, confirmed: ABOARD, rider: [3000] });
+  assert.equal(guidance.problem, null);
 });

@@ -49,7 +49,7 @@ function getRideStage(rideTracks, { offsetMetres }, { delayMs, canAlight }) {
   };
 }
 
-function getStage({ progress, position, isOffRoute, delayMs }, { tracks, problem, nowMs }) {
+function getStage({ progress, position, isOffRoute, delayMs }, { tracks, nowMs }) {
   const { legIndex, isAboard, offsetMetres } = progress;
   const legs = tracks.map(({ leg }) => leg);
   const track = tracks[legIndex];
@@ -58,7 +58,7 @@ function getStage({ progress, position, isOffRoute, delayMs }, { tracks, problem
 
   if (isAboard) {
     const nextLegIndex = findAlightingLegIndex(legs, legIndex) + 1;
-    const isTargetSkipped = problem?.kind === 'skipped' && problem.legIndex === nextLegIndex - 1;
+    const isTargetSkipped = Boolean(legs[nextLegIndex - 1].skipsAlighting);
     const canAlight = !isTargetSkipped && !isOffRoute;
     const rideStage = getRideStage(tracks.slice(legIndex, nextLegIndex), progress, { delayMs, canAlight });
     return { ...common, ...rideStage, isTargetSkipped, nextProgress: getLegStart(legs, nextLegIndex) };

@@ -57,6 +57,12 @@ test('a skipped alighting stop is a problem', () => {
   assert.deepEqual(refreshOption({ updates: createOnwardSkip(3) }).problem, { kind: 'skipped', legIndex: 2 });
 });
 
+test('a ride says which of its ends is skipped', () => {
+  const skipsAlighting = (stopSequence) =>
+    refreshOption({ updates: createOnwardSkip(stopSequence) }).legs[2].skipsAlighting;
+  assert.deepEqual([skipsAlighting(1), skipsAlighting(3)], [false, true]);
+});
+
 test('a skipped stop on the way is no problem', () => {
   assert.equal(refreshOption({ updates: createOnwardSkip(2) }).problem, null);
 });

@@ -22,10 +22,9 @@ export function isRideLive({ datedRun: { flags }, fromPosition, toPosition }) {
   return Boolean((flags[fromPosition] | flags[toPosition]) & IS_LIVE);
 }
 
-function getRideStatus({ datedRun: { status, flags }, fromPosition, toPosition, staysAboard }, continuesAboard) {
+function getRideStatus({ datedRun: { status, flags }, fromPosition, staysAboard }, skipsAlighting) {
   if (status !== 'running') return 'cancelled';
   const skipsBoarding = !staysAboard && flags[fromPosition] & IS_SKIPPED;
-  const skipsAlighting = !continuesAboard && flags[toPosition] & IS_SKIPPED;
   return skipsBoarding || skipsAlighting ? 'skipped' : 'running';
 }
 
@@ -55,6 +54,7 @@ export function describeRide(plan, ride, { change, continuesAboard }) {
   const vehicle = findRunVehicle(plan, datedRun);
   const from = describeStopPlace(plan, datedRun.stopIndexes[fromPosition]);
   const to = describeStopPlace(plan, datedRun.stopIndexes[toPosition]);
+  const skipsAlighting = !continuesAboard && Boolean(datedRun.flags[toPosition] & IS_SKIPPED);
   return {
     mode: 'bus',
     routeId,
@@ -76,7 +76,8 @@ export function describeRide(plan, ride, { change, continuesAboard }) {
     scheduledDepartAt: formatInstant(datedRun.dayStartMs + datedRun.scheduledDepartureSeconds[fromPosition] * 1000),
     scheduledArriveAt: formatInstant(datedRun.dayStartMs + datedRun.scheduledArrivalSeconds[toPosition] * 1000),
     live: isRideLive(ride),
-    status: getRideStatus(ride, continuesAboard),
+    status: getRideStatus(ride, skipsAlighting),
+    skipsAlighting,
     stops: listPassedStops(plan, ride),
     staysAboard: ride.staysAboard,
     change,

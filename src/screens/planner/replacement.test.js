@@ -54,7 +54,7 @@ test('on board, a later problem gives the alighting stop a minute after arrival'
 });
 
 test('on board, a problem of the current ride shortens it to the next stop', () => {
-  const origin = getOriginAt(14, { problem: { kind: 'skipped', legIndex: 1 }, riderEastMetres: 1500 });
+  const origin = getOriginAt(14, { problem: { kind: 'cancelled', legIndex: 1 }, riderEastMetres: 1500 });
   expect(origin).toMatchObject({
     from: { stopId: 'S2300' },
     departAtMs: getTimeMs(16),

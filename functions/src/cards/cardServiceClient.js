@@ -35,7 +35,8 @@ export function createCardServiceClient({ url, apiKey, timeoutMs = DEFAULT_TIMEO
         method,
         headers,
         body: JSON.stringify(body),
-        redirect: 'error',
+        // Not 'error': with it, Node 20's fetch loses `signal` in a garbage collection, and a stalled body is never aborted.
+        redirect: 'manual',
         signal,
       });
       const text = await response.text();

@@ -9,7 +9,7 @@ for (const [description, reply, expectedCause, timeoutMs] of [
   ['no response', neverRespond, 'TimeoutError', 50],
   ['a body that never ends', (response) => response.write('{'), 'TimeoutError', 50],
   ['status 500', respondWithError, 'status 500'],
-  ['a redirect', (response) => response.writeHead(307, { Location: '/other' }).end(), 'TypeError'],
+  ['a redirect', (response) => response.writeHead(307, { Location: '/other' }).end(), 'status 307'],
   ['a body that echoes the card number', `No ${CREDENTIALS.cardNumber}`, 'SyntaxError'],
   ['a body that breaks the contract', '{"card":{"id":"1","type":"gold"}}', '$ZodError'],
 ]) {
